@@ -1,0 +1,20 @@
+import type { JobSummary } from '../entities/job';
+import type { ApplicationStatus, ReportState } from '../enums';
+import { slotsLeft } from './posting';
+import { reportStateAt, type WorkDay } from './steps';
+
+/** Where an application stands, in the one word that its badge shows. */
+export type Standing =
+  'applied' | 'standby' | Exclude<ApplicationStatus, 'pending'> | Exclude<ReportState, 'none'>;
+
+export type Tracked = WorkDay & { job: JobSummary };
+
+export function standingOf(application: Tracked, now: Date): Standing {
+  const { status, job } = application;
+  if (status === 'pending') return slotsLeft(job) === 0 ? 'standby' : 'applied';
+  // Applicants to a cancelled posting are stored as rejected, but nobody turned them down.
+  if (status === 'rejected' && job.status === 'cancelled') return 'cancelled_by_agency';
+  if (status !== 'hired') return status;
+  const state = reportStateAt(application, now);
+  return state === 'none' ? 'hired' : state;
+}
