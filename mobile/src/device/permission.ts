@@ -1,0 +1,2 @@
+/** While `undetermined`, asking shows the system's prompt. Only its settings can undo `denied`. */
+export type Permission = 'undetermined' | 'granted' | 'denied';
