@@ -1,0 +1,60 @@
+import { type Call, createCaller } from '@hitohi/core/client/call';
+import { CallFailure } from '@hitohi/core/client/failure';
+import type { Output, RawInput, Route } from '@hitohi/core/contract/route';
+import type { Language } from '@hitohi/core/enums';
+import axios from 'axios';
+
+export interface ApiParts {
+  apiUrl: string;
+  newId: () => string;
+  language: () => Language;
+}
+
+interface Bearer {
+  token: string;
+  onSignedOut?: () => void;
+}
+
+export function createApi({ apiUrl, newId, language }: ApiParts, bearer?: Bearer): Call {
+  const http = axios.create({
+    baseURL: apiUrl,
+    headers: bearer && { Authorization: `Bearer ${bearer.token}` },
+    validateStatus: null,
+  });
+  const call = createCaller(
+    ({ body, ...request }) => http.request({ ...request, data: body }),
+    language,
+  );
+
+  return async (route, input, options) => {
+    const keyed = route.method === 'POST' ? { idempotencyKey: newId(), ...options } : options;
+    try {
+      return await call(route, input, keyed);
+    } catch (failure) {
+      if (failure instanceof CallFailure && failure.status === 401) bearer?.onSignedOut?.();
+      throw failure;
+    }
+  };
+}
+
+/** Sends one kind of write. The same input after a lost reply carries the same key as before. */
+export function createSender<R extends Route>(
+  call: Call,
+  route: R,
+  newId: () => string,
+): (input: RawInput<R>) => Promise<Output<R>> {
+  const unanswered = new Map<string, string>();
+  return async (input) => {
+    const sent = JSON.stringify(input);
+    const idempotencyKey = unanswered.get(sent) ?? newId();
+    unanswered.set(sent, idempotencyKey);
+    try {
+      const reply = await call(route, input, { idempotencyKey });
+      unanswered.clear();
+      return reply;
+    } catch (failure) {
+      if (failure instanceof CallFailure && !failure.retryable) unanswered.delete(sent);
+      throw failure;
+    }
+  };
+}

@@ -1,0 +1,55 @@
+import type { Application } from '@hitohi/core/entities/application';
+import { Step, WorkedTimes } from '@hitohi/core/entities/report';
+import { arrivalOf } from '@hitohi/core/rules/steps';
+import * as v from 'valibot';
+
+const QueueEntry = v.union([
+  v.omit(Step, ['at']),
+  v.object({ ...WorkedTimes.entries, comment: v.nullable(v.string()) }),
+]);
+/** A tap, or a work report. */
+export type QueueEntry = v.InferOutput<typeof QueueEntry>;
+
+export const QueueItem = v.object({
+  /** Also its idempotency key, so that the server takes it once however often it is sent. */
+  id: v.string(),
+  /** Its place in the queue. The time cannot say, because a phone's clock can be set back. */
+  order: v.number(),
+  applicationId: v.string(),
+  at: v.string(),
+  entry: QueueEntry,
+  /** Why the server would not take it. */
+  refusal: v.nullable(v.string()),
+  /** True when the phone's storage failed, so that it lasts only while the app is open. */
+  unsaved: v.boolean(),
+});
+export type QueueItem = v.InferOutput<typeof QueueItem>;
+
+function withItem(application: Application, { id, at, entry }: QueueItem): Application {
+  if ('step' in entry) {
+    // The server has the tap already when only its reply was lost.
+    if (application.steps.some((held) => held.step === entry.step && held.at === at)) {
+      return application;
+    }
+    const steps = [...application.steps, { ...entry, at }];
+    return { ...application, steps, arrivedAt: arrivalOf(steps) };
+  }
+
+  const earlier = application.report ?? {
+    id,
+    applicationId: application.id,
+    arrivedAt: application.arrivedAt,
+    breakStart: null,
+    breakEnd: null,
+    submittedAt: at,
+    approval: null,
+  };
+  return { ...application, reportState: 'completed', report: { ...earlier, ...entry } };
+}
+
+/** The application as it will be once the server has what is waiting in the queue. */
+export function withQueued(application: Application, items: readonly QueueItem[]): Application {
+  return items
+    .filter(({ applicationId, refusal }) => applicationId === application.id && refusal === null)
+    .reduce(withItem, application);
+}

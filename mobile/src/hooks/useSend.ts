@@ -1,0 +1,26 @@
+import type { CallFailure } from '@hitohi/core/client/failure';
+import type { Output, RawInput, Route } from '@hitohi/core/contract/route';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { createSender } from '../data/api';
+import { useAppData } from './useAppData';
+import { useSession } from './useSession';
+
+export type Sending<R extends Route> = UseMutationResult<Output<R>, CallFailure, RawInput<R>>;
+
+/** A write. Sending the same input again is a safe retry, and a 409 reloads what is on screen. */
+export function useSend<R extends Route>(
+  route: R,
+  onSuccess?: (reply: Output<R>) => unknown,
+): Sending<R> {
+  const { queries, newId, call: publicCall } = useAppData();
+  const call = useSession().account?.call ?? publicCall;
+  const send = useMemo(() => createSender(call, route, newId), [call, route, newId]);
+  return useMutation({
+    mutationFn: send,
+    onSuccess,
+    onError({ status }) {
+      if (status === 409) void queries.invalidateQueries();
+    },
+  });
+}

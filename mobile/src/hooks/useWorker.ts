@@ -1,0 +1,17 @@
+import { workerApi } from '@hitohi/core/contract/worker';
+import type { Worker } from '@hitohi/core/entities/worker';
+import { useQuery } from '@tanstack/react-query';
+import { keepWorker, profileQuery } from '../data/profile';
+import { useAccount } from './useAccount';
+import { useAppData } from './useAppData';
+import { type Sending, useSend } from './useSend';
+
+export function useWorker(): Worker {
+  const { call, worker } = useAccount();
+  return useQuery(profileQuery(useAppData().shelf, call)).data ?? worker;
+}
+
+export function useUpdateWorker(): Sending<typeof workerApi.updateProfile> {
+  const { queries } = useAppData();
+  return useSend(workerApi.updateProfile, ({ worker }) => keepWorker(queries, worker));
+}
