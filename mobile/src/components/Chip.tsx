@@ -1,0 +1,62 @@
+import { RADIUS, SPACE } from '@hitohi/core/theme';
+import type { ReactElement } from 'react';
+import { themed } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  /** `radio` for one of several, `checkbox` for any of several. */
+  role?: 'button' | 'radio' | 'checkbox';
+  selected?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** For a screen reader, where the label alone says too little. */
+  spoken?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  role = 'button',
+  selected = false,
+  icon,
+  trailingIcon,
+  spoken = label,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const ink = selected ? 'accent' : 'text';
+  return (
+    <Tappable
+      role={role}
+      aria-label={spoken}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Row gap="xs" justify="center" style={[styles.pill, selected && styles.selected]}>
+        {icon && <Icon name={icon} size="sm" ink={ink} />}
+        <Text size="caption" bold={selected} ink={ink}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size="sm" ink={ink} />}
+      </Row>
+    </Tappable>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  target: { maxWidth: '100%' },
+  pill: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+    borderColor: colours.border,
+    backgroundColor: colours.page,
+  },
+  selected: { borderColor: colours.accent, backgroundColor: colours.accentTint },
+}));

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Icon, type IconName } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  /** A fact with no value is left out. */
+  value: string | null;
+  trailing?: ReactNode;
+}
+
+export function FactRow({ icon, label, value, trailing }: Props): ReactElement | null {
+  if (!value) return null;
+  return (
+    <Row align="start" gap="md">
+      <Icon name={icon} />
+      <Stack accessible grow gap="none">
+        <Text size="caption" ink="muted">
+          {label}
+        </Text>
+        <Text selectable>{value}</Text>
+      </Stack>
+      {trailing}
+    </Row>
+  );
+}

@@ -1,0 +1,34 @@
+import { RADIUS, type ToneName } from '@hitohi/core/theme';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { themed, useToneStyles } from '../theme';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  icon: IconName;
+  /** The accent's tint, if left out. */
+  tone?: ToneName;
+  large?: boolean;
+}
+
+export function IconTile({ icon, tone, large }: Props): ReactElement {
+  const styles = useStyles();
+  const tones = useToneStyles();
+  return (
+    <View style={[styles.tile, tone && tones[tone], large && styles.large]}>
+      <Icon name={icon} ink={tone ?? 'accent'} size={large ? 'xl' : 'md'} />
+    </View>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  tile: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: colours.accentTint,
+  },
+  large: { width: 64, height: 64, borderRadius: RADIUS.sheet },
+}));

@@ -1,0 +1,76 @@
+import type { JobSummary } from '@hitohi/core/entities/job';
+import type { JobCategory } from '@hitohi/core/enums';
+import type { ToneName } from '@hitohi/core/theme';
+import { formatDate, formatHours, formatYen } from '@hitohi/core/wording/format';
+import { CATEGORY_LABELS } from '@hitohi/core/wording/labels';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useLanguage } from '../i18n/language';
+import { Badge } from './Badge';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+const CATEGORY_ICONS: Record<JobCategory, IconName> = {
+  event_staff: 'megaphone',
+  promo_distribution: 'gift',
+  demonstrator: 'cafe',
+  light_work: 'cube',
+  office_work: 'desktop',
+  other: 'briefcase',
+};
+
+type Shown = 'title' | 'category' | 'startTime' | 'endTime' | 'hourlyWage';
+
+/** Every prop is a plain value, so that a row is redrawn only when what it shows has changed. */
+interface Props extends Pick<JobSummary, Shown> {
+  /** Handed back to `onOpen`, so that one callback serves a whole list. */
+  id: string;
+  onOpen: (id: string) => void;
+  /** Left out where the list is under its date already. */
+  date?: string;
+  /** The distance or the site. */
+  place?: string;
+  badge?: string;
+  badgeTone?: ToneName;
+}
+
+export const JobCard = memo(function JobCard(job: Props): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const when = [job.date && formatDate(job.date, language), formatHours(job, language)];
+  const what = [CATEGORY_LABELS[job.category][language], job.place];
+  return (
+    <Card padding="row" onPress={() => job.onOpen(job.id)}>
+      <Row align="start" gap="md">
+        <IconTile icon={CATEGORY_ICONS[job.category]} />
+        <Stack grow gap="none">
+          <Row align="start">
+            <Text bold grow numberOfLines={3}>
+              {job.title}
+            </Text>
+            <Text bold ink="accent">
+              {formatYen(job.hourlyWage)}
+              <Text size="caption" ink="muted">
+                {t('perHour')}
+              </Text>
+            </Text>
+          </Row>
+          <Text>{when.filter(Boolean).join(' · ')}</Text>
+          <Row wrap justify="between" style={styles.foot}>
+            <Text size="caption" ink="muted">
+              {what.filter(Boolean).join(' · ')}
+            </Text>
+            {job.badge !== undefined && <Badge label={job.badge} tone={job.badgeTone} />}
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  );
+});
+
+// As tall as a badge, so that one appearing does not move the rows below.
+const styles = StyleSheet.create({ foot: { minHeight: 22, alignContent: 'center', rowGap: 2 } });

@@ -1,0 +1,28 @@
+import { SPACE } from '@hitohi/core/theme';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { themed } from '../theme';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+export function OfflineBanner(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row role="alert" style={styles.strip}>
+      <Icon name="cloud-offline-outline" ink="onInverse" />
+      <Text size="caption" ink="onInverse" maxFontSizeMultiplier={1.5}>
+        {t('offline')}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  strip: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    backgroundColor: colours.inverse,
+  },
+}));

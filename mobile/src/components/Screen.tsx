@@ -1,0 +1,64 @@
+import { SPACE } from '@hitohi/core/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
+import { themed } from '../theme';
+import { usePullToRefresh } from './usePullToRefresh';
+
+/** The edges that neither a header nor the tab bar already keeps clear. */
+const OPEN_EDGES = {
+  stack: ['left', 'right', 'bottom'],
+  tab: ['left', 'right'],
+  bare: ['left', 'right', 'bottom', 'top'],
+} as const satisfies Record<string, readonly Edge[]>;
+
+interface Props {
+  /** `stack` has a header, `tab` also has the tab bar, and `bare` has neither. */
+  kind?: keyof typeof OPEN_EDGES;
+  /** Off for a map or a list, which fills the screen and scrolls by itself. */
+  scrolls?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  kind = 'stack',
+  scrolls = true,
+  onRefresh,
+  footer,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const refreshControl = usePullToRefresh(onRefresh);
+  return (
+    <SafeAreaView edges={OPEN_EDGES[kind]} style={styles.page}>
+      {scrolls ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.page}>{children}</View>
+      )}
+      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  page: { flex: 1, backgroundColor: colours.page },
+  content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: colours.border,
+  },
+}));

@@ -1,0 +1,56 @@
+import { RADIUS, SPACE } from '@hitohi/core/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themed } from '../theme';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Layout';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({ visible, title, onClose, footer, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  // A modal is a window of its own, in which a SafeAreaView finds no insets.
+  const homeBar = { paddingBottom: useSafeAreaInsets().bottom };
+  return (
+    <Overlay place="bottom" visible={visible} label={title} onClose={onClose}>
+      <View style={[styles.sheet, homeBar]}>
+        <Row style={styles.head}>
+          <Text heading grow size="heading">
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('close')} onPress={onClose} />
+        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.part}>
+          {children}
+        </ScrollView>
+        {Boolean(footer) && <Stack style={styles.part}>{footer}</Stack>}
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  sheet: {
+    maxHeight: '90%',
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderColor: colours.border,
+    backgroundColor: colours.page,
+  },
+  head: { padding: SPACE.sm, paddingLeft: SPACE.lg },
+  part: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+}));

@@ -1,0 +1,54 @@
+import { TYPE_SCALE } from '@hitohi/core/theme';
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { FONT, type Ink, inkColour, INKS, styleEach, themed } from '../theme';
+
+interface Props extends TextProps {
+  size?: keyof typeof TYPE_SCALE;
+  ink?: Ink;
+  /** Bold, and announced as a heading. */
+  heading?: boolean;
+  bold?: boolean;
+  align?: 'center' | 'right';
+  /** Takes the free width of a row. */
+  grow?: boolean;
+}
+
+export function Text({
+  size = 'body',
+  ink = 'text',
+  heading = false,
+  bold = heading,
+  align,
+  grow,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const inks = useInks();
+  return (
+    <NativeText
+      role={heading ? 'heading' : undefined}
+      style={[
+        styles.base,
+        styles[size],
+        inks[ink],
+        bold && styles.bold,
+        align && styles[align],
+        grow && styles.grow,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const useInks = themed((colours) => styleEach(INKS, (ink) => ({ color: inkColour(colours, ink) })));
+
+const styles = StyleSheet.create({
+  ...TYPE_SCALE,
+  base: { fontFamily: FONT.regular, flexShrink: 1, includeFontPadding: false },
+  bold: { fontFamily: FONT.bold },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  grow: { flex: 1 },
+});

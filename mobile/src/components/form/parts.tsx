@@ -1,0 +1,50 @@
+import { type AnyFieldApi, useStore } from '@tanstack/react-form';
+import type { ReactElement } from 'react';
+import { Button, type ButtonProps } from '../Button';
+import { Checkbox } from '../Checkbox';
+import { FailureBanner } from '../States';
+import { TextField, type TextFieldProps } from '../TextField';
+import { sendForm, useFieldContext, useFormContext } from './binding';
+
+function errorOf(field: AnyFieldApi): string | undefined {
+  const errors: unknown[] = field.state.meta.errors;
+  return errors.find((error) => typeof error === 'string');
+}
+
+export function BoundText(props: Omit<TextFieldProps, 'value' | 'error'>): ReactElement {
+  const field = useFieldContext<string>();
+  return (
+    <TextField
+      value={field.state.value}
+      error={errorOf(field)}
+      onChangeText={field.handleChange}
+      onBlur={field.handleBlur}
+      {...props}
+    />
+  );
+}
+
+export function BoundCheckbox({ label }: { label: string }): ReactElement {
+  const field = useFieldContext<boolean>();
+  return (
+    <Checkbox
+      label={label}
+      checked={field.state.value}
+      error={errorOf(field)}
+      onChange={field.handleChange}
+    />
+  );
+}
+
+export function BoundSubmit(props: Omit<ButtonProps, 'onPress' | 'busy'>): ReactElement {
+  const form = useFormContext();
+  const busy = useStore(form.store, (state) => state.isSubmitting);
+  return <Button busy={busy} onPress={() => sendForm(form)} {...props} />;
+}
+
+/** Why the last submit failed, when no one field is to blame. */
+export function BoundFailure(): ReactElement {
+  const form = useFormContext();
+  const error = useStore(form.store, (state): unknown => state.errorMap.onSubmit);
+  return <FailureBanner error={error} onRetry={() => sendForm(form)} />;
+}
