@@ -1,3 +1,4 @@
+import type { PushPlatform } from '@hitohi/core/enums';
 import type { Point } from '@hitohi/core/rules/geo';
 
 /** Each resolves with false when the phone has no app for it. None rejects. */
@@ -10,4 +11,20 @@ export interface LinkOpener {
   subscribeToCalendar: (url: string) => Promise<boolean>;
   /** This app's page in the system's settings. */
   openSettings: () => Promise<boolean>;
+}
+
+/** Dialers take only digits, and a number may have been typed in full width. */
+export function callUrl(phone: string): string {
+  return `tel:${phone.normalize('NFKC').replace(/[^\d+]/g, '')}`;
+}
+
+export function directionsUrl({ lat, lng }: Point, platform: PushPlatform): string {
+  return platform === 'ios'
+    ? `https://maps.apple.com/?daddr=${lat},${lng}`
+    : `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`;
+}
+
+/** Calendar apps subscribe to a `webcal` address, where they would import an `https` one once. */
+export function subscriptionUrl(feedUrl: string): string {
+  return feedUrl.replace(/^https?:/, 'webcal:');
 }

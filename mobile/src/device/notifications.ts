@@ -36,3 +36,14 @@ export interface Reminders {
   /** Gives the job's id. A tap that came before anyone listened is kept. */
   onTap: Subscribe<string>;
 }
+
+/** iOS keeps no more than this many scheduled notifications for an app. */
+const MAX_SCHEDULED = 64;
+
+/** The reminders that a phone should hold, soonest first. */
+export function upcoming(reminders: readonly Reminder[], now: Date): Reminder[] {
+  return reminders
+    .filter(({ at }) => at > now)
+    .sort((first, second) => first.at.getTime() - second.at.getTime())
+    .slice(0, MAX_SCHEDULED);
+}
