@@ -18,7 +18,7 @@ export interface SessionState {
 export interface Session {
   store: StoreApi<SessionState>;
   /** What was typed into forms. It outlasts a 401, for the same worker. */
-  drafts: Map<string, object>;
+  drafts: Map<string, unknown>;
   signIn: (verified: { token: string; worker: Worker }) => Promise<void>;
   signOut: () => Promise<void>;
   /** Tells the server of a sign-out that was made without a connection. */
@@ -32,7 +32,7 @@ export async function restoreSession(
 ): Promise<Session> {
   const { tokenStore } = parts;
   const store = createStore<SessionState>(() => ({ account: null, expired: false }));
-  const drafts = new Map<string, object>();
+  const drafts = new Map<string, unknown>();
   let heldToken = await tokenStore.read().catch(() => null);
   let lastWorker = shelf.read(SIGNED_IN_WORKER, Worker);
 

@@ -1,25 +1,18 @@
-import { useState } from 'react';
+import type { AnyFormApi } from '@tanstack/react-form';
+import { useEffect } from 'react';
 import { useAppData } from './useAppData';
 
-interface Draft<Values> {
-  /** Spread into `useForm`. */
-  formOptions: {
-    defaultValues: Values;
-    listeners: { onChange: (change: { formApi: { state: { values: Values } } }) => void };
-  };
-  /** Call once the form has been sent. */
-  discard: () => void;
-}
-
-/** Keeps what is typed into a form, through leaving its screen and through signing in again. */
-export function useDraft<Values extends object>(name: string, blank: Values): Draft<Values> {
-  const { drafts } = useAppData().session;
-  const [defaultValues] = useState(() => ({ ...blank, ...drafts.get(name) }));
-  return {
-    formOptions: {
-      defaultValues,
-      listeners: { onChange: ({ formApi }) => void drafts.set(name, formApi.state.values) },
-    },
-    discard: () => void drafts.delete(name),
-  };
+/** Keeps what was typed when the server ends the sign-in, and puts it back when the form reopens. */
+export function useDraft(name: string, form: AnyFormApi): void {
+  const { drafts, store } = useAppData().session;
+  useEffect(() => {
+    for (const [field, typed] of Object.entries(drafts.get(name) ?? {})) {
+      form.setFieldValue(field, typed);
+    }
+    drafts.delete(name);
+    return store.subscribe(({ expired }) => {
+      const values: unknown = form.state.values;
+      if (expired) drafts.set(name, values);
+    });
+  }, [drafts, store, name, form]);
 }

@@ -1,8 +1,8 @@
 export type WorkTabParams = { Calendar: undefined };
 
 export type WorkStackParams = {
-  MyJob: { applicationId: string };
-  WorkReport: { applicationId: string };
+  MyJob: { jobId: string };
+  WorkReport: { jobId: string };
   WeeklyPay: undefined;
   Earnings: undefined;
 };

@@ -1,1 +1,3 @@
-export const workNamespaces = {};
+import { withdrawal } from './withdrawal';
+
+export const workNamespaces = { withdrawal };
