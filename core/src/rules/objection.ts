@@ -9,8 +9,6 @@ export interface Objection {
   message: Phrase;
   /** The form field that the objection belongs beside. */
   field?: string;
-  /** What is left to request, in an objection to a pay request. */
-  limit?: number;
 }
 
 export function objection(code: string, en: string, ja: string): Objection {

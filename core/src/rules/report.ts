@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import type { WorkedTimes } from '../entities/report';
+import type { WorkedTimes, WorkReport } from '../entities/report';
 import { objection, type Objection } from './objection';
 import { nearestInstant, type Schedule, shiftSpan } from './shift';
 
@@ -74,4 +74,15 @@ export function objectToTimes(job: Schedule, times: WorkedTimes, now: Date): Obj
     ),
     field: 'breakMinutes',
   };
+}
+
+const ALREADY_APPROVED = objection(
+  'already_approved',
+  'This report has been approved. To change it, contact the agency.',
+  'この勤務報告は承認済みです。変更は派遣会社にご連絡ください。',
+);
+
+/** A worker can correct a report until it is approved. */
+export function objectToCorrecting(report: WorkReport | null): Objection | null {
+  return report?.approval ? ALREADY_APPROVED : null;
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Application } from '../entities/application';
 import { Terms } from '../entities/job';
+import { objection, type Objection } from './objection';
 
 /** The terms, grouped as a person would name a change. */
 const TOPIC_FIELDS = {
@@ -38,6 +39,17 @@ export function changedTopics(before: Terms, after: Terms): TermTopic[] {
   return TERM_TOPICS.filter((topic) =>
     TOPIC_FIELDS[topic].some((field) => before[field] !== after[field]),
   );
+}
+
+const TERMS_CHANGED = objection(
+  'terms_changed',
+  'The terms of this job have just changed. Check them and try again.',
+  'お仕事の条件が変更されました。内容を確認して、もう一度お試しください。',
+);
+
+/** Nobody agrees to terms that they have not seen. */
+export function objectToStaleTerms(current: Terms, seen: Partial<Terms> = {}): Objection | null {
+  return changedTopics({ ...current, ...seen }, current).length > 0 ? TERMS_CHANGED : null;
 }
 
 export function awaitsAcknowledgement({
