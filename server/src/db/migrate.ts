@@ -1,0 +1,53 @@
+import { fileURLToPath } from 'node:url';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { drizzle } from 'drizzle-orm/mysql2';
+import { migrate as applyMigrations } from 'drizzle-orm/mysql2/migrator';
+import { type Connection, createConnection, type RowDataPacket } from 'mysql2/promise';
+import { StartupProblem } from '../startupProblem';
+import { errorCodeOf } from './errors';
+
+const MIGRATIONS = {
+  migrationsFolder: fileURLToPath(new URL('./migrations', import.meta.url)),
+  migrationsTable: 'schema_migrations',
+};
+
+const TRIGGER_ADVICE: Record<string, string> = {
+  ER_BINLOG_CREATE_ROUTINE_NEED_SUPER:
+    'MySQL does not let this user create triggers while the binary log is on. As an administrator, run `SET PERSIST log_bin_trust_function_creators = 1` (`SET GLOBAL` on MariaDB), then start again.',
+  ER_TABLEACCESS_DENIED_ERROR:
+    'The user in DATABASE_URL lacks the TRIGGER privilege on its database. Grant it, then start again.',
+};
+
+async function isUpToDate(connection: Connection): Promise<boolean> {
+  const { migrationsTable } = MIGRATIONS;
+  const [tables] = await connection.query<RowDataPacket[]>('SHOW TABLES LIKE ?', [migrationsTable]);
+  if (tables.length === 0) return false;
+  const [applied] = await connection.query<RowDataPacket[]>('SELECT id FROM ??', [migrationsTable]);
+  return applied.length >= readMigrationFiles(MIGRATIONS).length;
+}
+
+/**
+ * MySQL cannot roll a migration back, so a refusal halfway would leave half a schema. It checks
+ * permission before it looks for the table, which makes a trigger on no table a harmless trial.
+ */
+async function checkTriggersAllowed(connection: Connection): Promise<void> {
+  try {
+    await connection.query('CREATE TRIGGER trial BEFORE INSERT ON no_such_table FOR EACH ROW DO 0');
+  } catch (error) {
+    const advice = TRIGGER_ADVICE[errorCodeOf(error) ?? ''];
+    if (advice) throw new StartupProblem(advice);
+  }
+}
+
+/** Brings the schema up to date. Servers that start together take turns. */
+export async function migrate(databaseUrl: string): Promise<void> {
+  const connection = await createConnection(databaseUrl);
+  try {
+    await connection.query("SELECT GET_LOCK(SHA2(CONCAT('hitohi:', DATABASE()), 256), 3600)");
+    if (await isUpToDate(connection)) return;
+    await checkTriggersAllowed(connection);
+    await applyMigrations(drizzle({ client: connection }), MIGRATIONS);
+  } finally {
+    await connection.end();
+  }
+}

@@ -1,0 +1,199 @@
+CREATE TABLE `applications` (
+	`id` varchar(36) NOT NULL,
+	`worker_id` varchar(36) NOT NULL,
+	`job_id` varchar(36) NOT NULL,
+	`message` varchar(200),
+	`status` enum('pending','hired','rejected','withdrawn','cancelled_by_agency') NOT NULL DEFAULT 'pending',
+	`report_state` enum('none','arrived','on_break','working','report_pending','completed') NOT NULL DEFAULT 'none',
+	`created_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
+	`decided_at` datetime(3),
+	`no_show_at` datetime(3),
+	`settled_status` enum('pending','hired','rejected','withdrawn','cancelled_by_agency'),
+	`settled_terms` mediumtext,
+	`sent_details` text,
+	`reminded_at` datetime(3),
+	`agreed_terms` mediumtext,
+	`acknowledged_terms` mediumtext,
+	`hired_wage` int,
+	`due_at` datetime(3),
+	`shift_start` datetime(3),
+	CONSTRAINT `applications_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `idempotency_keys` (
+	`id` char(64) NOT NULL,
+	`request_hash` char(64) NOT NULL,
+	`answer` mediumtext,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `idempotency_keys_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `job_alerts` (
+	`id` varchar(36) NOT NULL,
+	`worker_id` varchar(36) NOT NULL,
+	`label` varchar(200),
+	`lat` double,
+	`lng` double,
+	`radius` int NOT NULL,
+	`q` varchar(50) NOT NULL,
+	`category` mediumtext NOT NULL,
+	`min_wage` int NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `job_alerts_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `job_postings` (
+	`id` varchar(36) NOT NULL,
+	`code` varchar(64),
+	`title` varchar(255) NOT NULL,
+	`category` enum('event_staff','promo_distribution','demonstrator','light_work','office_work','other') NOT NULL,
+	`work_date` date NOT NULL,
+	`start_time` time NOT NULL,
+	`end_time` time NOT NULL,
+	`break_minutes` int NOT NULL,
+	`meeting_time` time,
+	`hourly_wage` int NOT NULL,
+	`travel_allowance` int NOT NULL DEFAULT 0,
+	`site_name` varchar(255) NOT NULL,
+	`address` varchar(255) NOT NULL DEFAULT '',
+	`lat` double NOT NULL,
+	`lng` double NOT NULL,
+	`site_contact` varchar(255) NOT NULL DEFAULT '',
+	`site_phone` varchar(32) NOT NULL DEFAULT '',
+	`meeting_point` varchar(500) NOT NULL DEFAULT '',
+	`dress_code` varchar(500) NOT NULL DEFAULT '',
+	`bring` varchar(500) NOT NULL DEFAULT '',
+	`description` text NOT NULL,
+	`pre_work_details` text,
+	`slots_total` int NOT NULL,
+	`slots_filled` int NOT NULL DEFAULT 0,
+	`apply_deadline` datetime(3) NOT NULL,
+	`status` enum('open','full','closed','cancelled') NOT NULL DEFAULT 'open',
+	`cancel_reason` varchar(500),
+	`created_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
+	`updated_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
+	CONSTRAINT `job_postings_id` PRIMARY KEY(`id`),
+	CONSTRAINT `job_postings_code` UNIQUE(`code`)
+);
+--> statement-breakpoint
+CREATE TABLE `notices` (
+	`id` varchar(36) NOT NULL,
+	`worker_id` varchar(36) NOT NULL,
+	`type` enum('hired','rejected','pre_work_details','job_changed','job_cancelled','report_reminder','pay_update','job_alert') NOT NULL,
+	`job_id` varchar(36),
+	`title` varchar(255) NOT NULL,
+	`body` mediumtext NOT NULL,
+	`read_at` datetime(3),
+	`created_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
+	`queued_at` datetime(3),
+	CONSTRAINT `notices_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `pay_requests` (
+	`id` varchar(36) NOT NULL,
+	`worker_id` varchar(36) NOT NULL,
+	`week_start` date NOT NULL,
+	`amount` int NOT NULL,
+	`status` enum('requested','approved','paid','refused') NOT NULL DEFAULT 'requested',
+	`refusal_reason` varchar(500),
+	`created_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
+	`paid_at` datetime(3),
+	`settled_status` enum('requested','approved','paid','refused') NOT NULL DEFAULT 'requested',
+	CONSTRAINT `pay_requests_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `report_steps` (
+	`id` varchar(36) NOT NULL,
+	`application_id` varchar(36) NOT NULL,
+	`step` enum('coming','running_late','arrived','break_start','break_end') NOT NULL,
+	`minutes` int,
+	`at` datetime(3) NOT NULL,
+	`sent_at` datetime(3),
+	`received_at` datetime(3) NOT NULL,
+	CONSTRAINT `report_steps_id` PRIMARY KEY(`id`),
+	CONSTRAINT `report_steps_tap` UNIQUE(`application_id`,`at`,`step`)
+);
+--> statement-breakpoint
+CREATE TABLE `report_versions` (
+	`id` varchar(36) NOT NULL,
+	`report_id` varchar(36) NOT NULL,
+	`coordinator_id` varchar(36),
+	`actual_start` datetime(3) NOT NULL,
+	`actual_end` datetime(3) NOT NULL,
+	`break_minutes` int NOT NULL,
+	`comment` varchar(500),
+	`sent_at` datetime(3),
+	`received_at` datetime(3) NOT NULL,
+	CONSTRAINT `report_versions_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `work_reports` (
+	`id` varchar(36) NOT NULL,
+	`application_id` varchar(36) NOT NULL,
+	`arrived_at` datetime(3),
+	`break_start` datetime(3),
+	`break_end` datetime(3),
+	`actual_start` datetime(3) NOT NULL,
+	`actual_end` datetime(3) NOT NULL,
+	`break_minutes` int NOT NULL,
+	`comment` varchar(500),
+	`submitted_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
+	`finished_at` datetime(3),
+	`approved_at` datetime(3),
+	`approved_start` datetime(3),
+	`approved_end` datetime(3),
+	`approved_break_minutes` int,
+	`amendment_reason` varchar(500),
+	CONSTRAINT `work_reports_id` PRIMARY KEY(`id`),
+	CONSTRAINT `work_reports_application` UNIQUE(`application_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `workers` (
+	`id` varchar(36) NOT NULL,
+	`registration_number` varchar(64) NOT NULL,
+	`auth_subject` varchar(254),
+	`display_name` varchar(200) NOT NULL,
+	`email` varchar(254),
+	`phone` varchar(20),
+	`language` enum('en','ja') NOT NULL DEFAULT 'ja',
+	`home_lat` double,
+	`home_lng` double,
+	`home_label` varchar(200),
+	`push_token` varchar(512),
+	`push_platform` enum('ios','android'),
+	`muted_notices` mediumtext,
+	`weekly_pay_eligible` boolean NOT NULL DEFAULT false,
+	`suspended` boolean NOT NULL DEFAULT false,
+	`birth_date` date,
+	`hours_cap` int,
+	`created_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
+	CONSTRAINT `workers_id` PRIMARY KEY(`id`),
+	CONSTRAINT `workers_registration_number` UNIQUE(`registration_number`),
+	CONSTRAINT `workers_email` UNIQUE(`email`),
+	CONSTRAINT `workers_phone` UNIQUE(`phone`),
+	CONSTRAINT `workers_push_token` UNIQUE(`push_token`)
+);
+--> statement-breakpoint
+ALTER TABLE `applications` ADD CONSTRAINT `applications_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `applications` ADD CONSTRAINT `applications_job_id_job_postings_id_fk` FOREIGN KEY (`job_id`) REFERENCES `job_postings`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `job_alerts` ADD CONSTRAINT `job_alerts_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `notices` ADD CONSTRAINT `notices_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `pay_requests` ADD CONSTRAINT `pay_requests_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `report_steps` ADD CONSTRAINT `report_steps_application_id_applications_id_fk` FOREIGN KEY (`application_id`) REFERENCES `applications`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `report_versions` ADD CONSTRAINT `report_versions_report_id_work_reports_id_fk` FOREIGN KEY (`report_id`) REFERENCES `work_reports`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `work_reports` ADD CONSTRAINT `work_reports_application_id_applications_id_fk` FOREIGN KEY (`application_id`) REFERENCES `applications`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX `applications_worker` ON `applications` (`worker_id`,`shift_start`);--> statement-breakpoint
+CREATE INDEX `applications_job` ON `applications` (`job_id`,`worker_id`);--> statement-breakpoint
+CREATE INDEX `applications_status_start` ON `applications` (`status`,`shift_start`);--> statement-breakpoint
+CREATE INDEX `applications_due` ON `applications` (`due_at`);--> statement-breakpoint
+CREATE INDEX `idempotency_keys_created` ON `idempotency_keys` (`created_at`);--> statement-breakpoint
+CREATE INDEX `job_postings_start` ON `job_postings` (`work_date`,`start_time`);--> statement-breakpoint
+CREATE INDEX `job_postings_status_start` ON `job_postings` (`status`,`work_date`,`start_time`);--> statement-breakpoint
+CREATE INDEX `notices_worker` ON `notices` (`worker_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `notices_unread` ON `notices` (`worker_id`,`read_at`);--> statement-breakpoint
+CREATE INDEX `notices_job` ON `notices` (`job_id`,`type`);--> statement-breakpoint
+CREATE INDEX `notices_queued` ON `notices` (`queued_at`);--> statement-breakpoint
+CREATE INDEX `pay_requests_worker` ON `pay_requests` (`worker_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `pay_requests_status` ON `pay_requests` (`status`,`created_at`);--> statement-breakpoint
+CREATE INDEX `work_reports_review` ON `work_reports` (`approved_at`,`submitted_at`);--> statement-breakpoint
+CREATE INDEX `workers_auth_subject` ON `workers` (`auth_subject`);
