@@ -1,0 +1,107 @@
+import { and, eq, gte, inArray, lte, type SQL } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import type { Database } from '../db/connection';
+import { type ApplicationRow, applications } from '../db/schema/applications';
+import { jobPostings } from '../db/schema/jobPostings';
+import { reportSteps, workReports } from '../db/schema/reports';
+import { ifSound } from '../jobs/soundness';
+import type { ApplicationRecord } from './record';
+
+/** Every condition that is given must hold. */
+export interface ApplicationFilter {
+  ids?: string[];
+  workerId?: string;
+  workerIds?: string[];
+  jobId?: string;
+  /** The first and last work date. */
+  from?: string;
+  to?: string;
+  reportedSince?: string;
+}
+
+export interface ApplicationRepository {
+  /** By the start of the shift, then oldest first. Postings that hold nonsense are left out. */
+  list: (filter: ApplicationFilter) => Promise<ApplicationRecord[]>;
+  findRow: (id: string) => Promise<ApplicationRow | undefined>;
+  /** Locks a posting's applications, or one of them. Lock the posting first. */
+  lock: (jobId: string, id?: string) => Promise<void>;
+  insert: (row: ApplicationRow) => Promise<void>;
+  update: (id: string, changes: Partial<ApplicationRow>) => Promise<void>;
+}
+
+function matching({
+  ids,
+  workerId,
+  workerIds,
+  jobId,
+  from,
+  to,
+  reportedSince,
+}: ApplicationFilter): SQL | undefined {
+  return and(
+    ids && inArray(applications.id, ids),
+    workerIds && inArray(applications.workerId, workerIds),
+    workerId === undefined ? undefined : eq(applications.workerId, workerId),
+    jobId === undefined ? undefined : eq(applications.jobId, jobId),
+    from === undefined ? undefined : gte(jobPostings.workDate, from),
+    to === undefined ? undefined : lte(jobPostings.workDate, to),
+    reportedSince === undefined ? undefined : gte(workReports.submittedAt, reportedSince),
+  );
+}
+
+export function applicationRepository(db: Database): ApplicationRepository {
+  return {
+    async list(filter) {
+      const rows = await db
+        .select({ application: applications, job: jobPostings, report: workReports })
+        .from(applications)
+        .innerJoin(jobPostings, eq(jobPostings.id, applications.jobId))
+        .leftJoin(workReports, eq(workReports.applicationId, applications.id))
+        .where(matching(filter))
+        .orderBy(
+          jobPostings.workDate,
+          jobPostings.startTime,
+          applications.createdAt,
+          applications.id,
+        );
+      if (rows.length === 0) return [];
+
+      const steps = await db
+        .select()
+        .from(reportSteps)
+        .where(
+          inArray(
+            reportSteps.applicationId,
+            rows.map((row) => row.application.id),
+          ),
+        )
+        .orderBy(reportSteps.at, reportSteps.id);
+      const stepsOf = groupBy(steps, (step) => step.applicationId);
+      return rows
+        .filter(({ job }) => ifSound(job))
+        .map(({ application, job, report }) => ({
+          ...application,
+          job,
+          report,
+          steps: stepsOf[application.id] ?? [],
+        }));
+    },
+    async findRow(id) {
+      const [row] = await db.select().from(applications).where(eq(applications.id, id));
+      return row;
+    },
+    async lock(jobId, id) {
+      await db
+        .select({ status: applications.status })
+        .from(applications)
+        .where(id === undefined ? eq(applications.jobId, jobId) : eq(applications.id, id))
+        .for('update');
+    },
+    async insert(row) {
+      await db.insert(applications).values(row);
+    },
+    async update(id, changes) {
+      await db.update(applications).set(changes).where(eq(applications.id, id));
+    },
+  };
+}
