@@ -3,7 +3,7 @@ import { MPLUS1p_700Bold } from '@expo-google-fonts/m-plus-1p/700Bold';
 import { COLOURS, type Colours, type ToneName, TONES } from '@hitohi/core/theme';
 import { StyleSheet, useColorScheme, type ViewStyle } from 'react-native';
 
-export const FONT = { regular: 'MPLUS1p-Regular', bold: 'MPLUS1p-Bold' } as const;
+export const FONT = { regular: 'MPLUS1p_400Regular', bold: 'MPLUS1p_700Bold' } as const;
 export const FONT_ASSETS = { [FONT.regular]: MPLUS1p_400Regular, [FONT.bold]: MPLUS1p_700Bold };
 
 const PLAIN_INKS = [

@@ -18,6 +18,8 @@ interface Props {
   /** Shares a row equally with the cards beside it. */
   grow?: boolean;
   onPress?: () => void;
+  /** What a screen reader says of a card that can be tapped, in place of its text. */
+  spoken?: string;
   children: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function Card({
   plain,
   grow,
   onPress,
+  spoken,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -44,7 +47,7 @@ export function Card({
   );
   if (!onPress) return <View style={frame}>{content}</View>;
   return (
-    <Tappable style={frame} onPress={onPress}>
+    <Tappable aria-label={spoken} style={frame} onPress={onPress}>
       {content}
     </Tappable>
   );

@@ -4,21 +4,29 @@ import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Divider, Row } from './Layout';
+import { Divider, Row, Stack } from './Layout';
 import { RowWords } from './RowWords';
 import { Tappable } from './Tappable';
+import { Text } from './Text';
 
 /** A card of `MenuRow`s with a line between each two. */
-export function Menu({ children }: { children: ReactNode }): ReactElement {
+export function Menu({ title, children }: { title?: string; children: ReactNode }): ReactElement {
   return (
-    <Card padding="none" gap="none">
-      {Children.toArray(children).map((row, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
-    </Card>
+    <Stack>
+      {title !== undefined && (
+        <Text heading size="caption" ink="muted">
+          {title}
+        </Text>
+      )}
+      <Card padding="none" gap="none">
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    </Stack>
   );
 }
 

@@ -38,6 +38,14 @@ export function showToast(message: string, extras: Extras = {}): void {
   });
 }
 
+export function showProblem(message: string): void {
+  showToast(message, { icon: 'alert-circle' });
+}
+
+export function clearToasts(): void {
+  toast.dismiss();
+}
+
 function ToastCard({ toast: shown, index, handleClose }: ToastItemRenderProps): ReactElement {
   const styles = useStyles();
   const { icon, title, description, action } = shown;

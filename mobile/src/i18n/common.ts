@@ -24,6 +24,14 @@ export const common = wording({
     en: 'This screen ran into a problem. Your unsent reports are safe.',
     ja: '画面を表示できませんでした。未送信の報告は保存されています。',
   },
+  cannotOpen: {
+    en: 'No browser could open {{url}}',
+    ja: 'ブラウザで開けませんでした: {{url}}',
+  },
+  cannotCall: {
+    en: 'This device cannot make calls. The number is {{phone}}.',
+    ja: 'この端末からは発信できません。電話番号は {{phone}} です。',
+  },
   tryAgain: { en: 'Try again', ja: 'もう一度開く' },
   goBack: { en: 'Go back', ja: '前の画面に戻る' },
   discardTitle: { en: 'Discard your changes?', ja: '入力内容を破棄しますか？' },

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CrashBoundary } from '../components/CrashBoundary';
+import { useArrivingNotices } from '../hooks/useArrivingNotices';
+import { useUnreadCount } from '../hooks/useNotices';
+import { useNoticeLanguage, usePushRegistration } from '../hooks/useNoticeDelivery';
+import { MyPageScreen } from '../screens/myPage/MyPageScreen';
+import { MarkAllRead } from '../screens/notifications/MarkAllRead';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { findTab } from './findScreens';
+import { Tabs } from './navigators';
+import { PageHeader } from './PageHeader';
+import { TAB_ICONS, TabBar } from './TabBar';
+import { workTab } from './workScreens';
+
+const LARGEST_BADGE = 99;
+
+/** The tabs stay mounted for as long as the worker is signed in, so what runs that long is here. */
+export function WorkerTabs(): ReactElement {
+  const { t } = useTranslation();
+  const unread = useUnreadCount();
+  usePushRegistration();
+  useNoticeLanguage();
+  useArrivingNotices();
+
+  const badge = unread > 0 && {
+    tabBarBadge: unread > LARGEST_BADGE ? `${LARGEST_BADGE}+` : unread,
+    tabBarAccessibilityLabel: t('unread', { ns: 'tabs', unread }),
+  };
+  return (
+    <Tabs.Navigator
+      tabBar={(bar) => <TabBar {...bar} />}
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenOptions={({ route }) => ({
+        title: t(route.name, { ns: 'tabs' }),
+        headerShown: route.name !== 'Search',
+        header: ({ options }) => (
+          <PageHeader
+            title={t(route.name, { ns: 'tabs' })}
+            icon={TAB_ICONS[route.name]}
+            action={options.headerRight?.({ canGoBack: false })}
+          />
+        ),
+      })}
+    >
+      {findTab(t)}
+      {workTab(t)}
+      <Tabs.Screen
+        name="Notifications"
+        component={NotificationsScreen}
+        options={{ ...badge, headerRight: () => unread > 0 && <MarkAllRead /> }}
+      />
+      <Tabs.Screen name="MyPage" component={MyPageScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Notice, PushData } from '@hitohi/core/entities/notice';
+import { formatMoment } from '@hitohi/core/wording/format';
+import { NOTICE_TYPE_LABELS } from '@hitohi/core/wording/labels';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { Row, Stack } from '../../components/Layout';
+import { NOTICE_LOOKS } from '../../components/noticeLooks';
+import { Text } from '../../components/Text';
+import { useLanguage } from '../../i18n/language';
+import { wordAge } from './wordAge';
+
+interface Props {
+  notice: Notice;
+  now: Date;
+  onOpen: (notice: PushData) => void;
+}
+
+export const NoticeRow = memo(function NoticeRow({ notice, now, onOpen }: Props): ReactElement {
+  const { id, type, jobId, title, body, createdAt } = notice;
+  const { t } = useTranslation('notifications');
+  const language = useLanguage();
+  const unread = notice.readAt === null;
+  // Bold type and an icon say nothing to a screen reader.
+  const spoken = new Set([
+    unread && t('unread'),
+    type !== 'other' && NOTICE_TYPE_LABELS[type][language],
+    title,
+    body,
+    formatMoment(createdAt, language),
+  ]);
+
+  return (
+    <Card
+      padding="row"
+      plain={!unread}
+      spoken={[...spoken].filter(Boolean).join(', ')}
+      onPress={() => onOpen({ noticeId: id, type, jobId })}
+    >
+      <Row align="start" gap="md">
+        <IconTile {...NOTICE_LOOKS[type]} />
+        <Stack grow gap="none">
+          <Row align="baseline">
+            <Text grow bold={unread}>
+              {title}
+            </Text>
+            <Text size="caption" ink="muted">
+              {wordAge(createdAt, now, language)}
+            </Text>
+          </Row>
+          <Text bold={unread} ink="muted">
+            {body}
+          </Text>
+        </Stack>
+      </Row>
+    </Card>
+  );
+});

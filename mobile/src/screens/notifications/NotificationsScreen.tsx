@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/Screen';
+import { ErrorState, LoadingState } from '../../components/States';
+import { useNotices } from '../../hooks/useNotices';
+import { NoticeList } from './NoticeList';
+
+export function NotificationsScreen(): ReactElement {
+  const { data, error, refetch } = useNotices();
+  return (
+    <Screen kind="tab" scrolls={false}>
+      {data && <NoticeList />}
+      {!data && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { SPACE } from '@hitohi/core/theme';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { BrandMark } from '../../components/BrandMark';
+import { Stack } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useOnline } from '../../hooks/useOnline';
+import { useSession } from '../../hooks/useSession';
+import { CodeForm } from './CodeForm';
+import { IdentifierForm } from './IdentifierForm';
+import { LanguageChips } from './LanguageChips';
+import { RegistrationButton, RegistrationRequired } from './Registration';
+import { useBackButton } from './useBackButton';
+import { useSignInSteps } from './useSignInSteps';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation('signIn');
+  const { expired } = useSession();
+  const online = useOnline();
+  const { step, sent, sendCode, verify, startOver } = useSignInSteps();
+  useBackButton(step !== 'identifier', startOver);
+
+  return (
+    <Screen kind="bare">
+      <Stack gap="md" style={styles.column}>
+        <Stack gap="md" style={styles.brand}>
+          <BrandMark />
+          <Text heading size="display">
+            Hitohi
+          </Text>
+          <Text ink="muted">{t('tagline')}</Text>
+        </Stack>
+        {expired && step === 'identifier' && <Banner tone="orange" message={t('expired')} />}
+        {!online && <Banner tone="slate" icon="cloud-offline-outline" message={t('offline')} />}
+        {step === 'identifier' && <IdentifierForm last={sent?.identifier} onSend={sendCode} />}
+        {step === 'code' && sent && (
+          <CodeForm sent={sent} onVerify={verify} onResend={sendCode} onChange={startOver} />
+        )}
+        {step === 'unregistered' && sent ? (
+          <RegistrationRequired identifier={sent.identifier} onChange={startOver} />
+        ) : (
+          <RegistrationButton kind="quiet" label={t('howToRegister')} />
+        )}
+      </Stack>
+      <LanguageChips />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.lg,
+  },
+  brand: { marginBottom: SPACE.xl },
+});

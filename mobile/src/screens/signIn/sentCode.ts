@@ -1,0 +1,13 @@
+import type { Output } from '@hitohi/core/contract/route';
+import type { WorkerApi } from '@hitohi/core/contract/worker';
+import { RESEND_AFTER_SECONDS } from '@hitohi/core/contract/worker/auth';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+
+export interface SentCode extends Output<WorkerApi['requestCode']> {
+  identifier: string;
+  sentAt: Date;
+}
+
+export function secondsUntilResend({ sentAt }: SentCode, now: Date): number {
+  return Math.max(0, RESEND_AFTER_SECONDS - Math.max(0, differenceInSeconds(now, sentAt)));
+}
