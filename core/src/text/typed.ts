@@ -22,19 +22,21 @@ export interface TypedTime {
   nextDay: boolean;
 }
 
-const TIME = /^(午前|午後)?(\d{1,2}?)(?:[:.時]?([0-5]\d)分?(?::00)?|時(半)?)?(?:([ap])\.?m\.?)?$/;
+const TIME =
+  /^(午前|午後)?(\d{1,2}?)(?::?([0-5]\d)(?::00)?|時(?:([0-5]?\d)分?|(半))?)?(?:([ap])\.?m\.?)?$/;
 
 /** `9:00`, `０９：００`, `900`, `9`, `9:00:00`, `9時30分`, `9時半`, `5:00 PM`, `午後5時` and `30:00`. */
 export function readTime(typed: string): TypedTime | null {
   const match = TIME.exec(compact(typed).toLowerCase());
   if (!match) return null;
 
-  const [, japaneseHalf, hourText, minuteText, halfPast, englishHalf] = match;
-  let hour = Number(hourText);
-  if (hour > (japaneseHalf || englishHalf ? 12 : 47)) return null;
-  if (japaneseHalf || englishHalf) {
-    hour = (hour % 12) + (japaneseHalf === '午後' || englishHalf === 'p' ? 12 : 0);
-  }
-  const minute = minuteText ?? (halfPast ? '30' : '00');
-  return { time: `${String(hour % 24).padStart(2, '0')}:${minute}`, nextDay: hour >= 24 };
+  const [, japaneseHalf, hourText, minuteText, japaneseMinute, halfPast, englishHalf] = match;
+  const half = japaneseHalf ?? englishHalf;
+  if (Number(hourText) > (half ? 12 : 47)) return null;
+
+  const afternoon = half === '午後' || half === 'p' ? 12 : 0;
+  const hour = half ? (Number(hourText) % 12) + afternoon : Number(hourText);
+  const minute = halfPast ? 30 : Number(minuteText ?? japaneseMinute ?? 0);
+  const time = [hour % 24, minute].map((part) => String(part).padStart(2, '0')).join(':');
+  return { time, nextDay: hour >= 24 };
 }
