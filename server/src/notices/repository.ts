@@ -1,9 +1,10 @@
-import { and, desc, eq, isNull, lt, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, or, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/connection';
 import { type NoticeRow, notices } from '../db/schema/notices';
 
 export interface NoticeRepository {
   find: (id: string) => Promise<NoticeRow | undefined>;
+  findMany: (ids: string[]) => Promise<NoticeRow[]>;
   /** Newest first, from just after `before`. */
   list: (workerId: string, limit: number, before?: NoticeRow) => Promise<NoticeRow[]>;
   countUnread: (workerId: string) => Promise<number>;
@@ -33,6 +34,7 @@ export function noticeRepository(db: Database): NoticeRepository {
       const [notice] = await db.select().from(notices).where(eq(notices.id, id));
       return notice;
     },
+    findMany: (ids) => db.select().from(notices).where(inArray(notices.id, ids)),
     list: (workerId, limit, before) =>
       db
         .select()
