@@ -27,9 +27,8 @@ export function unreadIn({ pages }: Pages): number {
   return pages[0]?.unread ?? 0;
 }
 
-export function withRead(inbox: Inbox, ids: readonly string[], readAt: string): Inbox {
-  const isNewlyRead = (notice: Notice): boolean =>
-    notice.readAt === null && ids.includes(notice.id);
+export function withRead(inbox: Inbox, id: string, readAt: string): Inbox {
+  const isNewlyRead = (notice: Notice): boolean => notice.readAt === null && notice.id === id;
   const unread = Math.max(0, unreadIn(inbox) - noticesIn(inbox).filter(isNewlyRead).length);
   const pages = inbox.pages.map((page) => ({
     ...page,
@@ -42,7 +41,7 @@ export function withRead(inbox: Inbox, ids: readonly string[], readAt: string): 
 /** Hearing of a notice again adds nothing, and never makes a read one unread. */
 export function withNotice(inbox: Inbox, notice: Notice): Inbox {
   if (noticesIn(inbox).some(({ id }) => id === notice.id)) {
-    return notice.readAt === null ? inbox : withRead(inbox, [notice.id], notice.readAt);
+    return notice.readAt === null ? inbox : withRead(inbox, notice.id, notice.readAt);
   }
 
   const [first, ...later] = inbox.pages;

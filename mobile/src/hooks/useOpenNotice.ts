@@ -23,7 +23,7 @@ export function useOpenNotice(): (notice: PushData) => void {
   const { queries, now } = useAppData();
   const showAsRead = useCallback(
     (id: string) =>
-      patchQueries<Inbox>(queries, [INBOX], (inbox) => withRead(inbox, [id], now().toISOString())),
+      patchQueries<Inbox>(queries, [INBOX], (inbox) => withRead(inbox, id, now().toISOString())),
     [queries, now],
   );
   const { mutate } = useSend(workerApi.readNotice, ({ notice }) => showAsRead(notice.id));

@@ -10,6 +10,7 @@ export const notifications = wording({
   older: { en: 'Older notices', ja: '以前のお知らせ' },
   justNow: { en: 'Now', ja: 'たった今' },
   minutesAgo: { en: '{{minutes}} min', ja: '{{minutes}}分前' },
+  onWeekday: { en: '{{weekday}}', ja: '{{weekday}}曜' },
 
   pushOffTitle: { en: 'Notifications are off', ja: '通知がオフになっています' },
   pushOff: {
