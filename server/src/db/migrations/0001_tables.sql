@@ -1,3 +1,9 @@
+CREATE TABLE `agency_settings` (
+	`id` varchar(36) NOT NULL,
+	`minimum_wage` int NOT NULL,
+	CONSTRAINT `agency_settings_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `applications` (
 	`id` varchar(36) NOT NULL,
 	`worker_id` varchar(36) NOT NULL,
@@ -18,6 +24,38 @@ CREATE TABLE `applications` (
 	`due_at` datetime(3),
 	`shift_start` datetime(3),
 	CONSTRAINT `applications_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `audit_log` (
+	`id` varchar(36) NOT NULL,
+	`at` datetime(3) NOT NULL,
+	`actor_id` varchar(36) NOT NULL,
+	`actor_name` varchar(100) NOT NULL,
+	`action` varchar(32) NOT NULL,
+	`subject` varchar(32) NOT NULL,
+	`subject_id` varchar(36) NOT NULL,
+	`parent_id` varchar(36),
+	`label` text NOT NULL,
+	`changes` mediumtext NOT NULL,
+	`reason` text,
+	CONSTRAINT `audit_log_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `coordinator_sessions` (
+	`id` char(64) NOT NULL,
+	`coordinator_id` varchar(36) NOT NULL,
+	`expires_at` datetime(3) NOT NULL,
+	CONSTRAINT `coordinator_sessions_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `coordinators` (
+	`id` varchar(36) NOT NULL,
+	`name` varchar(100) NOT NULL,
+	`email` varchar(254) NOT NULL,
+	`role` enum('coordinator','administrator') NOT NULL,
+	`removed_at` datetime(3),
+	CONSTRAINT `coordinators_id` PRIMARY KEY(`id`),
+	CONSTRAINT `coordinators_email` UNIQUE(`email`)
 );
 --> statement-breakpoint
 CREATE TABLE `idempotency_keys` (
@@ -176,6 +214,7 @@ CREATE TABLE `workers` (
 --> statement-breakpoint
 ALTER TABLE `applications` ADD CONSTRAINT `applications_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `applications` ADD CONSTRAINT `applications_job_id_job_postings_id_fk` FOREIGN KEY (`job_id`) REFERENCES `job_postings`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `coordinator_sessions` ADD CONSTRAINT `coordinator_sessions_coordinator_id_coordinators_id_fk` FOREIGN KEY (`coordinator_id`) REFERENCES `coordinators`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `job_alerts` ADD CONSTRAINT `job_alerts_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `notices` ADD CONSTRAINT `notices_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `pay_requests` ADD CONSTRAINT `pay_requests_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -186,6 +225,9 @@ CREATE INDEX `applications_worker` ON `applications` (`worker_id`,`shift_start`)
 CREATE INDEX `applications_job` ON `applications` (`job_id`,`worker_id`);--> statement-breakpoint
 CREATE INDEX `applications_status_start` ON `applications` (`status`,`shift_start`);--> statement-breakpoint
 CREATE INDEX `applications_due` ON `applications` (`due_at`);--> statement-breakpoint
+CREATE INDEX `audit_log_subject` ON `audit_log` (`subject`,`id`);--> statement-breakpoint
+CREATE INDEX `audit_log_record` ON `audit_log` (`subject_id`);--> statement-breakpoint
+CREATE INDEX `audit_log_parent` ON `audit_log` (`parent_id`);--> statement-breakpoint
 CREATE INDEX `idempotency_keys_created` ON `idempotency_keys` (`created_at`);--> statement-breakpoint
 CREATE INDEX `job_postings_start` ON `job_postings` (`work_date`,`start_time`);--> statement-breakpoint
 CREATE INDEX `job_postings_status_start` ON `job_postings` (`status`,`work_date`,`start_time`);--> statement-breakpoint
