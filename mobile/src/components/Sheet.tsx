@@ -32,7 +32,11 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
           </Text>
           <IconButton icon="close" label={t('close')} onPress={onClose} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.part}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.part}
+        >
           {children}
         </ScrollView>
         {Boolean(footer) && <Stack style={styles.part}>{footer}</Stack>}

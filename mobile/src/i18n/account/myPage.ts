@@ -29,6 +29,11 @@ export const myPage = wording({
   help: { en: 'Help', ja: 'サポート' },
   callAgency: { en: 'Call agency', ja: '派遣会社に電話' },
   credits: { en: 'Data credits', ja: 'データの出典' },
+  aboutCredits: {
+    en: 'Place search runs on this phone, from a list that is built from these sources.',
+    ja: '場所の検索は、次のデータをもとに作成した一覧を使って端末内で行っています。',
+  },
+  openSource: { en: 'Open website', ja: 'ウェブサイトを開く' },
   signOut: { en: 'Sign out', ja: 'ログアウト' },
   signOutTitle: { en: 'Sign out?', ja: 'ログアウトしますか？' },
   signOutMessage: {
