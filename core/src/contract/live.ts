@@ -15,6 +15,12 @@ export const HEARTBEAT_MS = 15_000;
 /** The close code for a token that is not, or no longer, signed in. */
 export const CLOSE_SIGNED_OUT = 4401;
 
+// After any other close, a client connects again. The reason beside the code says what was wrong.
+export const CLOSE_BAD_MESSAGE = 4400;
+export const CLOSE_NO_HELLO = 4408;
+export const CLOSE_TOO_MANY_MESSAGES = 4429;
+export const CLOSE_UNAVAILABLE = 4503;
+
 /** What a client is looking at: an area, one job, or both. Each watch replaces the one before. */
 export const Watch = v.object({
   lat: v.optional(areaFields.lat),

@@ -21,6 +21,7 @@ export interface JobFilters {
 export interface JobSearch extends Area, DateRange, JobFilters {}
 
 type Searchable = JobSummary & Partial<Pick<JobPosting, 'description'>>;
+type Scheduled = Pick<JobSummary, 'workDate' | 'startTime' | 'id'>;
 export type WithDistance<Job> = Job & { distanceKm: number };
 
 /** The first date and the 14 after it. */
@@ -72,7 +73,7 @@ export function suitsCategoryAndWage(
 }
 
 /** The order of postings at the same distance: by start, then by id. */
-export function bySoonest(first: JobSummary, second: JobSummary): number {
+export function bySoonest(first: Scheduled, second: Scheduled): number {
   for (const key of ['workDate', 'startTime', 'id'] as const) {
     if (first[key] !== second[key]) return first[key] < second[key] ? -1 : 1;
   }

@@ -19,9 +19,13 @@ export interface ApplicationFilter {
   reportedSince?: string;
 }
 
+export type Applicant = Pick<ApplicationRow, 'id' | 'workerId' | 'jobId'>;
+
 export interface ApplicationRepository {
   /** By the start of the shift, then oldest first. Postings that hold nonsense are left out. */
   list: (filter: ApplicationFilter) => Promise<ApplicationRecord[]>;
+  /** Every application to these postings, whatever its status. */
+  listApplicants: (jobIds: string[]) => Promise<Applicant[]>;
   findRow: (id: string) => Promise<ApplicationRow | undefined>;
   /** Locks a posting's applications, or one of them. Lock the posting first. */
   lock: (jobId: string, id?: string) => Promise<void>;
@@ -86,6 +90,11 @@ export function applicationRepository(db: Database): ApplicationRepository {
           steps: stepsOf[application.id] ?? [],
         }));
     },
+    listApplicants: (jobIds) =>
+      db
+        .select({ id: applications.id, workerId: applications.workerId, jobId: applications.jobId })
+        .from(applications)
+        .where(inArray(applications.jobId, jobIds)),
     async findRow(id) {
       const [row] = await db.select().from(applications).where(eq(applications.id, id));
       return row;

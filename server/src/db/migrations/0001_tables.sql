@@ -41,6 +41,31 @@ CREATE TABLE `audit_log` (
 	CONSTRAINT `audit_log_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `change_log` (
+	`id` bigint AUTO_INCREMENT NOT NULL,
+	`seq` bigint,
+	`kind` enum('job','application','notice','worker','pay_request','session') NOT NULL,
+	`row_id` varchar(64) NOT NULL,
+	`worker_id` varchar(36),
+	`created_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
+	CONSTRAINT `change_log_id` PRIMARY KEY(`id`),
+	CONSTRAINT `change_log_seq` UNIQUE(`seq`)
+);
+--> statement-breakpoint
+CREATE TABLE `change_marks` (
+	`name` enum('stamped','settled') NOT NULL,
+	`seq` bigint NOT NULL,
+	CONSTRAINT `change_marks_name` PRIMARY KEY(`name`)
+);
+--> statement-breakpoint
+CREATE TABLE `postponed_settlements` (
+	`kind` enum('job','application','pay_request') NOT NULL,
+	`id` varchar(36) NOT NULL,
+	`tries` int NOT NULL,
+	`retry_at` datetime(3) NOT NULL,
+	CONSTRAINT `postponed_settlements_kind_id_pk` PRIMARY KEY(`kind`,`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `coordinator_sessions` (
 	`id` char(64) NOT NULL,
 	`coordinator_id` varchar(36) NOT NULL,
@@ -78,6 +103,13 @@ CREATE TABLE `job_alerts` (
 	`min_wage` int NOT NULL,
 	`created_at` datetime(3) NOT NULL,
 	CONSTRAINT `job_alerts_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `job_openings` (
+	`id` bigint AUTO_INCREMENT NOT NULL,
+	`job_id` varchar(36) NOT NULL,
+	`created_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
+	CONSTRAINT `job_openings_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
 CREATE TABLE `job_postings` (
@@ -229,6 +261,7 @@ CREATE INDEX `audit_log_subject` ON `audit_log` (`subject`,`id`);--> statement-b
 CREATE INDEX `audit_log_record` ON `audit_log` (`subject_id`);--> statement-breakpoint
 CREATE INDEX `audit_log_parent` ON `audit_log` (`parent_id`);--> statement-breakpoint
 CREATE INDEX `idempotency_keys_created` ON `idempotency_keys` (`created_at`);--> statement-breakpoint
+CREATE INDEX `job_alerts_place` ON `job_alerts` (`lat`,`lng`);--> statement-breakpoint
 CREATE INDEX `job_postings_start` ON `job_postings` (`work_date`,`start_time`);--> statement-breakpoint
 CREATE INDEX `job_postings_status_start` ON `job_postings` (`status`,`work_date`,`start_time`);--> statement-breakpoint
 CREATE INDEX `notices_worker` ON `notices` (`worker_id`,`created_at`);--> statement-breakpoint

@@ -1,0 +1,65 @@
+import { type JobPosting, JobSummary } from '@hitohi/core/entities/job';
+import { applicationsCloseAt } from '@hitohi/core/rules/posting';
+import {
+  hasEveryWord,
+  type JobSearch,
+  searchableText,
+  suitsCategoryAndWage,
+} from '@hitohi/core/rules/search';
+import { foldedWords } from '@hitohi/core/text/fold';
+import { isWithin } from '@hitohi/core/time/dates';
+import * as v from 'valibot';
+
+type Compared = 'id' | 'workDate' | 'startTime' | 'category' | 'hourlyWage';
+
+/** An open posting, with all that a search needs of it worked out beforehand. */
+export interface Listing extends Pick<JobSummary, Compared> {
+  closesAt: number;
+  text: string;
+  /**
+   * The summary's JSON without its closing brace, a character for each UTF-8 byte. Encoding costs
+   * more than searching, and this form is copied into an answer as it is.
+   */
+  encoded: string;
+}
+
+export interface Hit {
+  listing: Listing;
+  distanceKm: number;
+}
+
+export interface Findings {
+  hits: Hit[];
+  truncated: boolean;
+}
+
+export function toListing(job: JobPosting): Listing {
+  const summary = JSON.stringify(v.parse(JobSummary, job));
+  return {
+    id: job.id,
+    workDate: job.workDate,
+    startTime: job.startTime,
+    category: job.category,
+    hourlyWage: job.hourlyWage,
+    closesAt: applicationsCloseAt(job).getTime(),
+    text: searchableText(job),
+    encoded: Buffer.from(summary.slice(0, -1)).toString('latin1'),
+  };
+}
+
+/** Every condition of a search but its area. */
+export function filterOf(search: JobSearch, now: Date): (listing: Listing) => boolean {
+  const words = foldedWords(search.q);
+  const time = now.getTime();
+  return (listing) =>
+    suitsCategoryAndWage(listing, search) &&
+    isWithin(listing.workDate, search) &&
+    time < listing.closesAt &&
+    hasEveryWord(listing.text, words);
+}
+
+/** The body of the answer to a search. */
+export function encodeFindings({ hits, truncated }: Findings): Buffer {
+  const jobs = hits.map((hit) => `${hit.listing.encoded},"distanceKm":${hit.distanceKm}}`);
+  return Buffer.from(`{"jobs":[${jobs.join(',')}],"truncated":${truncated}}`, 'latin1');
+}
