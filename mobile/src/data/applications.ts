@@ -2,6 +2,7 @@ import type { Call } from '@hitohi/core/client/call';
 import type { LiveConnection } from '@hitohi/core/client/live';
 import { workerApi } from '@hitohi/core/contract/worker';
 import { Application } from '@hitohi/core/entities/application';
+import { bySoonest } from '@hitohi/core/rules/search';
 import { monthOf, plusMonths } from '@hitohi/core/time/dates';
 import { japanDate } from '@hitohi/core/time/japan';
 import type { QueryClient } from '@tanstack/react-query';
@@ -27,6 +28,18 @@ export function applicationsQuery(
     const reply = await call(workerApi.listApplications, { from: firstKeptDate(now()) });
     return reply.applications;
   });
+}
+
+/** One application for each job, in the order of the shifts. Applying again hides a withdrawal. */
+export function latestPerJob(applications: readonly Application[]): Application[] {
+  const rank = ({ status, createdAt }: Application): string =>
+    `${Number(status !== 'withdrawn')}${createdAt}`;
+  const latest = new Map<string, Application>();
+  for (const application of applications) {
+    const held = latest.get(application.jobId);
+    if (!held || rank(application) >= rank(held)) latest.set(application.jobId, application);
+  }
+  return [...latest.values()].sort((first, second) => bySoonest(first.job, second.job));
 }
 
 export function keepApplication(queries: QueryClient, application: Application): void {

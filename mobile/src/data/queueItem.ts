@@ -3,11 +3,11 @@ import { Step, WorkedTimes } from '@hitohi/core/entities/report';
 import { arrivalOf } from '@hitohi/core/rules/steps';
 import * as v from 'valibot';
 
-const QueueEntry = v.union([
-  v.omit(Step, ['at']),
-  v.object({ ...WorkedTimes.entries, comment: v.nullable(v.string()) }),
-]);
+const ReportEntry = v.object({ ...WorkedTimes.entries, comment: v.nullable(v.string()) });
+export type ReportEntry = v.InferOutput<typeof ReportEntry>;
+
 /** A tap, or a work report. */
+const QueueEntry = v.union([v.omit(Step, ['at']), ReportEntry]);
 export type QueueEntry = v.InferOutput<typeof QueueEntry>;
 
 export const QueueItem = v.object({
@@ -52,4 +52,15 @@ export function withQueued(application: Application, items: readonly QueueItem[]
   return items
     .filter(({ applicationId, refusal }) => applicationId === application.id && refusal === null)
     .reduce(withItem, application);
+}
+
+/** A report that the server would not take. It stays, as typed, until another replaces it. */
+export function refusedReport(
+  applicationId: string,
+  items: readonly QueueItem[],
+): (QueueItem & { entry: ReportEntry }) | undefined {
+  return items
+    .filter((item) => item.applicationId === applicationId && item.refusal !== null)
+    .flatMap(({ entry, ...item }) => ('step' in entry ? [] : [{ ...item, entry }]))
+    .at(-1);
 }

@@ -4,7 +4,7 @@ import { CallFailure } from '@hitohi/core/client/failure';
 import { workerApi } from '@hitohi/core/contract/worker';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DataParts } from './parts';
-import { type QueueEntry, QueueItem } from './queueItem';
+import { type QueueEntry, QueueItem, refusedReport } from './queueItem';
 import type { Shelf } from './storage';
 
 export interface ReportQueue {
@@ -97,6 +97,8 @@ export function createReportQueue(
       store.setState({ items: [...items(), item] });
       writing = Promise.all([writing, save(item)]);
       await writing;
+      const replaced = 'step' in entry ? undefined : refusedReport(applicationId, items());
+      if (replaced) await remove(replaced.id);
       void flush();
     },
     stop() {

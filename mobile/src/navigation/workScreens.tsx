@@ -1,6 +1,41 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { EarningsScreen } from '../screens/earnings/EarningsScreen';
+import { MyJobScreen } from '../screens/myJob/MyJobScreen';
+import { WeeklyPayScreen } from '../screens/weeklyPay/WeeklyPayScreen';
+import { WorkReportScreen } from '../screens/workReport/WorkReportScreen';
+import { Pages, Tabs } from './navigators';
 
-export const workTab: (t: TFunction) => ReactElement = () => <></>;
+export const workTab: (t: TFunction) => ReactElement = () => (
+  <Tabs.Screen name="Calendar" component={CalendarScreen} />
+);
 
-export const workScreens: (t: TFunction) => ReactElement = () => <></>;
+export function workScreens(t: TFunction): ReactElement {
+  return (
+    <Pages.Group>
+      <Pages.Screen
+        name="MyJob"
+        component={MyJobScreen}
+        getId={({ params }) => params.jobId}
+        options={{ title: t('title', { ns: 'myJob' }) }}
+      />
+      <Pages.Screen
+        name="WorkReport"
+        component={WorkReportScreen}
+        getId={({ params }) => params.jobId}
+        options={{ title: t('title', { ns: 'workReport' }) }}
+      />
+      <Pages.Screen
+        name="WeeklyPay"
+        component={WeeklyPayScreen}
+        options={{ title: t('title', { ns: 'weeklyPay' }) }}
+      />
+      <Pages.Screen
+        name="Earnings"
+        component={EarningsScreen}
+        options={{ title: t('title', { ns: 'earnings' }) }}
+      />
+    </Pages.Group>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  detail?: string | null;
+  amount: string;
+  /** A badge after the amount. */
+  children?: ReactNode;
+}
+
+/** One line of a statement: what it is for on the left, and its figure on the right. */
+export function AmountRow({ label, detail, amount, children }: Props): ReactElement {
+  return (
+    <Row accessible>
+      <Stack grow gap="none">
+        <Text>{label}</Text>
+        {Boolean(detail) && (
+          <Text size="caption" ink="muted">
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      <Text bold>{amount}</Text>
+      {children}
+    </Row>
+  );
+}

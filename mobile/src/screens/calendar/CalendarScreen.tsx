@@ -1,0 +1,57 @@
+import type { Application } from '@hitohi/core/entities/application';
+import { dayMarkOf } from '@hitohi/core/rules/calendar';
+import { isWithin } from '@hitohi/core/time/dates';
+import { japanDate } from '@hitohi/core/time/japan';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { MonthGrid } from '../../components/MonthGrid';
+import { Screen } from '../../components/Screen';
+import { EmptyState, ErrorState, LoadingState } from '../../components/States';
+import { useCalendar } from '../../hooks/useCalendar';
+import { useNow } from '../../hooks/useNow';
+import type { TabProps } from '../../navigation/params';
+import { Attention } from './Attention';
+import { DayJobs } from './DayJobs';
+import { HoursLeft } from './HoursLeft';
+import { Legend } from './Legend';
+
+export function CalendarScreen({ navigation }: TabProps<'Calendar'>): ReactElement {
+  const { t } = useTranslation('calendar');
+  const now = useNow();
+  const today = japanDate(now);
+  const { month, day, applications, showMonth, showDay } = useCalendar(today);
+  const { data, error, refetch } = applications;
+
+  const jobsOn = (date: string): Application[] =>
+    data?.filter(({ job }) => job.workDate === date) ?? [];
+  const openJob = (jobId: string): void => navigation.navigate('MyJob', { jobId });
+  const hasJobs = data?.some(({ job }) => isWithin(job.workDate, month));
+
+  return (
+    <Screen kind="tab" onRefresh={refetch}>
+      <Attention now={now} onOpen={openJob} />
+      <MonthGrid
+        month={month.from}
+        today={today}
+        selected={{ from: day, to: day }}
+        marksOn={(date) => jobsOn(date).flatMap((application) => dayMarkOf(application, now) ?? [])}
+        onMonthChange={showMonth}
+        onSelect={showDay}
+      />
+      <Legend />
+      {!data && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+      {hasJobs && <DayJobs day={day} applications={jobsOn(day)} now={now} onOpen={openJob} />}
+      {hasJobs === false && (
+        <EmptyState icon="calendar-outline" message={t('emptyMonth')}>
+          <Button
+            kind="secondary"
+            label={t('findJobs')}
+            onPress={() => navigation.navigate('Search')}
+          />
+        </EmptyState>
+      )}
+      {data && <HoursLeft day={day} applications={data} />}
+    </Screen>
+  );
+}

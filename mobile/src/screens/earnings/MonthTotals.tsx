@@ -1,0 +1,39 @@
+import type { PayRequest } from '@hitohi/core/entities/pay';
+import { advancesPaid, type Earnings } from '@hitohi/core/rules/earnings';
+import type { DateRange } from '@hitohi/core/time/dates';
+import { formatYen } from '@hitohi/core/wording/format';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AmountRow } from '../../components/AmountRow';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { PayChart } from './PayChart';
+import { WorkTotals } from './WorkTotals';
+
+interface Props {
+  month: DateRange;
+  earnings: Earnings;
+  /** Undefined until they have loaded. */
+  requests: readonly PayRequest[] | undefined;
+}
+
+export function MonthTotals({ month, earnings: { shifts, total }, requests }: Props): ReactElement {
+  const { t } = useTranslation('earnings');
+  return (
+    <Card>
+      <WorkTotals
+        minutes={total.minutes}
+        label={t('shifts', { count: shifts.length })}
+        earned={total}
+      />
+      <PayChart month={month} shifts={shifts} />
+      <AmountRow label={t('allowance')} amount={formatYen(total.allowance)} />
+      {requests && (
+        <AmountRow label={t('advancesPaid')} amount={formatYen(advancesPaid(requests))} />
+      )}
+      <Text size="caption" ink="muted">
+        {t('beforeDeductions')}
+      </Text>
+    </Card>
+  );
+}

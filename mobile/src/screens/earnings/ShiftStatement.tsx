@@ -1,0 +1,93 @@
+import type { WorkedTimes, WorkReport } from '@hitohi/core/entities/report';
+import type { ShiftEarnings } from '@hitohi/core/rules/earnings';
+import { sameTimes, workedMinutes } from '@hitohi/core/rules/report';
+import { japanTime } from '@hitohi/core/time/japan';
+import { formatDuration, formatHours, formatYen } from '@hitohi/core/wording/format';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AmountRow } from '../../components/AmountRow';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Divider, Row, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useLanguage } from '../../i18n/language';
+
+const REVIEW_TONES = { waiting: 'slate', approved: 'emerald', amended: 'orange' } as const;
+
+function reviewOf(report: WorkReport): keyof typeof REVIEW_TONES {
+  if (!report.approval) return 'waiting';
+  return sameTimes(report, report.approval) ? 'approved' : 'amended';
+}
+
+function TimesRow({ label, times }: { label: string; times: WorkedTimes }): ReactElement {
+  const { t } = useTranslation('earnings');
+  const language = useLanguage();
+  const hours = formatHours(
+    { startTime: japanTime(times.actualStart), endTime: japanTime(times.actualEnd) },
+    language,
+  );
+  return (
+    <AmountRow
+      label={label}
+      detail={t('times', { hours, minutes: times.breakMinutes })}
+      amount={formatDuration(workedMinutes(times), language)}
+    />
+  );
+}
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  shift: ShiftEarnings;
+  onPress?: () => void;
+}
+
+/** What was reported for a shift, what the agency approved, and what it comes to. */
+export function ShiftStatement({ title, subtitle, shift, onPress }: Props): ReactElement {
+  const { t } = useTranslation('earnings');
+  const { report, earned } = shift;
+  const review = reviewOf(report);
+  const reason = report.approval?.reason ?? null;
+  return (
+    <Card gap="sm" onPress={onPress}>
+      <Row align="start">
+        <Stack grow gap="none">
+          <Text bold>{title}</Text>
+          {subtitle !== undefined && (
+            <Text size="caption" ink="muted">
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        <Badge label={t(review)} tone={REVIEW_TONES[review]} />
+      </Row>
+      <TimesRow label={t('reported')} times={report} />
+      {report.approval && <TimesRow label={t('approved')} times={report.approval} />}
+      {reason !== null && (
+        <Text size="caption" ink="orange">
+          {t('amendedBecause', { reason })}
+        </Text>
+      )}
+      <Divider />
+      {!earned && (
+        <Text size="caption" ink="muted">
+          {t('underReview')}
+        </Text>
+      )}
+      {earned && (
+        <AmountRow
+          label={t('estimatedPay')}
+          detail={
+            earned.waitingPay > 0
+              ? t('onceApproved', { amount: formatYen(earned.waitingPay) })
+              : null
+          }
+          amount={formatYen(earned.pay)}
+        />
+      )}
+      {earned && earned.allowance > 0 && (
+        <AmountRow label={t('allowance')} amount={formatYen(earned.allowance)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import { CONTACT_AGENCY_TO_CANCEL } from '@hitohi/core/rules/apply';
+import { standingOf } from '@hitohi/core/rules/standing';
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useApplicationTo } from '../../hooks/useApplications';
+import { useNow } from '../../hooks/useNow';
+import { useReadJobNotices } from '../../hooks/useReadJobNotices';
+import { useLanguage } from '../../i18n/language';
+import type { ScreenProps } from '../../navigation/params';
+import { Decision } from './Decision';
+import { HoursAndPay } from './HoursAndPay';
+import { JobHeading } from './JobHeading';
+import { JobTerms } from './JobTerms';
+import { NoApplication } from './NoApplication';
+import { OnTheWay } from './OnTheWay';
+import { PostingLink } from './PostingLink';
+import { PreWork } from './PreWork';
+import { StepButtons } from './StepButtons';
+import { TermChanges } from './TermChanges';
+import { Timeline } from './Timeline';
+
+export function MyJobScreen({ navigation, route }: ScreenProps<'MyJob'>): ReactElement {
+  const { jobId } = route.params;
+  const language = useLanguage();
+  const now = useNow();
+  const loading = useApplicationTo(jobId);
+  useReadJobNotices(jobId);
+
+  const application = loading.data;
+  if (!application) return <NoApplication jobId={jobId} loading={loading} />;
+
+  const isHired = application.status === 'hired';
+  const openReport = (): void => navigation.navigate('WorkReport', { jobId });
+  const footer = isHired && !application.report?.approval && (
+    <StepButtons application={application} now={now} onReport={openReport} />
+  );
+  return (
+    <Screen onRefresh={loading.refetch} footer={footer}>
+      <JobHeading application={application} now={now} />
+      <Decision application={application} now={now} />
+      <TermChanges application={application} />
+      {isHired && <OnTheWay application={application} now={now} />}
+      {isHired && !application.report && <PreWork application={application} />}
+      <Timeline application={application} now={now} onReport={openReport} />
+      <HoursAndPay application={application} />
+      <JobTerms application={application} />
+      {isHired && application.report && <PreWork application={application} />}
+      {standingOf(application, now) === 'hired' && (
+        <Text size="caption" ink="muted">
+          {CONTACT_AGENCY_TO_CANCEL.message[language]}
+        </Text>
+      )}
+      {!isHired && <PostingLink jobId={jobId} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { meetingInstant } from '@hitohi/core/rules/shift';
+import { japanTime } from '@hitohi/core/time/japan';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { FactRow } from '../../components/FactRow';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { showProblem } from '../../components/Toasts';
+import { useDevice } from '../../device/context';
+import { useAgency } from '../../hooks/useAgency';
+import { useLinks } from '../../hooks/useLinks';
+import type { JobProps } from './props';
+
+export function PreWork({ application: { job, preWorkDetails } }: JobProps): ReactElement {
+  const { t } = useTranslation('myJob');
+  const { links } = useDevice();
+  const agency = useAgency().data;
+  const { call } = useLinks();
+  const showWay = async (): Promise<void> => {
+    if (!(await links.openDirections({ lat: job.lat, lng: job.lng }))) showProblem(t('noMapApp'));
+  };
+
+  return (
+    <Card title={t('preWork')}>
+      <FactRow
+        icon="flag-outline"
+        label={t('meetAt', { time: japanTime(meetingInstant(job)) })}
+        value={job.meetingPoint || job.siteName}
+      />
+      <FactRow icon="location-outline" label={job.siteName} value={job.address} />
+      <FactRow
+        icon="person-outline"
+        label={t('siteContact')}
+        value={[job.siteContact, job.sitePhone].filter(Boolean).join('\n')}
+        trailing={
+          job.sitePhone !== '' && (
+            <Chip icon="call-outline" label={t('callSite')} onPress={() => call(job.sitePhone)} />
+          )
+        }
+      />
+      {preWorkDetails ? (
+        <Text selectable>{preWorkDetails}</Text>
+      ) : (
+        <Text size="caption" ink="muted">
+          {t('noPreWork')}
+        </Text>
+      )}
+      <Row align="stretch">
+        <Button
+          grow
+          kind="secondary"
+          icon="navigate-outline"
+          label={t('directions')}
+          onPress={() => void showWay()}
+        />
+        {agency && (
+          <Button
+            grow
+            kind="secondary"
+            icon="call-outline"
+            label={t('callAgency')}
+            onPress={() => call(agency.phone)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

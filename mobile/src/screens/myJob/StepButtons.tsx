@@ -1,0 +1,76 @@
+import { arrivalOpensAt, objectToFinishing, objectToStep } from '@hitohi/core/rules/steps';
+import { japanDate, japanTime } from '@hitohi/core/time/japan';
+import { formatDate } from '@hitohi/core/wording/format';
+import { STEP_LABELS } from '@hitohi/core/wording/labels';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useReportQueue } from '../../hooks/useReportQueue';
+import { useLanguage } from '../../i18n/language';
+import type { JobNowProps, ReportingProps } from './props';
+
+const TAPS = ['arrived', 'break_start', 'break_end'] as const;
+
+/** Says when the next button that is waiting for the clock can be tapped. */
+function NextOpening({ application, now }: JobNowProps): ReactElement | null {
+  const { t } = useTranslation('myJob');
+  const language = useLanguage();
+  if (!objectToFinishing(application, now)) return null;
+
+  const arrival = arrivalOpensAt(application.job);
+  const date = japanDate(arrival);
+  const arrivalOpens = t(date === japanDate(now) ? 'arrivalOpens' : 'arrivalOpensOn', {
+    time: japanTime(arrival),
+    date: formatDate(date, language),
+  });
+  return (
+    <Text size="caption" ink="muted" align="center">
+      {now < arrival ? arrivalOpens : t('finishOpens', { time: application.job.startTime })}
+    </Text>
+  );
+}
+
+export function StepButtons({ application, now, onReport }: ReportingProps): ReactElement {
+  const { t } = useTranslation('myJob');
+  const language = useLanguage();
+  const { add } = useReportQueue();
+  if (application.report) {
+    return (
+      <Button
+        kind="secondary"
+        icon="create-outline"
+        label={t('correctReport')}
+        onPress={onReport}
+      />
+    );
+  }
+
+  const open = TAPS.filter((step) => !objectToStep(application, step, now));
+  // A break is optional, so starting one is never the main action.
+  const main = open.find((step) => step !== 'break_start');
+  return (
+    <>
+      <NextOpening application={application} now={now} />
+      <Row align="stretch">
+        {TAPS.map((step) => (
+          <Button
+            key={step}
+            grow
+            kind={step === main ? 'primary' : 'secondary'}
+            label={STEP_LABELS[step][language]}
+            disabled={!open.includes(step)}
+            onPress={() => void add(application.id, { step, minutes: null })}
+          />
+        ))}
+      </Row>
+      <Button
+        kind={main ? 'secondary' : 'primary'}
+        label={t('finished')}
+        disabled={objectToFinishing(application, now) !== null}
+        onPress={onReport}
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { EmptyState, ErrorState, FailureBanner, LoadingState } from '../../components/States';
+import { useOnline } from '../../hooks/useOnline';
+import { useWeeklyPay } from '../../hooks/useWeeklyPay';
+import { LimitCard } from './LimitCard';
+import { PayRequests } from './PayRequests';
+import { RequestForm } from './RequestForm';
+import { WeekShifts } from './WeekShifts';
+
+export function WeeklyPayScreen(): ReactElement {
+  const { t } = useTranslation('weeklyPay');
+  const online = useOnline();
+  const { data: pay, error, refetch } = useWeeklyPay();
+
+  if (!pay) {
+    return (
+      <Screen>
+        {!online && <EmptyState icon="cloud-offline-outline" message={t('needsConnection')} />}
+        {online && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+      </Screen>
+    );
+  }
+  return (
+    <Screen onRefresh={refetch}>
+      {online && <FailureBanner error={error} onRetry={refetch} />}
+      {pay.eligible && <LimitCard pay={pay} />}
+      <RequestForm pay={pay} onRequested={refetch} />
+      {pay.eligible && <WeekShifts shifts={pay.shifts} />}
+      <PayRequests title={t('history')} requests={pay.requests} />
+    </Screen>
+  );
+}
