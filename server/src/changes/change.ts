@@ -1,14 +1,7 @@
 import { uniq } from 'es-toolkit';
 
-/** A step or a work report counts as a change to its application. A session changes by ending. */
-export const CHANGE_KINDS = [
-  'job',
-  'application',
-  'notice',
-  'worker',
-  'pay_request',
-  'session',
-] as const;
+/** A step or a work report counts as a change to its application, and an ended session to its worker. */
+export const CHANGE_KINDS = ['job', 'application', 'notice', 'worker', 'pay_request'] as const;
 export type ChangeKind = (typeof CHANGE_KINDS)[number];
 
 /** A row was inserted, updated or deleted. Whoever cares reads it as it is now. */

@@ -1,12 +1,13 @@
-import type { FastifyBaseLogger } from 'fastify';
+import { announceIfTime } from '../alerts/announcer';
+import { type Loop, startLoop } from '../background/loop';
 import { connect } from '../db/connection';
 import type { LiveHub } from '../live/hub';
+import type { Log } from '../log';
 import type { JobIndex } from '../search/jobIndex';
 import { createMysqlStore } from '../store/mysqlStore';
 import type { Clock } from '../store/store';
-import { pruneLog } from './log';
-import { type Chore, repeat } from './repeat';
-import { createSettler } from './settler';
+import { pruneLog } from './changeLog';
+import { settleChanged, settleDue, settlePostponed } from './settler';
 import { createTail, type Subscriber } from './tail';
 
 const POLL_MS = 40;
@@ -22,7 +23,7 @@ interface FeedParts {
   clock: Clock;
   index: JobIndex;
   hub: LiveHub;
-  log: FastifyBaseLogger;
+  log: Log;
 }
 
 /** Follows the database, and does all that follows from a change in it. */
@@ -43,11 +44,9 @@ export function createChangeFeed({ databaseUrl, clock, index, hub, log }: FeedPa
   // A pool of its own, so that requests queueing for one busy posting cannot hold up the feed.
   const db = connect(databaseUrl, LOCK_WAIT_SECONDS);
   const store = createMysqlStore(db, clock);
-  const stopping = new AbortController();
   const subscribers = new Set<Subscriber>();
   const tail = createTail({ store, index, hub, subscribers, log });
-  const settler = createSettler(store, stopping.signal, log);
-  let running: Promise<void>[] = [];
+  let loops: Loop[] = [];
   let advancedAt = -Infinity;
   let caughtUpAt = performance.now();
 
@@ -63,27 +62,33 @@ export function createChangeFeed({ databaseUrl, clock, index, hub, log }: FeedPa
     }
   }
 
-  function prune(): Promise<boolean> {
-    index.sweep(clock());
-    return pruneLog(db, LOG_KEPT_SECONDS);
+  function startLoops(): Loop[] {
+    const settling = (name: string, everyMs: number, step: typeof settleDue): Loop =>
+      startLoop({ name, everyMs, log }, (stopping) => step({ store, log, stopping }));
+    const changedRows = settling('settling changed rows', 1000, settleChanged);
+    subscribers.add({ onChanges: changedRows.wake, onReload: changedRows.wake });
+    return [
+      startLoop({ name: 'following changes', everyMs: POLL_MS, log }, follow),
+      changedRows,
+      settling('settling due applications', 1000, settleDue),
+      settling('settling postponed rows', 1000, settlePostponed),
+      startLoop({ name: 'announcing openings', everyMs: 500, log }, () => announceIfTime(store)),
+      startLoop({ name: 'pruning changes', everyMs: 60_000, log }, () =>
+        pruneLog(db, LOG_KEPT_SECONDS),
+      ),
+      startLoop({ name: 'sweeping the index', everyMs: 600_000, log }, () =>
+        Promise.resolve(index.sweep(clock())),
+      ),
+    ];
   }
-
-  const chores: Chore[] = [
-    { name: 'following changes', pauseMs: POLL_MS, run: follow },
-    { name: 'settling changed rows', pauseMs: 100, run: settler.settleChanged },
-    { name: 'settling due applications', pauseMs: 1000, run: settler.settleDue },
-    { name: 'settling postponed rows', pauseMs: 1000, run: settler.settlePostponed },
-    { name: 'pruning the change log', pauseMs: 60_000, run: prune },
-  ];
 
   return {
     async start() {
       while (await follow());
-      running = chores.map((chore) => repeat(chore, stopping.signal, log));
+      loops = startLoops();
     },
     async stop() {
-      stopping.abort();
-      await Promise.all(running);
+      await Promise.all(loops.map((loop) => loop.stop()));
       await db.$client.end();
     },
     isHealthy: () => tail.position() !== null && secondsSince(advancedAt) < STALE_AFTER_SECONDS,

@@ -1,10 +1,10 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyBaseLogger } from 'fastify';
 import type { JobRow } from '../db/schema/jobPostings';
 import { nonsenseIn } from '../jobs/soundness';
+import type { Log } from '../log';
 
 /** Tells the operator of a posting that no rule can work on. */
-export function isSoundElseReport(job: JobRow, log: FastifyBaseLogger): boolean {
+export function isSoundElseReport(job: JobRow, log: Log): boolean {
   const column = nonsenseIn(job);
   if (column) log.warn({ kind: 'job', id: job.id, column }, 'row holds nonsense');
   return column === null;

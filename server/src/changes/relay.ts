@@ -1,10 +1,10 @@
 import { Notice } from '@hitohi/core/entities/notice';
 import { uniq } from 'es-toolkit';
-import type { FastifyBaseLogger } from 'fastify';
 import * as v from 'valibot';
 import { findApplications } from '../applications/service';
 import { toJobPosting } from '../jobs/view';
 import type { LiveHub } from '../live/hub';
+import type { Log } from '../log';
 import type { JobIndex } from '../search/jobIndex';
 import type { Unit } from '../store/store';
 import { toWorker } from '../workers/view';
@@ -15,7 +15,7 @@ interface Relay {
   unit: Unit;
   index: JobIndex;
   hub: LiveHub;
-  log: FastifyBaseLogger;
+  log: Log;
 }
 
 /** The changed rows of one kind as they are now, and the changes whose row is gone. */
@@ -68,7 +68,6 @@ async function relayToOwners(relay: Relay, changes: Change[]): Promise<void> {
       (await unit.workers.findMany(ids)).map(toWorker),
     ),
   ]);
-  for (const workerId of ownersOf(workers.gone)) hub.signOut(workerId);
   for (const worker of workers.rows) hub.tellWorker(worker.id, { type: 'worker', worker });
   for (const application of applications.rows) {
     hub.tellWorker(application.workerId, { type: 'application', application });
@@ -90,9 +89,7 @@ async function applicationsCarrying({ unit, hub }: Relay, changes: Change[]): Pr
 /** Brings this server's search index up to date with changed rows, and tells its sockets. */
 export async function relayChanges(relay: Relay, changes: Change[]): Promise<void> {
   const { hub } = relay;
-  for (const { kind, id, workerId } of changes) {
-    if (kind === 'session' && workerId !== null) hub.signOut(workerId, id);
-  }
+  for (const workerId of idsOf(changes, 'worker')) hub.recheck(workerId);
   await relayJobs(relay, changes);
 
   const mayBeHeard = ({ workerId }: Change): boolean =>

@@ -3,7 +3,7 @@ import { and, eq, gte } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import { jobPostings, type JobRow } from '../db/schema/jobPostings';
 import type { MysqlUnit } from '../store/mysqlStore';
-import { BATCH_SIZE } from './log';
+import { BATCH_SIZE } from './changeLog';
 
 /** The open postings from today on, a batch at a time. Past postings are never read. */
 export async function* openPostings({ db, jobs, now }: MysqlUnit): AsyncGenerator<JobRow[]> {

@@ -1,9 +1,9 @@
-import type { FastifyBaseLogger } from 'fastify';
 import type { LiveHub } from '../live/hub';
+import type { Log } from '../log';
 import type { JobIndex } from '../search/jobIndex';
 import type { MysqlStore } from '../store/mysqlStore';
 import type { Change } from './change';
-import { BATCH_SIZE, entriesAfter, readMark, stamp } from './log';
+import { BATCH_SIZE, entriesAfter, readMark, stamp } from './changeLog';
 import { isSoundElseReport } from './nonsense';
 import { relayChanges } from './relay';
 import { openPostings } from './snapshot';
@@ -20,7 +20,7 @@ interface TailParts {
   index: JobIndex;
   hub: LiveHub;
   subscribers: Iterable<Subscriber>;
-  log: FastifyBaseLogger;
+  log: Log;
 }
 
 /** One server's place in the change log. */

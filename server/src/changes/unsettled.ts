@@ -8,7 +8,7 @@ import { payRequests } from '../db/schema/payRequests';
 import { consequencesOf } from '../settlement/consequences';
 import type { MysqlUnit } from '../store/mysqlStore';
 import { type Change, idsOf } from './change';
-import { BATCH_SIZE } from './log';
+import { BATCH_SIZE } from './changeLog';
 import { readAroundNonsense } from './nonsense';
 
 export type Unsettled = Pick<typeof postponedSettlements.$inferSelect, 'kind' | 'id'>;

@@ -24,7 +24,6 @@ export interface LiveParts {
 
 const Frame = v.pipe(v.string(), v.parseJson(), ClientMessage);
 const READY = frameOf({ type: 'ready' });
-const RESYNC = frameOf({ type: 'resync' });
 
 /** Speaks the protocol of `/live` on one socket: a hello, then any number of watches. */
 export function converse(socket: WebSocket, parts: LiveParts): void {
@@ -36,17 +35,16 @@ export function converse(socket: WebSocket, parts: LiveParts): void {
   let watch: Watch | null = null;
 
   const refuse = (reason: string): void => socket.close(CLOSE_BAD_MESSAGE, reason);
-  const signOut = (): void => socket.close(CLOSE_SIGNED_OUT, 'Sign in again.');
   const turnAway = (): void => socket.close(CLOSE_UNAVAILABLE, 'Try again in a moment.');
   const helloDeadline = setTimeout(
     () => socket.close(CLOSE_NO_HELLO, 'No hello arrived in time.'),
     limits.helloMs,
   );
 
-  function ifSignedIn(token: string, proceed: (caller: SignedInWorker) => void): void {
+  function ifSignedIn(token: string, proceed?: (caller: SignedInWorker) => void): void {
     authenticate(token).then((caller) => {
-      if (!caller) signOut();
-      else if (socket.readyState === socket.OPEN) proceed(caller);
+      if (!caller) socket.close(CLOSE_SIGNED_OUT, 'Sign in again.');
+      else if (socket.readyState === socket.OPEN) proceed?.(caller);
     }, turnAway);
   }
 
@@ -55,11 +53,13 @@ export function converse(socket: WebSocket, parts: LiveParts): void {
     if (!isHealthy()) return turnAway();
     hasSaidHello = true;
     clearTimeout(helloDeadline);
-    ifSignedIn(token, (caller) => {
-      listener = { ...caller, send, signOut, resync: () => ifSignedIn(token, () => send(RESYNC)) };
+    ifSignedIn(token, ({ workerId }) => {
+      listener = { workerId, send, recheck: () => ifSignedIn(token) };
       hub.join(listener);
       if (watch) hub.watch(listener, watch);
       send(READY);
+      // A sign-out during the look-up found no socket to close.
+      listener.recheck();
     });
   }
 

@@ -1,15 +1,15 @@
 import type { LiveEvent, Watch } from '@hitohi/core/contract/live';
 import { type Area, distanceKm, isWithinRadius, type Point } from '@hitohi/core/rules/geo';
 import RBush, { type BBox } from 'rbush';
-import type { SignedInWorker } from '../http/workerRouter';
 import { boxAround, boxAt } from '../search/box';
 import { Groups } from './groups';
 
 /** One signed-in socket. */
-export interface Listener extends SignedInWorker {
+export interface Listener {
+  workerId: string;
   send: (frame: Buffer) => void;
-  signOut: () => void;
-  resync: () => void;
+  /** Closes the socket if its session has ended. */
+  recheck: () => void;
 }
 
 /** This server's listeners, and who of them hears what. What they watch is only ever in memory. */
@@ -24,8 +24,7 @@ export interface LiveHub {
   tellWorker: (workerId: string, event: LiveEvent) => void;
   /** Changes were missed, a sign-out perhaps among them: everyone is checked and loads anew. */
   resync: () => void;
-  /** Closes the sockets of one of a worker's sessions, or of them all. */
-  signOut: (workerId: string, sessionId?: string) => void;
+  recheck: (workerId: string) => void;
 }
 
 interface WatchedArea extends BBox, Area {
@@ -89,12 +88,11 @@ export function createLiveHub(): LiveHub {
       tell(new Set(byJob.of(jobId).concat(...places.map(watchersOf))), event),
     tellWorker: (workerId, event) => tell(byWorker.of(workerId), event),
     resync() {
-      for (const listener of views.keys()) listener.resync();
+      for (const listener of views.keys()) listener.recheck();
+      tell(views.keys(), { type: 'resync' });
     },
-    signOut(workerId, sessionId) {
-      for (const listener of byWorker.of(workerId)) {
-        if (sessionId === undefined || listener.sessionId === sessionId) listener.signOut();
-      }
+    recheck(workerId) {
+      for (const listener of byWorker.of(workerId)) listener.recheck();
     },
   };
 }

@@ -1,0 +1,34 @@
+import { MAX_RESULTS } from '@hitohi/core/rules/search';
+import { formatYen } from '@hitohi/core/wording/format';
+import { inEachLanguage, type Phrase } from '@hitohi/core/wording/phrase';
+import { nameShift } from '../notices/news';
+import type { Addressed } from '../notices/service';
+import type { Match } from './matching';
+
+function headline(count: number): Phrase {
+  if (count === 1) return { en: 'A new job matches your alert', ja: '条件に合う新着のお仕事' };
+  if (count > MAX_RESULTS) {
+    return {
+      en: `More than ${MAX_RESULTS} new jobs match your alerts`,
+      ja: `条件に合う新着のお仕事が${MAX_RESULTS}件以上あります`,
+    };
+  }
+  return {
+    en: `${count} new jobs match your alerts`,
+    ja: `条件に合う新着のお仕事が${count}件あります`,
+  };
+}
+
+export function alertNotice({ workerId, named, count }: Match): Addressed {
+  const lines = named.map((job) => {
+    const [shift, wage] = [nameShift(job), formatYen(job.hourlyWage)];
+    return { en: `${shift.en}, ${wage} an hour`, ja: `${shift.ja}時給${wage}` };
+  });
+  return {
+    type: 'job_alert',
+    workerId,
+    jobId: count === 1 ? (named[0]?.id ?? null) : null,
+    title: headline(count),
+    body: inEachLanguage((language) => lines.map((line) => line[language]).join('\n')),
+  };
+}
