@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { type Colours, RADIUS, SPACE, TOUCH_TARGET, TYPE_SCALE } from '@hitohi/core/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { FONT } from '../theme';
 import type { MapMarker } from './map';
 
 const CLUSTER_SIZE = 36;
@@ -60,7 +61,7 @@ const styles = StyleSheet.create({
   bubble: { ...centred, borderWidth: 1, borderRadius: RADIUS.pill },
   wage: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs },
   cluster: { minWidth: CLUSTER_SIZE, height: CLUSTER_SIZE, paddingHorizontal: SPACE.xs },
-  text: { ...TYPE_SCALE.caption, fontFamily: 'MPLUS1p_700Bold' },
+  text: { ...TYPE_SCALE.caption, fontFamily: FONT.bold },
   halo: { ...centred, width: 26, height: 26, borderRadius: RADIUS.pill },
   dot: { width: 16, height: 16, borderWidth: 2, borderRadius: RADIUS.pill },
 });

@@ -1,3 +1,4 @@
+import { addBaseMap } from '@hitohi/atlas/map/baseMap';
 import { COLOURS } from '@hitohi/core/theme';
 import type { MapViewProps } from '@hitohi/mobile/device/map';
 import { map as createMap, type Map as Leaflet, type LeafletMouseEvent } from 'leaflet';
@@ -9,11 +10,11 @@ import 'leaflet/dist/leaflet.css';
 import './map.css';
 
 function mountMap(container: HTMLElement, interactive: boolean): Leaflet {
-  return createMap(container, {
+  const map = createMap(container, {
     center: TOKYO_STATION,
     zoom: 12,
     minZoom: 5,
-    maxZoom: 22,
+    maxZoom: 17,
     zoomSnap: 0,
     // Without it every move ends at once, so a gesture is never mistaken for the camera's move.
     zoomAnimation: false,
@@ -22,12 +23,19 @@ function mountMap(container: HTMLElement, interactive: boolean): Leaflet {
     boxZoom: false,
     keyboard: interactive,
   });
+  map.attributionControl.setPrefix(false);
+  return map;
 }
 
 function Contents({ map, ...props }: MapViewProps & { map: Leaflet }): ReactElement {
   const { scheme, markers, circle, ownPosition, onMarkerPress, onPress } = props;
   const shared = { map, colours: COLOURS[scheme] };
   useCamera(map, props);
+
+  useEffect(() => {
+    const base = addBaseMap(map, scheme);
+    return () => void base.remove();
+  }, [map, scheme]);
 
   useEffect(() => {
     const press = ({ latlng: { lat, lng } }: LeafletMouseEvent): void => onPress?.({ lat, lng });
