@@ -1,5 +1,6 @@
 import type { PushPlatform } from '@hitohi/core/enums';
 import type { Point } from '@hitohi/core/rules/geo';
+import { compact } from '@hitohi/core/text/typed';
 
 /** Each resolves with false when the phone has no app for it. None rejects. */
 export interface LinkOpener {
@@ -13,9 +14,10 @@ export interface LinkOpener {
   openSettings: () => Promise<boolean>;
 }
 
-/** Dialers take only digits, and a number may have been typed in full width. */
+/** The first number in the text, however it was typed. An extension's digits would misdial it. */
 export function callUrl(phone: string): string {
-  return `tel:${phone.normalize('NFKC').replace(/[^\d+]/g, '')}`;
+  const [number = ''] = /\+?\d[\d().-]{7,}/.exec(compact(phone)) ?? [];
+  return `tel:${number.replace(/[^\d+]/g, '')}`;
 }
 
 export function directionsUrl({ lat, lng }: Point, platform: PushPlatform): string {
