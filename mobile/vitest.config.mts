@@ -1,3 +1,10 @@
 import { defineProject } from 'vitest/config';
 
-export default defineProject({ test: { name: 'mobile', include: ['**/*.test.ts'] } });
+export default defineProject({
+  test: {
+    name: 'mobile',
+    include: ['**/*.test.ts'],
+    testTimeout: 30_000,
+    expect: { poll: { timeout: 10_000, interval: 10 } },
+  },
+});

@@ -7,6 +7,7 @@ import { type ApiParts, createApi } from './api';
 import { keepApplication, keepingApplications } from './applications';
 import type { DataParts } from './parts';
 import { keepWorker } from './profile';
+import { catchUp, poll } from './queries';
 import { createReportQueue, type ReportQueue } from './reportQueue';
 import { openShelf, type Shelf, type ShelfLimits } from './storage';
 
@@ -17,6 +18,8 @@ const CACHE_LIMITS: ShelfLimits = { record: 650_000, total: 1_600_000 };
 export interface Account {
   /** The registration as it was when the account opened. */
   worker: Worker;
+  /** Says who is signed in. It is apart from the cache, whose damage must sign nobody out. */
+  profile: Shelf;
   call: Call;
   /** Emptied when the sign-in ends. */
   cache: Shelf;
@@ -25,16 +28,15 @@ export interface Account {
   close: () => Promise<void>;
 }
 
-interface SignIn {
+interface SignIn extends Pick<Account, 'worker' | 'profile'> {
   token: string;
-  worker: Worker;
   onSignedOut: () => void;
 }
 
 export async function openAccount(
   parts: DataParts & ApiParts,
   queries: QueryClient,
-  { token, worker, onSignedOut }: SignIn,
+  { token, worker, profile, onSignedOut }: SignIn,
 ): Promise<Account> {
   const [cache, queueShelf] = await Promise.all([
     openShelf(parts.storage, `cache/${worker.id}`, CACHE_LIMITS),
@@ -44,8 +46,7 @@ export async function openAccount(
     token,
     after: parts.after,
     openSocket: () => parts.openSocket(parts.apiUrl.replace(/^http/, 'ws') + LIVE_PATH),
-    // A reply may take longer than the time between two polls, and is still wanted.
-    onPoll: () => void queries.invalidateQueries(undefined, { cancelRefetch: false }),
+    onPoll: () => void poll(queries),
     onDrop: parts.recheckConnection,
     onSignedOut,
   });
@@ -55,7 +56,7 @@ export async function openAccount(
   live.listen((event) => {
     if (event.type === 'application') keepApplication(queries, event.application);
     if (event.type === 'worker') keepWorker(queries, event.worker);
-    if (event.type === 'ready' || event.type === 'resync') void queries.invalidateQueries();
+    if (event.type === 'ready' || event.type === 'resync') void catchUp(queries);
     if (event.type === 'ready') {
       parts.recheckConnection();
       void queue.flush();
@@ -64,14 +65,15 @@ export async function openAccount(
 
   return {
     worker,
+    profile,
     call,
     cache,
     live,
     queue,
-    close() {
+    async close() {
       live.stop();
       queue.stop();
-      return cache.destroy();
+      await Promise.all([profile.destroy(), cache.destroy()]);
     },
   };
 }

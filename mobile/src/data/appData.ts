@@ -34,7 +34,7 @@ export async function openAppData(parts: DataParts): Promise<AppData> {
     language: () => preferences.getState().language ?? parts.deviceLanguage(),
   };
   const queries = createQueries();
-  const session = await restoreSession(api, shelf, queries);
+  const session = await restoreSession(api, queries);
   const connectivity = createStore<Connectivity>(() => ({ online: true, foreground: false }));
 
   function connect(): void {

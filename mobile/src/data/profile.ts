@@ -5,11 +5,16 @@ import type { QueryClient } from '@tanstack/react-query';
 import { type CachedQuery, cachedQuery, patchQueries } from './queries';
 import type { Shelf } from './storage';
 
-/** The record on the phone's shelf that says who is signed in. */
 export const SIGNED_IN_WORKER = 'worker';
 
-export function profileQuery(shelf: Shelf, call: Call): CachedQuery<Worker> {
-  return cachedQuery(shelf, SIGNED_IN_WORKER, Worker, async () => {
+export function profileQuery({
+  profile,
+  call,
+}: {
+  profile: Shelf;
+  call: Call;
+}): CachedQuery<Worker> {
+  return cachedQuery(profile, SIGNED_IN_WORKER, Worker, async () => {
     const { worker } = await call(workerApi.getProfile, {});
     return worker;
   });

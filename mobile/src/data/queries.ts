@@ -76,6 +76,24 @@ export function patchQueries<Data>(
   }
 }
 
+/** Loads everything again, after a time in which changes may have been missed. */
+export async function catchUp(queries: QueryClient): Promise<void> {
+  // A first load is left to finish, so that its screen fills, but it may predate the changes.
+  const firstLoads = queries
+    .getQueryCache()
+    .findAll({ fetchStatus: 'fetching', predicate: ({ state }) => state.data === undefined });
+  await queries.invalidateQueries();
+  await queries.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
+}
+
+/** It waits for a slow reply instead of asking anew, and leaves a Retry button on its screen. */
+export function poll(queries: QueryClient): Promise<void> {
+  return queries.invalidateQueries(
+    { predicate: ({ state }) => state.data !== undefined },
+    { cancelRefetch: false },
+  );
+}
+
 /** A route's answer, held in memory only. */
 export function routeQuery<R extends Route>(
   call: Call,

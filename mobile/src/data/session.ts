@@ -7,7 +7,7 @@ import { type Account, openAccount } from './account';
 import { type ApiParts, createApi } from './api';
 import type { DataParts } from './parts';
 import { SIGNED_IN_WORKER } from './profile';
-import type { Shelf } from './storage';
+import { openShelf } from './storage';
 
 export interface SessionState {
   account: Account | null;
@@ -27,19 +27,20 @@ export interface Session {
 
 export async function restoreSession(
   parts: DataParts & ApiParts,
-  shelf: Shelf,
   queries: QueryClient,
 ): Promise<Session> {
   const { tokenStore } = parts;
   const store = createStore<SessionState>(() => ({ account: null, expired: false }));
   const drafts = new Map<string, unknown>();
   let heldToken = await tokenStore.read().catch(() => null);
-  let lastWorker = shelf.read(SIGNED_IN_WORKER, Worker);
+  let profile = await openShelf(parts.storage, 'profile');
+  let lastWorker = profile.read(SIGNED_IN_WORKER, Worker);
 
   async function begin(token: string, worker: Worker): Promise<void> {
     const account: Account = await openAccount(parts, queries, {
       token,
       worker,
+      profile,
       onSignedOut() {
         if (store.getState().account !== account) return;
         void Promise.allSettled([end({ expired: true }), forget(token)]);
@@ -53,7 +54,7 @@ export async function restoreSession(
     const { account } = store.getState();
     store.setState({ account: null, expired });
     queries.clear();
-    await Promise.all([shelf.remove(SIGNED_IN_WORKER), account?.close()]);
+    await account?.close();
   }
 
   async function forget(token: string): Promise<void> {
@@ -66,7 +67,7 @@ export async function restoreSession(
   // The same ends a token that iOS has kept from before the app was reinstalled.
   async function finishSignOut(): Promise<void> {
     const token = heldToken;
-    if (token === null || shelf.names().includes(SIGNED_IN_WORKER)) return;
+    if (token === null || profile.names().length > 0) return;
     const ended = await createApi(parts, { token })(workerApi.signOut, {}).then(
       () => true,
       (failure) => failure instanceof CallFailure && !failure.retryable,
@@ -84,8 +85,9 @@ export async function restoreSession(
       await finishSignOut();
       if (lastWorker?.id !== worker.id) drafts.clear();
       lastWorker = worker;
+      profile = await openShelf(parts.storage, 'profile');
       heldToken = token;
-      await Promise.all([shelf.write(SIGNED_IN_WORKER, worker), tokenStore.write(token)]);
+      await Promise.all([profile.write(SIGNED_IN_WORKER, worker), tokenStore.write(token)]);
       await begin(token, worker);
     },
     async signOut() {

@@ -7,8 +7,8 @@ import { useAppData } from './useAppData';
 import { type Sending, useSend } from './useSend';
 
 export function useWorker(): Worker {
-  const { call, worker } = useAccount();
-  return useQuery(profileQuery(useAppData().shelf, call)).data ?? worker;
+  const account = useAccount();
+  return useQuery(profileQuery(account)).data ?? account.worker;
 }
 
 export function useUpdateWorker(): Sending<typeof workerApi.updateProfile> {
