@@ -43,3 +43,37 @@ let listings: Listing[] | undefined;
 export function gazetteer(): readonly Listing[] {
   return (listings ??= PLACE_KINDS.flatMap(unpack));
 }
+
+type Key = 'written' | 'sound';
+
+interface Column {
+  text: string;
+  /** By the position of the line break before each key. */
+  rows: Map<number, Listing>;
+}
+
+function joinColumn(key: Key): Column {
+  const rows = new Map<number, Listing>();
+  let position = 0;
+  for (const listing of gazetteer()) {
+    rows.set(position, listing);
+    position += listing[key].length + 1;
+  }
+  return { rows, text: ['', ...gazetteer().map((listing) => listing[key])].join('\n') };
+}
+
+const joined: Partial<Record<Key, Column>> = {};
+
+/**
+ * The places whose key holds a text; a line break before it means "begins with". One native scan
+ * of a joined column is far quicker under Hermes, which has no JIT, than a call for each place.
+ */
+export function listingsWith(key: Key, part: string): Listing[] {
+  const { text, rows } = (joined[key] ??= joinColumn(key));
+  const found: Listing[] = [];
+  for (let at = text.indexOf(part); at !== -1; at = text.indexOf(part, at + 1)) {
+    const listing = rows.get(text.lastIndexOf('\n', at));
+    if (listing) found.push(listing);
+  }
+  return found;
+}

@@ -1,10 +1,10 @@
 import { foldedWords } from '@hitohi/core/text/fold';
 import { toRomaji } from 'wanakana';
-import { gazetteer, type Listing } from './gazetteer';
+import { type Listing, listingsWith } from './gazetteer';
 import { soundKey, writtenKey } from './keys';
 import type { Place } from './place';
 
-export const MAX_PLACE_QUERY_LENGTH = 50;
+const MAX_PLACE_QUERY_LENGTH = 50;
 
 /** A place's rank is added, so that a hub outranks a small stop that matches slightly better. */
 const SCORES = { whole: 30, start: 24, address: 12, inside: 1 };
@@ -12,6 +12,7 @@ const SCORES = { whole: 30, start: 24, address: 12, inside: 1 };
 const KANJI = /[一-龠々]/;
 const STATION_WORD = /(駅|えき|[ -]?eki| sta(t(i(on?)?)?|\.)?)$/;
 const PREFECTURE_FIRST = /^(東京都|北海道|京都府|大阪府|.{2,3}?県)(?=\S)/;
+const ADDRESS_START = /^.+?[市区町村]/;
 const MUNICIPAL_ENDING = /^([市区町村]|shi|ku|machi|cho|mura|son)$/;
 /** What a last letter may become once its syllable is finished: shim(bashi), sinz(yuku). */
 const UNFINISHED: Partial<Record<string, string>> = { m: 'n', z: 'j', t: 'ch', h: 'f' };
@@ -57,11 +58,21 @@ function liesIn({ prefecture, within }: Place, term: Term): boolean {
   return term.sounds.some((typed) => soundKey(prefecture.en).startsWith(typed));
 }
 
+function candidatesFor({ written, sounds }: Term): Set<Listing> {
+  const [addressStart] = ADDRESS_START.exec(written) ?? [];
+  return new Set([
+    ...listingsWith('written', written),
+    ...(addressStart ? listingsWith('written', `\n${addressStart}`) : []),
+    // A syllable or so is inside half of all names, so it only counts at the start of one.
+    ...sounds.flatMap((sound) => listingsWith('sound', sound.length > 3 ? sound : `\n${sound}`)),
+  ]);
+}
+
 function rank(name: string, suits: (place: Place) => boolean): Place[] {
   const term = termOf(name);
   if (term.written === '') return [];
   const matches: { place: Place; score: number }[] = [];
-  for (const listing of gazetteer()) {
+  for (const listing of candidatesFor(term)) {
     const { place } = listing;
     const score = scoreName(listing, term);
     if (score > 0 && suits(place)) matches.push({ place, score: score + place.rank });
