@@ -75,7 +75,7 @@ export default defineConfig(
   },
   {
     // Tests and tool settings are linted, but only the source is type-checked.
-    files: [...TESTS, '**/*.js', '**/*.config.{ts,mts}'],
+    files: [...TESTS, '**/*.{js,mjs}', '**/*.config.{ts,mts}'],
     extends: [tseslint.configs.disableTypeChecked],
     rules: {
       'max-lines': ['error', 500],
