@@ -1,10 +1,11 @@
 import fastifyCookie from '@fastify/cookie';
 import { CONSOLE_PATH } from '@hitohi/core/contract/console';
 import type { FastifyInstance } from 'fastify';
+import type { Codes } from '../auth/codes';
 import { withoutParameters } from '../db/errors';
 import type { MysqlStore } from '../store/mysqlStore';
 import { guardBrowsers } from './access/browserGuards';
-import { type MailedCodes, serveAccess, SESSION_COOKIE } from './access/routes';
+import { serveAccess, SESSION_COOKIE } from './access/routes';
 import { identifyCoordinator } from './access/service';
 import { serveFeatures } from './features';
 import { serveLive } from './live/routes';
@@ -18,7 +19,7 @@ export interface ConsoleParts {
   /** The folder of the built web app. */
   webRoot: string;
   hasSmsGateway: boolean;
-  codes: MailedCodes;
+  codes: Codes;
   /** Calls the listener whenever the change feed moves, until the function that it gives is called. */
   onChange: (listener: () => void) => () => void;
 }

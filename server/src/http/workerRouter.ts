@@ -1,5 +1,5 @@
 import type { Input, Output, Route } from '@hitohi/core/contract/route';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { onlyOnce } from '../idempotency/service';
 import type { Store, Unit } from '../store/store';
 import { type Identify, type Serve, serving } from './serve';
@@ -24,6 +24,10 @@ export interface WorkerRouter {
   servePublic: Serve<'public', null>;
 }
 
+export function idempotencyKeyOf({ method, headers }: FastifyRequest): string | undefined {
+  return (method === 'POST' && headers['idempotency-key']?.toString()) || undefined;
+}
+
 export function createWorkerRouter(
   app: FastifyInstance,
   store: Store,
@@ -37,10 +41,10 @@ export function createWorkerRouter(
       serve(route, ({ caller, input }) => service(store.read(), caller.workerId, input)),
     write: (route, service) =>
       serve(route, ({ caller: { workerId }, input, request }) => {
-        const key = route.method === 'POST' ? request.headers['idempotency-key'] : undefined;
+        const key = idempotencyKeyOf(request);
         return store.write((unit) => {
           const work = (): ReturnType<typeof service> => service(unit, workerId, input);
-          return key ? onlyOnce(unit, { workerId, key: String(key), route, input }, work) : work();
+          return key ? onlyOnce(unit, { workerId, key, route, input }, work) : work();
         });
       }),
   };

@@ -2,6 +2,8 @@ import { retry } from 'es-toolkit';
 import { v7 as uuid } from 'uuid';
 import { alertRepository } from '../alerts/repository';
 import { applicationRepository } from '../applications/repository';
+import { challengeRepository, sessionRepository } from '../auth/repository';
+import { calendarFeedRepository } from '../calendar/repository';
 import type { Database } from '../db/connection';
 import { errorCodeOf } from '../db/errors';
 import { idempotencyRepository } from '../idempotency/repository';
@@ -39,6 +41,9 @@ export function createMysqlStore(pool: Database, clock: Clock): MysqlStore {
     notices: noticeRepository(db),
     alerts: alertRepository(db),
     idempotency: idempotencyRepository(db),
+    challenges: challengeRepository(db),
+    sessions: sessionRepository(db),
+    calendarFeeds: calendarFeedRepository(db),
   });
   return {
     read: () => unitOn(pool),

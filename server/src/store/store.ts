@@ -1,5 +1,7 @@
 import type { AlertRepository } from '../alerts/repository';
 import type { ApplicationRepository } from '../applications/repository';
+import type { ChallengeRepository, SessionRepository } from '../auth/repository';
+import type { CalendarFeedRepository } from '../calendar/repository';
 import type { IdempotencyRepository } from '../idempotency/repository';
 import type { JobRepository } from '../jobs/repository';
 import type { NoticeRepository } from '../notices/repository';
@@ -22,6 +24,9 @@ export interface Repositories {
   notices: NoticeRepository;
   alerts: AlertRepository;
   idempotency: IdempotencyRepository;
+  challenges: ChallengeRepository;
+  sessions: SessionRepository;
+  calendarFeeds: CalendarFeedRepository;
 }
 
 /** One unit of work: all that a service is handed. The time stands still while it runs. */

@@ -1,5 +1,6 @@
 import { consoleApi } from '@hitohi/core/contract/console';
-import type { Language } from '@hitohi/core/enums';
+import type { FastifyRequest } from 'fastify';
+import type { Claim, Codes } from '../../auth/codes';
 import type { MysqlStore } from '../../store/mysqlStore';
 import type { ConsoleRouter } from '../router';
 import { deleteSession } from './repository';
@@ -7,20 +8,18 @@ import { SESSION_SECONDS, startSession } from './service';
 
 export const SESSION_COOKIE = 'hitohi_console';
 
-export interface MailedCodes {
-  send: (asked: { identifier: string; language: Language; ip: string }) => Promise<unknown>;
-  /** Throws a `Refusal` unless the code is good. */
-  spend: (asked: { identifier: string; code: string; ip: string }) => Promise<unknown>;
+function claimOf(request: FastifyRequest, email: string): Claim {
+  return { audience: 'coordinator', identifier: email, address: request.ip };
 }
 
-export function serveAccess(router: ConsoleRouter, store: MysqlStore, codes: MailedCodes): void {
+export function serveAccess(router: ConsoleRouter, store: MysqlStore, codes: Codes): void {
   router.servePublic(consoleApi.requestCode, async ({ input, language, request }) => {
-    await codes.send({ identifier: input.email, language, ip: request.ip });
+    await codes.send(claimOf(request, input.email), { to: input.email, language });
     return {};
   });
 
   router.servePublic(consoleApi.verifyCode, async ({ input: { email, code }, request, reply }) => {
-    await codes.spend({ identifier: email, code, ip: request.ip });
+    await codes.prove(claimOf(request, email), code);
     const { token, coordinator } = await store.write((unit) => startSession(unit, email));
     reply.setCookie(SESSION_COOKIE, token, { maxAge: SESSION_SECONDS });
     return { coordinator };

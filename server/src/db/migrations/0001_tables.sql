@@ -41,10 +41,18 @@ CREATE TABLE `audit_log` (
 	CONSTRAINT `audit_log_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `calendar_feeds` (
+	`worker_id` varchar(36) NOT NULL,
+	`seed` char(43) NOT NULL,
+	`token_hash` char(64) NOT NULL,
+	CONSTRAINT `calendar_feeds_worker_id` PRIMARY KEY(`worker_id`),
+	CONSTRAINT `calendar_feeds_token` UNIQUE(`token_hash`)
+);
+--> statement-breakpoint
 CREATE TABLE `change_log` (
 	`id` bigint AUTO_INCREMENT NOT NULL,
 	`seq` bigint,
-	`kind` enum('job','application','notice','worker','pay_request','session') NOT NULL,
+	`kind` enum('job','application','notice','worker','pay_request') NOT NULL,
 	`row_id` varchar(64) NOT NULL,
 	`worker_id` varchar(36),
 	`created_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
@@ -159,6 +167,17 @@ CREATE TABLE `notices` (
 	CONSTRAINT `notices_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `outbox` (
+	`id` bigint unsigned AUTO_INCREMENT NOT NULL,
+	`lane` enum('code_mail','code_sms','notice_push','notice_mail') NOT NULL,
+	`notice_id` varchar(36),
+	`sealed` text,
+	`attempts` int NOT NULL DEFAULT 0,
+	`due_at` datetime(3) NOT NULL,
+	`expires_at` datetime(3) NOT NULL,
+	CONSTRAINT `outbox_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `pay_requests` (
 	`id` varchar(36) NOT NULL,
 	`worker_id` varchar(36) NOT NULL,
@@ -218,6 +237,33 @@ CREATE TABLE `work_reports` (
 	CONSTRAINT `work_reports_application` UNIQUE(`application_id`)
 );
 --> statement-breakpoint
+CREATE TABLE `rate_limits` (
+	`key` varchar(255) NOT NULL,
+	`points` int NOT NULL,
+	`expire` bigint unsigned,
+	CONSTRAINT `rate_limits_key` PRIMARY KEY(`key`)
+);
+--> statement-breakpoint
+CREATE TABLE `sign_in_challenges` (
+	`audience` enum('worker','coordinator') NOT NULL,
+	`identifier` varchar(254) NOT NULL,
+	`codes` mediumtext NOT NULL,
+	`sent_at` datetime(3),
+	`wrong_tries` int NOT NULL,
+	`day` date NOT NULL,
+	`sent_that_day` int NOT NULL,
+	`wrong_that_day` int NOT NULL,
+	CONSTRAINT `sign_in_challenges_audience_identifier_pk` PRIMARY KEY(`audience`,`identifier`)
+);
+--> statement-breakpoint
+CREATE TABLE `worker_sessions` (
+	`id` char(64) NOT NULL,
+	`worker_id` varchar(36) NOT NULL,
+	`contact_hash` char(64) NOT NULL,
+	`last_used_at` datetime(3) NOT NULL,
+	CONSTRAINT `worker_sessions_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `workers` (
 	`id` varchar(36) NOT NULL,
 	`registration_number` varchar(64) NOT NULL,
@@ -231,6 +277,7 @@ CREATE TABLE `workers` (
 	`home_label` varchar(200),
 	`push_token` varchar(512),
 	`push_platform` enum('ios','android'),
+	`push_session_id` char(64),
 	`muted_notices` mediumtext,
 	`weekly_pay_eligible` boolean NOT NULL DEFAULT false,
 	`suspended` boolean NOT NULL DEFAULT false,
@@ -246,6 +293,7 @@ CREATE TABLE `workers` (
 --> statement-breakpoint
 ALTER TABLE `applications` ADD CONSTRAINT `applications_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `applications` ADD CONSTRAINT `applications_job_id_job_postings_id_fk` FOREIGN KEY (`job_id`) REFERENCES `job_postings`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `calendar_feeds` ADD CONSTRAINT `calendar_feeds_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `coordinator_sessions` ADD CONSTRAINT `coordinator_sessions_coordinator_id_coordinators_id_fk` FOREIGN KEY (`coordinator_id`) REFERENCES `coordinators`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `job_alerts` ADD CONSTRAINT `job_alerts_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `notices` ADD CONSTRAINT `notices_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -253,6 +301,7 @@ ALTER TABLE `pay_requests` ADD CONSTRAINT `pay_requests_worker_id_workers_id_fk`
 ALTER TABLE `report_steps` ADD CONSTRAINT `report_steps_application_id_applications_id_fk` FOREIGN KEY (`application_id`) REFERENCES `applications`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `report_versions` ADD CONSTRAINT `report_versions_report_id_work_reports_id_fk` FOREIGN KEY (`report_id`) REFERENCES `work_reports`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `work_reports` ADD CONSTRAINT `work_reports_application_id_applications_id_fk` FOREIGN KEY (`application_id`) REFERENCES `applications`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `worker_sessions` ADD CONSTRAINT `worker_sessions_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX `applications_worker` ON `applications` (`worker_id`,`shift_start`);--> statement-breakpoint
 CREATE INDEX `applications_job` ON `applications` (`job_id`,`worker_id`);--> statement-breakpoint
 CREATE INDEX `applications_status_start` ON `applications` (`status`,`shift_start`);--> statement-breakpoint
@@ -268,7 +317,12 @@ CREATE INDEX `notices_worker` ON `notices` (`worker_id`,`created_at`);--> statem
 CREATE INDEX `notices_unread` ON `notices` (`worker_id`,`read_at`);--> statement-breakpoint
 CREATE INDEX `notices_job` ON `notices` (`job_id`,`type`);--> statement-breakpoint
 CREATE INDEX `notices_queued` ON `notices` (`queued_at`);--> statement-breakpoint
+CREATE INDEX `outbox_due` ON `outbox` (`lane`,`due_at`);--> statement-breakpoint
+CREATE INDEX `outbox_notice` ON `outbox` (`notice_id`);--> statement-breakpoint
 CREATE INDEX `pay_requests_worker` ON `pay_requests` (`worker_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `pay_requests_status` ON `pay_requests` (`status`,`created_at`);--> statement-breakpoint
 CREATE INDEX `work_reports_review` ON `work_reports` (`approved_at`,`submitted_at`);--> statement-breakpoint
+CREATE INDEX `rate_limits_expire` ON `rate_limits` (`expire`);--> statement-breakpoint
+CREATE INDEX `sign_in_challenges_day` ON `sign_in_challenges` (`day`);--> statement-breakpoint
+CREATE INDEX `worker_sessions_last_used` ON `worker_sessions` (`last_used_at`);--> statement-breakpoint
 CREATE INDEX `workers_auth_subject` ON `workers` (`auth_subject`);

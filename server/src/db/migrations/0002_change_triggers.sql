@@ -67,6 +67,9 @@ CREATE TRIGGER `workers_updated` AFTER UPDATE ON `workers` FOR EACH ROW
 CREATE TRIGGER `workers_deleted` AFTER DELETE ON `workers` FOR EACH ROW
 	INSERT INTO `change_log` (`kind`, `row_id`, `worker_id`) VALUES ('worker', OLD.`id`, OLD.`id`);
 --> statement-breakpoint
+CREATE TRIGGER `worker_sessions_deleted` AFTER DELETE ON `worker_sessions` FOR EACH ROW
+	INSERT INTO `change_log` (`kind`, `row_id`, `worker_id`) VALUES ('worker', OLD.`worker_id`, OLD.`worker_id`);
+--> statement-breakpoint
 CREATE TRIGGER `job_postings_renamed` AFTER UPDATE ON `job_postings` FOR EACH ROW
 	IF NEW.`id` <> OLD.`id` THEN
 		INSERT INTO `change_log` (`kind`, `row_id`, `worker_id`) VALUES ('job', OLD.`id`, NULL);

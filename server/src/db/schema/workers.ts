@@ -1,6 +1,7 @@
 import { LANGUAGES, type NoticeType, PUSH_PLATFORMS } from '@hitohi/core/enums';
 import {
   boolean,
+  char,
   date,
   double,
   index,
@@ -26,6 +27,8 @@ export const workers = mysqlTable(
     homeLabel: varchar({ length: 200 }),
     pushToken: varchar({ length: 512 }).unique('workers_push_token'),
     pushPlatform: mysqlEnum(PUSH_PLATFORMS),
+    /** The sign-in that registered the push token. Ending that one, and no other, ends push. */
+    pushSessionId: char({ length: 64 }),
     mutedNotices: jsonText().$type<NoticeType[]>(),
     weeklyPayEligible: boolean().notNull().default(false),
     suspended: boolean().notNull().default(false),

@@ -1,0 +1,64 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { LRUCache } from 'lru-cache';
+import type { SignedInWorker } from '../http/workerRouter';
+import type { Clock, Store } from '../store/store';
+import { hasLapsed } from './service';
+import { hashToken } from './tokens';
+
+/** Who holds a token. Answers are kept in the process, so that a request normally costs no query. */
+export interface Sessions {
+  identify: (token: string) => Promise<SignedInWorker | null>;
+  /** For a worker whose row or sessions have changed. */
+  forget: (workerId: string) => void;
+  forgetAll: () => void;
+}
+
+/** A kept answer is checked again after this long, which is also when its use is recorded. */
+const TRUSTED_MS = 15 * millisecondsInMinute;
+const MOST_KEPT = 100_000;
+
+interface Kept {
+  caller: SignedInWorker;
+  checkedAt: number;
+}
+
+export function createSessions(store: Store, clock: Clock): Sessions {
+  const kept = new LRUCache<string, Kept>({ max: MOST_KEPT });
+  /** An answer counts only while it is listed here, so one deletion forgets a whole worker. */
+  const vouchedFor = new LRUCache<string, WeakSet<Kept>>({ max: MOST_KEPT });
+
+  async function check(sessionId: string): Promise<SignedInWorker | null> {
+    const { sessions, workers, now } = store.read();
+    const workerId = (await sessions.find(sessionId))?.workerId;
+    if (workerId === undefined) return null;
+
+    // The list is taken before the rows are read, so a change in between discards this answer.
+    const answers = vouchedFor.get(workerId) ?? new WeakSet();
+    vouchedFor.set(workerId, answers);
+    const [session, worker] = await Promise.all([sessions.find(sessionId), workers.find(workerId)]);
+    if (!session || !worker || hasLapsed(session, worker, now)) return null;
+    if (now.getTime() - Date.parse(session.lastUsedAt) >= TRUSTED_MS) {
+      await sessions.touch(sessionId, now.toISOString());
+    }
+
+    const answer = { caller: { workerId, sessionId }, checkedAt: now.getTime() };
+    answers.add(answer);
+    kept.set(sessionId, answer);
+    return answer.caller;
+  }
+
+  function isTrusted(answer: Kept): boolean {
+    const isRecent = clock().getTime() - answer.checkedAt < TRUSTED_MS;
+    return isRecent && vouchedFor.get(answer.caller.workerId)?.has(answer) === true;
+  }
+
+  return {
+    async identify(token) {
+      const sessionId = hashToken(token);
+      const answer = kept.get(sessionId);
+      return answer && isTrusted(answer) ? answer.caller : check(sessionId);
+    },
+    forget: (workerId) => void vouchedFor.delete(workerId),
+    forgetAll: () => vouchedFor.clear(),
+  };
+}

@@ -1,0 +1,38 @@
+import { fastify, type FastifyInstance, LogController } from 'fastify';
+import type { Log } from '../log';
+import { answerFailure, answerNotFound } from './failures';
+
+const BODY_LIMIT_BYTES = 256 * 1024;
+/** Long enough to upload a large spreadsheet on a slow line. */
+const REQUEST_TIMEOUT_MS = 120_000;
+
+interface AppOptions {
+  log: Log;
+  /** The proxies whose `X-Forwarded-For` is believed. */
+  trustProxy?: string[];
+}
+
+/** An HTTP server with no routes yet, which gives every refusal in the one shape. */
+export function createApp({ log, trustProxy = [] }: AppOptions): FastifyInstance {
+  const app = fastify({
+    loggerInstance: log,
+    // Fastify's own lines come two to a request, and some quote its address.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: trustProxy.length > 0 && trustProxy,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request that arrives on an open connection during a stop is served like any other.
+    return503OnClosing: false,
+    frameworkErrors: answerFailure,
+  });
+  app.setErrorHandler(answerFailure);
+  app.setNotFoundHandler(answerNotFound);
+  app.addHook('onResponse', (request, reply, done) => {
+    const { statusCode: status, elapsedTime } = reply;
+    // Searches and polls come by the thousand each second, and the metrics already count them.
+    const level = request.method === 'GET' && status < 400 ? 'debug' : 'info';
+    request.log[level]({ req: request, status, ms: Math.round(elapsedTime) }, 'answered');
+    done();
+  });
+  return app;
+}

@@ -1,0 +1,46 @@
+import type { FastifyInstance } from 'fastify';
+import { serveAgency } from './agency/routes';
+import { serveAlerts } from './alerts/routes';
+import { serveApplications } from './applications/routes';
+import { type AuthParts, identifyWorker, serveAuth } from './auth/routes';
+import { serveCalendarFeed } from './calendar/routes';
+import { createWorkerRouter } from './http/workerRouter';
+import { serveJobs } from './jobs/routes';
+import type { LiveHub } from './live/hub';
+import { serveLive } from './live/routes';
+import { serveNotices } from './notices/routes';
+import { servePay } from './pay/routes';
+import { serveProfile } from './profile/routes';
+import { serveReports } from './reports/routes';
+import type { JobIndex } from './search/jobIndex';
+import { serveSearch } from './search/routes';
+import type { Settings } from './settings';
+import type { Clock } from './store/store';
+
+interface WorkerAppParts extends AuthParts {
+  settings: Pick<Settings, 'agency' | 'publicUrl' | 'authSecret'>;
+  clock: Clock;
+  index: JobIndex;
+  hub: LiveHub;
+  /** False while the index and the sockets may be missing changes. */
+  isReady: () => boolean;
+}
+
+/** Every route that the phone calls. Nothing here knows what kind of store it is given. */
+export async function serveWorkerApp(app: FastifyInstance, parts: WorkerAppParts): Promise<void> {
+  const { store, sessions, settings, clock, index, hub, isReady } = parts;
+  await serveLive(app, { hub, isHealthy: isReady, authenticate: sessions.identify });
+
+  const router = createWorkerRouter(app, store, identifyWorker(sessions));
+  serveAgency(router, settings.agency, isReady);
+  serveAuth(router, parts);
+  serveProfile(router, store);
+  serveSearch(router, { index, clock, isHealthy: isReady });
+  serveJobs(router);
+  serveApplications(router);
+  serveReports(router);
+  serveNotices(router);
+  servePay(router);
+  serveAlerts(router);
+  serveCalendarFeed(app, router, parts);
+}
