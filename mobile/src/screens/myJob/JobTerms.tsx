@@ -1,53 +1,23 @@
-import type { Terms } from '@hitohi/core/entities/job';
-import type { TermTopic } from '@hitohi/core/rules/terms';
 import { formatMoment } from '@hitohi/core/wording/format';
-import { topicLabel, topicValue } from '@hitohi/core/wording/terms';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
-import type { IconName } from '../../components/Icon';
 import { Stack } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
+import { TermRows } from '../../components/TermRows';
 import { Text } from '../../components/Text';
 import { useLanguage } from '../../i18n/language';
 import type { JobProps } from './props';
 
-const LISTED: readonly (readonly [TermTopic, IconName])[] = [
-  ['shift', 'calendar-outline'],
-  ['break', 'cafe-outline'],
-  ['wage', 'cash-outline'],
-  ['allowance', 'train-outline'],
-  ['site', 'business-outline'],
-  ['address', 'location-outline'],
-  ['meetingTime', 'time-outline'],
-  ['meetingPoint', 'flag-outline'],
-  ['dressCode', 'shirt-outline'],
-  ['bring', 'bag-outline'],
-  ['description', 'document-text-outline'],
-];
+const TIME_AND_PAY = ['shift', 'break', 'wage', 'allowance'] as const;
+const PLACE = ['site', 'address', 'meetingTime', 'meetingPoint'] as const;
+const WORK = ['dressCode', 'bring', 'description'] as const;
+const ALL = [...TIME_AND_PAY, ...PLACE, ...WORK];
 
-/** Under Pre-work details already, for a worker who is hired. */
-const WHERE_TO_MEET: readonly TermTopic[] = ['site', 'address', 'meetingTime', 'meetingPoint'];
-
-function TermRows({
-  terms,
-  without = [],
-}: {
-  terms: Terms;
-  without?: readonly TermTopic[];
-}): ReactNode {
-  const language = useLanguage();
-  return LISTED.filter(([topic]) => !without.includes(topic)).map(([topic, icon]) => (
-    <FactRow
-      key={topic}
-      icon={icon}
-      label={topicLabel(topic, language)}
-      value={topicValue(topic, terms, language)}
-    />
-  ));
-}
+/** A hired worker has the place under Pre-work details. */
+const WITHOUT_PLACE = [...TIME_AND_PAY, ...WORK];
 
 /** The terms as they are now. Those at the moment of hire open from here, also offline. */
 export function JobTerms({ application }: JobProps): ReactElement {
@@ -59,7 +29,7 @@ export function JobTerms({ application }: JobProps): ReactElement {
 
   return (
     <Card title={t('terms')}>
-      <TermRows terms={job} without={isHired ? WHERE_TO_MEET : []} />
+      <TermRows terms={job} topics={isHired ? WITHOUT_PLACE : ALL} />
       <FactRow icon="chatbubble-outline" label={t('yourMessage')} value={message} />
       {agreedTerms && (
         <>
@@ -81,7 +51,7 @@ export function JobTerms({ application }: JobProps): ReactElement {
                 </Text>
               )}
             </Stack>
-            <TermRows terms={agreedTerms} />
+            <TermRows terms={agreedTerms} topics={ALL} />
           </Sheet>
         </>
       )}

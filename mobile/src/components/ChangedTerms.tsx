@@ -1,0 +1,43 @@
+import type { Terms } from '@hitohi/core/entities/job';
+import { wordChanges } from '@hitohi/core/wording/terms';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../i18n/language';
+import { Card } from './Card';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+function Version({
+  label,
+  value,
+  current,
+}: {
+  label: string;
+  value: string;
+  current?: boolean;
+}): ReactElement {
+  return (
+    <Stack accessible grow gap="none">
+      <Text size="caption" ink="muted">
+        {label}
+      </Text>
+      <Text bold={current} ink={current ? 'text' : 'muted'}>
+        {value}
+      </Text>
+    </Stack>
+  );
+}
+
+/** A card for each term that differs, old beside new. */
+export function ChangedTerms({ before, after }: { before: Terms; after: Terms }): ReactNode {
+  const { t } = useTranslation('myJob');
+  const language = useLanguage();
+  return wordChanges(before, after, language).map((change) => (
+    <Card key={change.topic} plain padding="row" gap="xs" title={change.label}>
+      <Row align="start" gap="md">
+        <Version label={t('was')} value={change.before} />
+        <Version current label={t('now')} value={change.after} />
+      </Row>
+    </Card>
+  ));
+}
