@@ -19,6 +19,8 @@ const COMPILED = [
 ];
 
 export default {
+  // On a cold cache, a first render also compiles the parts of React Native that it needs.
+  testTimeout: 120_000,
   projects: [android, ios].map(({ watchPlugins, ...preset }) => ({
     ...preset,
     testMatch: ['<rootDir>/**/*.jest.{ts,tsx}'],
