@@ -1,9 +1,10 @@
 export type FindTabParams = { Search: undefined };
 
 export type FindStackParams = {
-  LocationPrimer: undefined;
   JobDetail: { jobId: string };
   ApplyConfirm: { jobId: string };
-  HomeArea: undefined;
+  /** `thenSearch` centres the map on the home area once it is saved. */
+  HomeArea: { thenSearch: true } | undefined;
   JobAlerts: undefined;
+  NewAlert: undefined;
 };

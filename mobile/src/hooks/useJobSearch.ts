@@ -1,0 +1,79 @@
+import type { CallFailure } from '@hitohi/core/client/failure';
+import { workerApi } from '@hitohi/core/contract/worker';
+import type { JobSummary } from '@hitohi/core/entities/job';
+import { bySoonest, type JobSearch, MAX_RESULTS, searchJobs } from '@hitohi/core/rules/search';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { keepFound, readFound, type Results, withoutPosting, withPosting } from '../data/postings';
+import { patchQueries } from '../data/queries';
+import { useAccount } from './useAccount';
+import { useAppData } from './useAppData';
+import { useLiveEvents, useWatchArea } from './useLive';
+
+/** It has no distance while there is no centre to measure from. */
+export type FoundJob = JobSummary & { distanceKm?: number };
+
+export interface Found {
+  jobs: readonly FoundJob[];
+  truncated: boolean;
+  /** False while the jobs are those that the phone has kept. */
+  answered: boolean;
+  loading: boolean;
+  error: CallFailure | null;
+  retry: () => unknown;
+}
+
+/** Each search has a query of its own, so a slow old reply cannot replace a newer one. */
+export function useJobSearch(search: JobSearch | null): Found {
+  const { call, cache } = useAccount();
+  const { queries, now } = useAppData();
+  const queryKey = [workerApi.searchJobs.path, JSON.stringify(search)];
+
+  useWatchArea(search);
+  const { data, error, isPlaceholderData, isLoading, refetch } = useQuery({
+    queryKey,
+    queryFn: search
+      ? () => call(workerApi.searchJobs, { ...search, category: [...search.category] })
+      : skipToken,
+    placeholderData: search ? keepPreviousData : undefined,
+    // Only the search on screen hears of changes, so no other is worth holding.
+    gcTime: 0,
+  });
+
+  useLiveEvents((event) => {
+    if (search && event.type === 'job') {
+      patchQueries<Results>(queries, queryKey, (held) =>
+        withPosting(held, event.job, search, now()),
+      );
+    }
+    if (event.type === 'job_removed') {
+      patchQueries<Results>(queries, queryKey, (held) => withoutPosting(held, event.jobId));
+    }
+  });
+
+  // When one leaves a list that was cut, only the server knows which posting comes next.
+  const hasGap = data !== undefined && data.truncated && data.jobs.length < MAX_RESULTS;
+  useEffect(() => {
+    if (hasGap) void refetch();
+  }, [hasGap, refetch]);
+
+  useEffect(() => {
+    if (search && data && !isPlaceholderData) keepFound(cache, data, search, now());
+  }, [cache, data, isPlaceholderData, search, now]);
+
+  const results = useMemo(() => {
+    if (data) return data;
+    const kept = readFound(cache);
+    return search
+      ? searchJobs(kept, search, now())
+      : { jobs: kept.sort(bySoonest), truncated: false };
+  }, [data, cache, search, now]);
+
+  return {
+    ...results,
+    answered: data !== undefined,
+    loading: isLoading || isPlaceholderData,
+    error,
+    retry: refetch,
+  };
+}

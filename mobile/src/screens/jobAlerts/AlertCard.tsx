@@ -1,0 +1,77 @@
+import type { JobAlert } from '@hitohi/core/entities/alert';
+import { MAX_SEARCH_DATES } from '@hitohi/core/rules/search';
+import { plusDays } from '@hitohi/core/time/dates';
+import { japanDate } from '@hitohi/core/time/japan';
+import { formatYen } from '@hitohi/core/wording/format';
+import { CATEGORY_LABELS } from '@hitohi/core/wording/labels';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { Row } from '../../components/Layout';
+import { RowWords } from '../../components/RowWords';
+import { useAppData } from '../../hooks/useAppData';
+import { useChoose, useHome } from '../../hooks/useSearchChoices';
+import { useLanguage } from '../../i18n/language';
+import type { Navigation } from '../../navigation/params';
+
+export function AlertCard({
+  alert,
+  onDelete,
+}: {
+  alert: JobAlert;
+  onDelete: () => void;
+}): ReactElement {
+  const { t } = useTranslation(['jobAlerts', 'filters', 'location']);
+  const navigation = useNavigation<Navigation>();
+  const language = useLanguage();
+  const { now } = useAppData();
+  const choose = useChoose();
+  const home = useHome();
+  const { place, radius, q, category, minWage } = alert;
+
+  const where = `${place?.label ?? t('location:home')} · ${t('filters:km', { radius })}`;
+  const conditions = [
+    q !== '' && t('quoted', { q }),
+    ...category.map((kind) => CATEGORY_LABELS[kind][language]),
+    minWage > 0 && t('filters:wageFrom', { wage: formatYen(minWage) }),
+  ].filter(Boolean);
+
+  function search(): void {
+    const today = japanDate(now());
+    choose({
+      around: place ? { kind: 'place', ...place } : { kind: 'home' },
+      // An alert has no dates, so its search takes as many as it can.
+      dates: { from: today, to: plusDays(today, MAX_SEARCH_DATES - 1) },
+      radius,
+      q,
+      typed: q,
+      category,
+      minWage,
+      fitsCalendar: false,
+    });
+    navigation.navigate('Tabs', { screen: 'Search' }, { pop: true });
+  }
+  return (
+    <Card padding="row">
+      <Row gap="md">
+        <IconTile icon={place ? 'location' : 'home'} />
+        <RowWords label={where} detail={conditions.join(' · ') || t('anyJob')} />
+        <IconButton icon="trash-outline" label={t('deleteNamed', { where })} onPress={onDelete} />
+      </Row>
+      {(place ?? home) ? (
+        <Button kind="secondary" icon="search" label={t('showJobs')} onPress={search} />
+      ) : (
+        <Banner
+          tone="orange"
+          message={t('needsHome')}
+          onPress={() => navigation.navigate('HomeArea')}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import type { JobPosting } from '@hitohi/core/entities/job';
+import { estimatedPay } from '@hitohi/core/rules/pay';
+import { slotsLeft, statusBySlots } from '@hitohi/core/rules/posting';
+import { formatYen } from '@hitohi/core/wording/format';
+import { CATEGORY_LABELS, JOB_STATUS_LABELS } from '@hitohi/core/wording/labels';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { FigureCard } from '../../components/Figure';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useLanguage } from '../../i18n/language';
+import { isNearlyFull } from '../search/slots';
+
+export function JobHeadline({ job }: { job: JobPosting }): ReactElement {
+  const { t } = useTranslation('jobDetail');
+  const language = useLanguage();
+  const status = statusBySlots(job);
+  return (
+    <>
+      <Row wrap>
+        <Badge label={CATEGORY_LABELS[job.category][language]} />
+        {status === 'open' ? (
+          <Badge
+            label={t('slots', { left: slotsLeft(job), count: job.slotsTotal })}
+            tone={isNearlyFull(job) ? 'orange' : 'slate'}
+          />
+        ) : (
+          <Badge
+            label={JOB_STATUS_LABELS[status][language]}
+            tone={JOB_STATUS_LABELS[status].tone}
+          />
+        )}
+      </Row>
+      <Text heading size="title">
+        {job.title}
+      </Text>
+      <Row align="stretch">
+        <FigureCard accent value={formatYen(estimatedPay(job))} label={t('estimatedTotal')} />
+        <FigureCard value={formatYen(job.hourlyWage)} label={t('perHour')} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { Row } from '../../components/Layout';
+import { showToast } from '../../components/Toasts';
+import { useDevice } from '../../device/context';
+import { useLocate } from '../../hooks/useLocate';
+import { useCentre, useChoose, useHome } from '../../hooks/useSearchChoices';
+import type { Navigation } from '../../navigation/params';
+
+/** Marks the centre that is in use, which is the home area when there is no position to be had. */
+export function CentreToggle(): ReactElement {
+  const { t } = useTranslation('location');
+  const navigation = useNavigation<Navigation>();
+  const { location, links } = useDevice();
+  const choose = useChoose();
+  const locate = useLocate();
+  const home = useHome();
+  const inUse = useCentre()?.kind;
+
+  const goToPosition = useMutation({
+    async mutationFn() {
+      await location.requestPermission();
+      const { status, point } = await locate();
+      if (point) return choose({ around: { kind: 'current' } });
+      const settings = { detail: t('openSettings'), onPress: () => void links.openSettings() };
+      showToast(t(status), { icon: 'alert-circle', ...(status === 'denied' && settings) });
+    },
+  });
+  const goHome = (): void => {
+    if (home) choose({ around: { kind: 'home' } });
+    else navigation.navigate('HomeArea', { thenSearch: true });
+  };
+
+  return (
+    <Row role="radiogroup" aria-label={t('searchAround')}>
+      <Chip
+        role="radio"
+        icon={
+          goToPosition.isPending
+            ? 'hourglass-outline'
+            : inUse === 'current'
+              ? 'navigate'
+              : 'navigate-outline'
+        }
+        label={t('current')}
+        selected={inUse === 'current'}
+        onPress={goToPosition.mutate}
+      />
+      <Chip
+        role="radio"
+        icon={inUse === 'home' ? 'home' : 'home-outline'}
+        label={t('home')}
+        selected={inUse === 'home'}
+        onPress={goHome}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,95 @@
+import type { Area } from '@hitohi/core/rules/geo';
+import { slotsLeft } from '@hitohi/core/rules/posting';
+import { formatYen } from '@hitohi/core/wording/format';
+import type { TFunction } from 'i18next';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useDevice } from '../../device/context';
+import type { MapMarker } from '../../device/map';
+import type { FoundJob } from '../../hooks/useJobSearch';
+import { useChoice } from '../../hooks/useSearchChoices';
+import { useScheme } from '../../theme';
+import { MapButtons } from './MapButtons';
+import { clusterJobs, type Pin } from './pins';
+import { SiteJobs } from './SiteJobs';
+import { useMapCamera } from './useMapCamera';
+
+interface Props {
+  area: Area | null;
+  jobs: readonly FoundJob[];
+  bottomInset: number;
+  onOpen: (jobId: string) => void;
+  /** Null while the place search is open over the map. */
+  onFindPlace: (() => void) | null;
+}
+
+function markerOf({ id, lat, lng, jobs }: Pin<FoundJob>, t: TFunction<'search'>): MapMarker {
+  const [job] = jobs;
+  if (!job || jobs.length > 1) {
+    return {
+      id,
+      lat,
+      lng,
+      kind: 'cluster',
+      text: String(jobs.length),
+      label: t('jobsHere', { count: jobs.length }),
+    };
+  }
+  const wage = formatYen(job.hourlyWage);
+  return {
+    id,
+    lat,
+    lng,
+    kind: 'wage',
+    text: wage,
+    label: [job.title, wage, t('slotsLeft', { count: slotsLeft(job) })].join(', '),
+  };
+}
+
+export function JobMap({ area, jobs, bottomInset, onOpen, onFindPlace }: Props): ReactElement {
+  const { t } = useTranslation('search');
+  const { MapView } = useDevice();
+  const { camera, zoom, pannedTo, zoomTo, onRegionChange } = useMapCamera(area);
+  const [site, setSite] = useState({ open: false, jobIds: new Set<string>() });
+  const pinsAt = useMemo(() => clusterJobs(jobs), [jobs]);
+  const pins = useMemo(() => (zoom === null ? [] : pinsAt(zoom)), [pinsAt, zoom]);
+
+  function pressPin(id: string): void {
+    const pin = pins.find((candidate) => candidate.id === id);
+    if (!pin) return;
+    if (pin.jobs.length === 1) onOpen(id);
+    else if (pin.splitsAt !== null) zoomTo(pin, pin.splitsAt);
+    else setSite({ open: true, jobIds: new Set(pin.jobs.map((job) => job.id)) });
+  }
+  // Every pin holds the handler, so a new one would redraw them all.
+  const latestPress = useRef(pressPin);
+  useEffect(() => {
+    latestPress.current = pressPin;
+  });
+  const onMarkerPress = useCallback((id: string) => latestPress.current(id), []);
+
+  return (
+    <>
+      <MapView
+        label={t('map')}
+        scheme={useScheme()}
+        camera={camera}
+        circle={area}
+        ownPosition={useChoice('fix')?.point}
+        markers={pins.map((pin) => markerOf(pin, t))}
+        bottomInset={bottomInset}
+        onMarkerPress={onMarkerPress}
+        onPress={() => Keyboard.dismiss()}
+        onRegionChange={onRegionChange}
+      />
+      {onFindPlace && <MapButtons pannedTo={pannedTo} onFindPlace={onFindPlace} />}
+      <SiteJobs
+        visible={site.open}
+        jobs={jobs.filter(({ id }) => site.jobIds.has(id))}
+        onOpen={onOpen}
+        onClose={() => setSite({ ...site, open: false })}
+      />
+    </>
+  );
+}
