@@ -38,7 +38,9 @@ export function Banner({ tone, message, title, icon, onPress, children }: Props)
               {title}
             </Text>
           )}
-          <Text ink={tone}>{message}</Text>
+          <Text size={title === undefined ? 'body' : 'caption'} ink={tone}>
+            {message}
+          </Text>
         </Stack>
         {onPress && <Icon name="chevron-forward" ink={tone} />}
       </Row>

@@ -35,11 +35,11 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.part}
+          contentContainerStyle={styles.content}
         >
           {children}
         </ScrollView>
-        {Boolean(footer) && <Stack style={styles.part}>{footer}</Stack>}
+        {Boolean(footer) && <Stack style={styles.footer}>{footer}</Stack>}
       </View>
     </Overlay>
   );
@@ -56,5 +56,11 @@ const useStyles = themed((colours) => ({
     backgroundColor: colours.page,
   },
   head: { padding: SPACE.sm, paddingLeft: SPACE.lg },
-  part: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+  footer: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: colours.border,
+  },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
 }));

@@ -2,9 +2,10 @@ import '@tamagui/native/setup-safe-area';
 import { RADIUS, SPACE } from '@hitohi/core/theme';
 import { createAnimations } from '@tamagui/animations-reanimated';
 import { createTamagui, TamaguiProvider } from '@tamagui/core';
-import { Toast, toast, type ToastItemRenderProps } from '@tamagui/toast';
+import { Toast, toast, type ToastItemRenderProps, useToastItem } from '@tamagui/toast';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { themed } from '../theme';
 import { HEADER_HEIGHT } from './HeaderBar';
 import { Icon, type IconName } from './Icon';
@@ -20,7 +21,7 @@ const config = createTamagui({
 });
 
 /** Under the header, so that a toast covers neither the way back nor a screen's main action. */
-const OFFSET = { top: HEADER_HEIGHT + SPACE.sm, left: SPACE.lg, right: SPACE.lg };
+const OFFSET = { top: HEADER_HEIGHT + SPACE.sm, left: 0, right: 0 };
 
 interface Extras {
   detail?: string;
@@ -30,12 +31,9 @@ interface Extras {
 }
 
 export function showToast(message: string, extras: Extras = {}): void {
-  const { detail, icon = 'checkmark-circle', onPress } = extras;
-  toast(message, {
-    description: detail,
-    icon: <Icon name={icon} ink="onInverse" />,
-    action: onPress && { label: message, onClick: () => onPress() },
-  });
+  toast(message, { jsx: <ToastCard message={message} {...extras} /> });
+  // A phone's screen reader does not notice a view that merely appears.
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function showProblem(message: string): void {
@@ -46,45 +44,56 @@ export function clearToasts(): void {
   toast.dismiss();
 }
 
-function ToastCard({ toast: shown, index, handleClose }: ToastItemRenderProps): ReactElement {
+function ToastCard({
+  message,
+  detail,
+  icon = 'checkmark-circle',
+  onPress,
+}: Extras & { message: string }): ReactElement {
   const styles = useStyles();
-  const { icon, title, description, action } = shown;
-  const open = (): void => {
-    handleClose();
-    action?.onClick?.(undefined as never);
-  };
+  const { handleClose } = useToastItem();
+  return (
+    <Tappable
+      style={styles.card}
+      onPress={() => {
+        handleClose();
+        onPress?.();
+      }}
+    >
+      <Row gap="md">
+        <Icon name={icon} ink="onInverse" />
+        <Stack grow gap="none">
+          <Text bold={detail !== undefined} ink="onInverse">
+            {message}
+          </Text>
+          {detail !== undefined && (
+            <Text size="caption" ink="onInverse" numberOfLines={2}>
+              {detail}
+            </Text>
+          )}
+        </Stack>
+        {onPress && <Icon name="chevron-forward" ink="onInverse" />}
+      </Row>
+    </Tappable>
+  );
+}
+
+function renderToast({ toast: shown, index }: ToastItemRenderProps): ReactElement {
   return (
     <Toast.Item toast={shown} index={index}>
-      <Tappable onPress={open} style={styles.card}>
-        <Row gap="md">
-          {icon}
-          <Stack grow gap="none">
-            {typeof title === 'string' && (
-              <Text bold={description !== undefined} ink="onInverse">
-                {title}
-              </Text>
-            )}
-            {typeof description === 'string' && (
-              <Text size="caption" ink="onInverse" numberOfLines={2}>
-                {description}
-              </Text>
-            )}
-          </Stack>
-          {action && <Icon name="chevron-forward" ink="onInverse" />}
-        </Row>
-      </Tappable>
+      {shown.jsx}
     </Toast.Item>
   );
 }
 
-/** Where toasts appear. It is drawn once, over everything else. */
+/** Where toasts appear. It is drawn once, over everything else, and shows the newest alone. */
 export function Toasts(): ReactElement {
   const { t } = useTranslation();
   return (
     <TamaguiProvider config={config} defaultTheme="plain">
-      <Toast position="top-center" duration={5000} gap={SPACE.sm} visibleToasts={3}>
-        <Toast.Viewport portalToRoot={false} offset={OFFSET} label={t('messages')}>
-          <Toast.List renderItem={(item) => <ToastCard {...item} />} />
+      <Toast position="top-center" duration={5000} visibleToasts={1}>
+        <Toast.Viewport portalToRoot={false} width="100%" offset={OFFSET} label={t('messages')}>
+          <Toast.List renderItem={renderToast} />
         </Toast.Viewport>
       </Toast>
     </TamaguiProvider>
@@ -93,8 +102,7 @@ export function Toasts(): ReactElement {
 
 const useStyles = themed((colours) => ({
   card: {
-    flexGrow: 1,
-    overflow: 'hidden',
+    marginHorizontal: SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,

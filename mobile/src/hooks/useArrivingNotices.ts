@@ -40,7 +40,6 @@ export function useArrivingNotices(): void {
     void queries.invalidateQueries({ queryKey: [INBOX] });
   });
   useEffect(() => push.onMessage((message) => onPush(message)), [push]);
-  useEffect(() => push.onTap(open), [push, open]);
 
   // A banner must not outlast the sign-in of the worker it was for.
   useEffect(() => clearToasts, []);

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CrashBoundary } from '../components/CrashBoundary';
+import { useAgency } from '../hooks/useAgency';
 import { useArrivingNotices } from '../hooks/useArrivingNotices';
 import { useNoticeLanguage, usePushRegistration } from '../hooks/useNoticeDelivery';
 import { useUnreadCount } from '../hooks/useNotices';
+import { useNotificationTaps } from '../hooks/useNotificationTaps';
+import { useShiftReminders } from '../hooks/useShiftReminders';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { MyPageScreen } from '../screens/myPage/MyPageScreen';
 import { MarkAllRead } from '../screens/notifications/MarkAllRead';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
@@ -11,7 +15,6 @@ import { findTab } from './findScreens';
 import { Tabs } from './navigators';
 import { PageHeader } from './PageHeader';
 import { TAB_ICONS, TabBar } from './TabBar';
-import { workTab } from './workScreens';
 
 const LARGEST_BADGE = 99;
 
@@ -22,6 +25,9 @@ export function WorkerTabs(): ReactElement {
   usePushRegistration();
   useNoticeLanguage();
   useArrivingNotices();
+  useNotificationTaps();
+  useShiftReminders();
+  useAgency();
 
   const badge = unread > 0 && {
     tabBarBadge: unread > LARGEST_BADGE ? `${LARGEST_BADGE}+` : unread,
@@ -44,7 +50,7 @@ export function WorkerTabs(): ReactElement {
       })}
     >
       {findTab(t)}
-      {workTab(t)}
+      <Tabs.Screen name="Calendar" component={CalendarScreen} />
       <Tabs.Screen
         name="Notifications"
         component={NotificationsScreen}

@@ -1,15 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { EarningsScreen } from '../screens/earnings/EarningsScreen';
 import { MyJobScreen } from '../screens/myJob/MyJobScreen';
 import { WeeklyPayScreen } from '../screens/weeklyPay/WeeklyPayScreen';
 import { WorkReportScreen } from '../screens/workReport/WorkReportScreen';
-import { Pages, Tabs } from './navigators';
-
-export const workTab: (t: TFunction) => ReactElement = () => (
-  <Tabs.Screen name="Calendar" component={CalendarScreen} />
-);
+import { Pages } from './navigators';
 
 export function workScreens(t: TFunction): ReactElement {
   return (
