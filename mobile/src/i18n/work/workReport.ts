@@ -27,8 +27,4 @@ export const workReport = wording({
     ja: 'オンラインに戻ると自動で送信されます。',
   },
   refused: { en: 'Your report was not accepted', ja: '勤務報告が受理されませんでした' },
-  approved: {
-    en: 'This report has been approved. To change it, call the agency.',
-    ja: 'この報告は承認済みです。変更は派遣会社にご連絡ください。',
-  },
 });

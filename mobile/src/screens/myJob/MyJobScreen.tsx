@@ -1,4 +1,5 @@
 import { CONTACT_AGENCY_TO_CANCEL } from '@hitohi/core/rules/apply';
+import { objectToCorrecting } from '@hitohi/core/rules/report';
 import { standingOf } from '@hitohi/core/rules/standing';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
@@ -32,7 +33,7 @@ export function MyJobScreen({ navigation, route }: ScreenProps<'MyJob'>): ReactE
 
   const isHired = application.status === 'hired';
   const openReport = (): void => navigation.navigate('WorkReport', { jobId });
-  const footer = isHired && !application.report?.approval && (
+  const footer = isHired && !objectToCorrecting(application.report) && (
     <StepButtons application={application} now={now} onReport={openReport} />
   );
   return (

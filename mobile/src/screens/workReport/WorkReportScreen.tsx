@@ -1,5 +1,5 @@
 import type { Application } from '@hitohi/core/entities/application';
-import { MAX_COMMENT_LENGTH } from '@hitohi/core/rules/report';
+import { objectToCorrecting, MAX_COMMENT_LENGTH } from '@hitohi/core/rules/report';
 import { formatShift } from '@hitohi/core/wording/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,11 +34,11 @@ function ReportForm({
   });
   const leaving = useLeaveGuard(form);
   const { job } = application;
-  const isApproved = Boolean(application.report?.approval);
+  const closed = objectToCorrecting(application.report);
 
   return (
     <form.AppForm>
-      <Screen footer={<form.Submit label={t('submit')} disabled={isApproved} />}>
+      <Screen footer={<form.Submit label={t('submit')} disabled={closed !== null} />}>
         <Stack gap="none">
           <Text heading size="heading">
             {job.title}
@@ -47,7 +47,7 @@ function ReportForm({
             {t('scheduled', { shift: formatShift(job, language), minutes: job.breakMinutes })}
           </Text>
         </Stack>
-        {isApproved && <Banner tone="slate" message={t('approved')} />}
+        {closed && <Banner tone="slate" message={closed.message[language]} />}
         {refusal !== null && <Banner tone="red" title={t('refused')} message={refusal} />}
         <TimeFields form={form} application={application} />
         <form.AppField name="comment">
