@@ -11,7 +11,7 @@ import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { MyPageScreen } from '../screens/myPage/MyPageScreen';
 import { MarkAllRead } from '../screens/notifications/MarkAllRead';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
-import { findTab } from './findScreens';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { Tabs } from './navigators';
 import { PageHeader } from './PageHeader';
 import { TAB_ICONS, TabBar } from './TabBar';
@@ -39,7 +39,6 @@ export function WorkerTabs(): ReactElement {
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       screenOptions={({ route }) => ({
         title: t(route.name, { ns: 'tabs' }),
-        headerShown: route.name !== 'Search',
         header: ({ options }) => (
           <PageHeader
             title={t(route.name, { ns: 'tabs' })}
@@ -49,7 +48,7 @@ export function WorkerTabs(): ReactElement {
         ),
       })}
     >
-      {findTab(t)}
+      <Tabs.Screen name="Search" component={SearchScreen} options={{ headerShown: false }} />
       <Tabs.Screen name="Calendar" component={CalendarScreen} />
       <Tabs.Screen
         name="Notifications"

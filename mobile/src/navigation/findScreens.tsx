@@ -5,12 +5,7 @@ import { JobAlertsScreen } from '../screens/jobAlerts/JobAlertsScreen';
 import { NewAlertScreen } from '../screens/jobAlerts/NewAlertScreen';
 import { JobDetailScreen } from '../screens/jobDetail/JobDetailScreen';
 import { HomeAreaScreen } from '../screens/places/HomeAreaScreen';
-import { SearchScreen } from '../screens/search/SearchScreen';
-import { Pages, Tabs } from './navigators';
-
-export const findTab: (t: TFunction) => ReactElement = () => (
-  <Tabs.Screen name="Search" component={SearchScreen} />
-);
+import { Pages } from './navigators';
 
 export function findScreens(t: TFunction): ReactElement {
   return (

@@ -11,6 +11,9 @@ import { Text } from '../../components/Text';
 import { useLanguage } from '../../i18n/language';
 import { wordAge } from './wordAge';
 
+/** Pre-work details can be long, and My job shows them whole. */
+const PREVIEW_LINES = 3;
+
 interface Props {
   notice: Notice;
   now: Date;
@@ -49,7 +52,11 @@ export const NoticeRow = memo(function NoticeRow({ notice, now, onOpen }: Props)
               {wordAge(createdAt, now, language)}
             </Text>
           </Row>
-          <Text bold={unread} ink="muted">
+          <Text
+            bold={unread}
+            ink="muted"
+            numberOfLines={type === 'pre_work_details' ? PREVIEW_LINES : undefined}
+          >
             {body}
           </Text>
         </Stack>
