@@ -12,10 +12,13 @@ export function errorCodeOf(error: unknown): string | null {
 }
 
 const PASSING_FAULTS = new Set<string | null>([
+  'ER_CLIENT_INTERACTION_TIMEOUT',
   'ER_CON_COUNT_ERROR',
   'ER_CONNECTION_KILLED',
   'ER_LOCK_DEADLOCK',
   'ER_LOCK_WAIT_TIMEOUT',
+  // A primary that has been made read-only, during a failover.
+  'ER_OPTION_PREVENTS_STATEMENT',
   'ER_QUERY_INTERRUPTED',
   'ER_SERVER_SHUTDOWN',
 ]);

@@ -18,6 +18,22 @@ const TRIGGER_ADVICE: Record<string, string> = {
     'The user in DATABASE_URL lacks the TRIGGER privilege on its database. Grant it, then start again.',
 };
 
+const CONNECTION_ADVICE: Record<string, string> = {
+  ECONNREFUSED: 'No MySQL server answers at that address. Start it, or correct the host and port.',
+  ER_BAD_DB_ERROR: 'Its database does not exist. Create it with CREATE DATABASE.',
+  PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED:
+    'MySQL wants the password sent safely. Add `?ssl={}` to use TLS or, on loopback or a private network, `?allowPublicKeyRetrieval=true`.',
+};
+
+async function openConnection(databaseUrl: string): Promise<Connection> {
+  try {
+    return await createConnection(databaseUrl);
+  } catch (error) {
+    const advice = CONNECTION_ADVICE[errorCodeOf(error) ?? ''] ?? String(error);
+    throw new StartupProblem(`DATABASE_URL does not work. ${advice}`, { cause: error });
+  }
+}
+
 async function isUpToDate(connection: Connection): Promise<boolean> {
   const { migrationsTable } = MIGRATIONS;
   const [tables] = await connection.query<RowDataPacket[]>('SHOW TABLES LIKE ?', [migrationsTable]);
@@ -39,12 +55,21 @@ async function checkTriggersAllowed(connection: Connection): Promise<void> {
   }
 }
 
+/** Without its triggers a database would seem to work, while no change reached any phone. */
+async function checkTriggersPresent(connection: Connection): Promise<void> {
+  const [triggers] = await connection.query<RowDataPacket[]>('SHOW TRIGGERS');
+  if (triggers.length > 0) return;
+  throw new StartupProblem(
+    'The database in DATABASE_URL shows no triggers. Restore it from a backup that has them, and grant its user the TRIGGER privilege.',
+  );
+}
+
 /** Brings the schema up to date. Servers that start together take turns. */
 export async function migrate(databaseUrl: string): Promise<void> {
-  const connection = await createConnection(databaseUrl);
+  const connection = await openConnection(databaseUrl);
   try {
     await connection.query("SELECT GET_LOCK(SHA2(CONCAT('hitohi:', DATABASE()), 256), 3600)");
-    if (await isUpToDate(connection)) return;
+    if (await isUpToDate(connection)) return await checkTriggersPresent(connection);
     await checkTriggersAllowed(connection);
     await applyMigrations(drizzle({ client: connection }), MIGRATIONS);
   } finally {

@@ -1,6 +1,6 @@
 import { objection } from '@hitohi/core/rules/objection';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isUnavailable, withoutParameters } from '../db/errors';
+import { isUnavailable } from '../db/errors';
 import { NOT_FOUND, Refusal } from '../refusal';
 import { languageOfRequest, NOT_AN_OBJECT } from './serve';
 
@@ -41,7 +41,7 @@ export function answerFailure(
 ): void {
   const refusal = error instanceof Refusal ? error : refusalFor(error);
   if (refusal !== error && refusal.status >= 500) {
-    request.log.error({ err: withoutParameters(error) }, 'request failed');
+    request.log.error({ err: error }, 'request failed');
   }
   if (refusal.details.retryAfter !== undefined)
     reply.header('Retry-After', refusal.details.retryAfter);
