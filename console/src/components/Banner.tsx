@@ -1,0 +1,30 @@
+import type { ToneName } from '@hitohi/core/theme';
+import { clsx } from 'clsx';
+import { CircleAlert, Info } from 'lucide-react';
+import type { ReactElement, ReactNode } from 'react';
+import { TONE_CLASSES } from './tones';
+
+interface BannerProps {
+  tone: ToneName;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function Banner({ tone, action, children }: BannerProps): ReactElement {
+  const Icon = tone === 'red' || tone === 'orange' ? CircleAlert : Info;
+  return (
+    <div
+      role={tone === 'red' ? 'alert' : 'status'}
+      className={clsx(
+        'flex flex-wrap items-center gap-2 rounded-control border px-3 py-2',
+        TONE_CLASSES[tone],
+      )}
+    >
+      <div className="flex min-w-0 flex-1 basis-56 gap-2">
+        <Icon className="mt-0.75 size-4 shrink-0" />
+        <div className="min-w-0">{children}</div>
+      </div>
+      {action}
+    </div>
+  );
+}

@@ -1,0 +1,74 @@
+import { clsx } from 'clsx';
+import { X } from 'lucide-react';
+import { Dialog as Radix } from 'radix-ui';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useCommonWords } from '../i18n/common';
+
+const WIDTHS = { narrow: 'max-w-md', medium: 'max-w-2xl', wide: 'max-w-4xl' };
+
+export interface DialogProps {
+  title: string;
+  description?: string | undefined;
+  width?: keyof typeof WIDTHS;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Open for as long as it is drawn: `{editing && <Dialog … />}`. End it with `DialogButtons`. */
+export function Dialog({
+  title,
+  description,
+  width = 'narrow',
+  onClose,
+  children,
+}: DialogProps): ReactElement {
+  const t = useCommonWords();
+  const [opener] = useState(document.activeElement);
+  return (
+    <Radix.Root open onOpenChange={onClose}>
+      <Radix.Portal>
+        <div className="pointer-events-auto fixed inset-0 z-40 flex items-center justify-center bg-backdrop p-2 transition-opacity sm:p-6 starting:opacity-0">
+          <Radix.Content
+            {...(description === undefined && { 'aria-describedby': undefined })}
+            onCloseAutoFocus={() => opener instanceof HTMLElement && opener.focus()}
+            onInteractOutside={(event) => event.preventDefault()}
+            className={clsx(
+              'relative flex max-h-full w-full scroll-py-24 flex-col gap-4 overflow-y-auto rounded-sheet border bg-page px-5 pt-5 outline-none *:shrink-0',
+              WIDTHS[width],
+            )}
+          >
+            <div className="flex flex-col gap-1">
+              <Radix.Title className="pr-8 text-heading font-bold">{title}</Radix.Title>
+              {description && (
+                <Radix.Description className="text-muted">{description}</Radix.Description>
+              )}
+            </div>
+            {children}
+            <Radix.Close
+              aria-label={t('close')}
+              className="absolute top-2.5 right-2.5 grid size-11 place-items-center rounded-control text-muted hover:text-text"
+            >
+              <X className="size-5" />
+            </Radix.Close>
+          </Radix.Content>
+        </div>
+      </Radix.Portal>
+    </Radix.Root>
+  );
+}
+
+interface DialogButtonsProps {
+  /** A banner that must be seen together with the buttons. */
+  above?: ReactNode;
+  children: ReactNode;
+}
+
+/** Stays in view while a long dialog scrolls. */
+export function DialogButtons({ above, children }: DialogButtonsProps): ReactElement {
+  return (
+    <div className="sticky bottom-0 z-10 -mx-5 mt-1 flex flex-col gap-3 border-t bg-page px-5 py-3">
+      {above}
+      <div className="flex flex-wrap justify-end gap-2">{children}</div>
+    </div>
+  );
+}

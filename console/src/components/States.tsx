@@ -1,0 +1,82 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { CloudAlert, Inbox, LoaderCircle, type LucideIcon } from 'lucide-react';
+import type { ReactElement, ReactNode } from 'react';
+import type { Pages } from '../data/usePages';
+import { useCommonWords } from '../i18n/common';
+import { Button } from './Button';
+
+interface EmptyProps {
+  icon?: LucideIcon | undefined;
+  action?: ReactNode;
+  /** One sentence that says what to do next. */
+  children: string;
+}
+
+export function Empty({ icon: Icon = Inbox, action, children }: EmptyProps): ReactElement {
+  return (
+    <div role="status" className="flex flex-col items-center gap-3 px-4 py-14 text-center">
+      <span className="grid size-11 place-items-center rounded-card bg-accent-tint text-accent">
+        <Icon className="size-5" />
+      </span>
+      <p className="max-w-md text-balance text-muted">{children}</p>
+      {action}
+    </div>
+  );
+}
+
+export function Loading(): ReactElement {
+  const t = useCommonWords();
+  return (
+    <div role="status" aria-label={t('loading')} className="grid place-items-center py-20">
+      <LoaderCircle className="size-6 animate-spin text-muted" />
+    </div>
+  );
+}
+
+interface LoadedProps<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Draws an answer once it is there. A failed refresh leaves the last answer, and any open form. */
+export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
+  const t = useCommonWords();
+  if (query.data !== undefined) return children(query.data);
+  if (!query.error) return <Loading />;
+  return (
+    <Empty icon={CloudAlert} action={<Button onClick={() => query.refetch()}>{t('retry')}</Button>}>
+      {query.error.message}
+    </Empty>
+  );
+}
+
+interface PagedProps<Item> {
+  pages: Pages<Item>;
+  empty: string;
+  emptyIcon?: LucideIcon;
+  children: (items: Item[]) => ReactNode;
+}
+
+/** A list from `usePages`, in each of its states, with the button that reads on. */
+export function Paged<Item>({ pages, empty, emptyIcon, children }: PagedProps<Item>): ReactElement {
+  const t = useCommonWords();
+  return (
+    <>
+      <Loaded query={pages}>
+        {(items) => (items.length > 0 ? children(items) : <Empty icon={emptyIcon}>{empty}</Empty>)}
+      </Loaded>
+      {pages.hasNextPage && (
+        <div className="flex flex-col items-center gap-2 py-2">
+          {pages.isFetchNextPageError && (
+            <p role="alert" className="text-caption text-danger">
+              {pages.error.message}
+            </p>
+          )}
+          <Button busy={pages.isFetchingNextPage} onClick={() => void pages.fetchNextPage()}>
+            {t('showMore')}
+          </Button>
+        </div>
+      )}
+    </>
+  );
+}

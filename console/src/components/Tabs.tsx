@@ -1,0 +1,40 @@
+import { Tabs as Radix } from 'radix-ui';
+import type { ReactElement, ReactNode } from 'react';
+import { useFilter } from '../hooks/useFilter';
+
+interface Tab {
+  name: string;
+  label: ReactNode;
+  content: ReactNode;
+}
+
+interface TabsProps {
+  tabs: [Tab, ...Tab[]];
+  /** The filter in the address that holds the open tab. */
+  filter?: string;
+}
+
+export function Tabs({ tabs, filter = 'tab' }: TabsProps): ReactElement {
+  const [named, open] = useFilter(filter, tabs[0].name);
+  const current = tabs.find(({ name }) => name === named) ?? tabs[0];
+  return (
+    <Radix.Root value={current.name} onValueChange={open} activationMode="manual">
+      <Radix.List className="flex gap-5 overflow-x-auto shadow-[inset_0_-1px] shadow-border">
+        {tabs.map(({ name, label }) => (
+          <Radix.Trigger
+            key={name}
+            value={name}
+            className="flex min-h-10 items-center gap-1.5 border-b-2 border-transparent whitespace-nowrap text-muted -outline-offset-2 hover:text-text aria-selected:border-accent aria-selected:font-bold aria-selected:text-text pointer-coarse:min-h-11"
+          >
+            {label}
+          </Radix.Trigger>
+        ))}
+      </Radix.List>
+      {tabs.map(({ name, content }) => (
+        <Radix.Content key={name} value={name} className="mt-3 flex flex-col gap-4">
+          {content}
+        </Radix.Content>
+      ))}
+    </Radix.Root>
+  );
+}

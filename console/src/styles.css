@@ -1,0 +1,49 @@
+@import 'tailwindcss';
+@config '../tailwind.config.ts';
+
+@layer base {
+  html {
+    color-scheme: light dark;
+    scrollbar-gutter: stable;
+    @apply scroll-py-20 bg-page;
+  }
+
+  /* Radix locks scrolling with a style element, which the content policy forbids. */
+  html:has([role='dialog']) {
+    overflow: hidden;
+  }
+
+  body {
+    @apply text-body wrap-break-word text-text antialiased;
+  }
+
+  * {
+    @apply border-border accent-accent outline-accent;
+  }
+
+  :focus-visible {
+    @apply outline-2 outline-offset-2;
+  }
+
+  ::placeholder {
+    @apply text-muted;
+  }
+
+  button:enabled,
+  select:enabled,
+  summary,
+  [type='checkbox']:enabled {
+    cursor: pointer;
+  }
+}
+
+@layer components {
+  .link {
+    @apply rounded-badge text-accent hover:underline;
+  }
+
+  /* The box of an input, select or textarea. */
+  .control {
+    @apply min-h-9.5 min-w-0 rounded-control border bg-page px-3 py-1.5 -outline-offset-1 disabled:bg-surface disabled:text-muted aria-invalid:border-danger aria-invalid:outline-danger pointer-coarse:min-h-11;
+  }
+}
