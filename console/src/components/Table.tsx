@@ -159,3 +159,19 @@ export function SelectionBar({ count, note, children }: SelectionBarProps): Reac
     </div>
   );
 }
+
+/** A cell with a muted line under its main one. */
+export function TwoLines({
+  caption,
+  children,
+}: {
+  caption: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <>
+      {children}
+      <span className="block text-caption text-muted">{caption}</span>
+    </>
+  );
+}

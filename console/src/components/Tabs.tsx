@@ -9,16 +9,16 @@ interface Tab {
 }
 
 interface TabsProps {
-  tabs: [Tab, ...Tab[]];
+  tabs: Tab[];
   /** The filter in the address that holds the open tab. */
   filter?: string;
 }
 
 export function Tabs({ tabs, filter = 'tab' }: TabsProps): ReactElement {
-  const [named, open] = useFilter(filter, tabs[0].name);
+  const [named, open] = useFilter(filter, tabs[0]?.name);
   const current = tabs.find(({ name }) => name === named) ?? tabs[0];
   return (
-    <Radix.Root value={current.name} onValueChange={open} activationMode="manual">
+    <Radix.Root value={current?.name} onValueChange={open} activationMode="manual">
       <Radix.List className="flex gap-5 overflow-x-auto shadow-[inset_0_-1px] shadow-border">
         {tabs.map(({ name, label }) => (
           <Radix.Trigger

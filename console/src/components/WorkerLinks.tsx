@@ -1,12 +1,10 @@
-import type { Worker } from '@hitohi/core/entities/worker';
+import type { WorkerName } from '@hitohi/core/contract/console/workers';
 import { formatMobile } from '@hitohi/core/text/contact';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 
-type Named = Pick<Worker, 'id' | 'displayName' | 'registrationNumber'>;
-
 /** A worker's name and number, which open their record. */
-export function WorkerLink({ worker }: { worker: Named }): ReactElement {
+export function WorkerLink({ worker }: { worker: WorkerName }): ReactElement {
   return (
     <Link
       to={`/workers/${encodeURIComponent(worker.id)}`}

@@ -2,7 +2,9 @@ import { accessRoutes } from './console/access';
 import { auditRoutes } from './console/audit';
 import { coordinatorRoutes } from './console/coordinators';
 import { overviewRoutes } from './console/overview';
+import { payRoutes } from './console/pay';
 import { settingsRoutes } from './console/settings';
+import { workerRoutes } from './console/workers';
 
 export const CONSOLE_PATH = '/console';
 
@@ -10,6 +12,8 @@ export const CONSOLE_PATH = '/console';
 export const consoleApi = {
   ...accessRoutes,
   ...overviewRoutes,
+  ...payRoutes,
+  ...workerRoutes,
   ...coordinatorRoutes,
   ...settingsRoutes,
   ...auditRoutes,

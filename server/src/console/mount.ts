@@ -60,7 +60,7 @@ export async function mountConsole(app: FastifyInstance, parts: ConsoleParts): P
     );
     serveAccess(router, store, parts.codes);
     serveLive(router, startStreams(scope, parts));
-    serveFeatures(router);
+    serveFeatures(router, parts.codes.hasSms);
     await serveWebApp(scope, parts.webRoot);
   });
 }

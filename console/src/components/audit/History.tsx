@@ -63,7 +63,7 @@ function Entry({ entry, namesRecord }: { entry: AuditEntry; namesRecord: boolean
 interface HistoryProps {
   /** One record and what belongs to it. Leave it out for the whole log. */
   recordId?: string;
-  subject?: AuditSubject | null;
+  subject?: AuditSubject | undefined;
 }
 
 /** The audit log by day, newest first. */

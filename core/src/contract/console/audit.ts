@@ -74,7 +74,7 @@ export const auditRoutes = {
     access: 'coordinator',
     input: v.object({
       recordId: v.optional(field.id),
-      subject: field.orNull(v.pipe(v.string(), v.picklist(AUDIT_SUBJECTS))),
+      subject: v.optional(v.picklist(AUDIT_SUBJECTS)),
       ...pageFields,
     }),
     output: pageOf(AuditEntry),

@@ -321,6 +321,7 @@ CREATE INDEX `outbox_due` ON `outbox` (`lane`,`due_at`);--> statement-breakpoint
 CREATE INDEX `outbox_notice` ON `outbox` (`notice_id`);--> statement-breakpoint
 CREATE INDEX `pay_requests_worker` ON `pay_requests` (`worker_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `pay_requests_status` ON `pay_requests` (`status`,`created_at`);--> statement-breakpoint
+CREATE INDEX `pay_requests_created` ON `pay_requests` (`created_at`);--> statement-breakpoint
 CREATE INDEX `work_reports_review` ON `work_reports` (`approved_at`,`submitted_at`);--> statement-breakpoint
 CREATE INDEX `rate_limits_expire` ON `rate_limits` (`expire`);--> statement-breakpoint
 CREATE INDEX `sign_in_challenges_day` ON `sign_in_challenges` (`day`);--> statement-breakpoint

@@ -22,6 +22,7 @@ export const payRequests = mysqlTable(
   (table) => [
     index('pay_requests_worker').on(table.workerId, table.createdAt),
     index('pay_requests_status').on(table.status, table.createdAt),
+    index('pay_requests_created').on(table.createdAt),
   ],
 );
 

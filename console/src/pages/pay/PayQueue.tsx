@@ -1,0 +1,70 @@
+import { consoleApi } from '@hitohi/core/contract/console';
+import type { PayRow } from '@hitohi/core/contract/console/pay';
+import type { PayStatus } from '@hitohi/core/enums';
+import { awaitsCoordinator } from '@hitohi/core/rules/payStatus';
+import { Wallet } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Paged } from '../../components/States';
+import { type Column, SelectionBar, Table } from '../../components/Table';
+import { usePages } from '../../data/usePages';
+import { useSelection } from '../../hooks/useSelection';
+import { formatTotal, nameRequest } from './requests';
+import { type PayColumn, usePayColumns } from './usePayColumns';
+import { usePayDecisions } from './usePayDecisions';
+import { useWords } from './wording';
+
+const TELLING_COLUMN: Record<PayStatus, PayColumn> = {
+  requested: 'earned',
+  approved: 'earned',
+  paid: 'paidAt',
+  refused: 'reason',
+};
+
+export function PayQueue({ status }: { status: PayStatus }): ReactElement {
+  const t = useWords();
+  const pages = usePages(consoleApi.listPayRequests, { status });
+  const isWaiting = awaitsCoordinator(status);
+  const selection = useSelection((isWaiting && pages.data) || [], nameRequest);
+  const { selectable, selected } = selection;
+  const decide = usePayDecisions();
+  const advance = status === 'requested' ? 'approve' : 'markPaid';
+
+  const columns = usePayColumns('worker', 'requestedAt', 'week', TELLING_COLUMN[status], 'amount');
+  const buttons: Column<PayRow> = {
+    align: 'end',
+    cell: (row) => (
+      <fieldset disabled={decide.isBusy} className="flex justify-end gap-4 pl-4">
+        <Button look="dangerLink" onClick={() => decide.refuse([row])}>
+          {t('refuse')}
+        </Button>
+        <Button look="link" onClick={() => decide[advance]([row])}>
+          {t(advance)}
+        </Button>
+      </fieldset>
+    ),
+  };
+  const table = isWaiting ? { columns: [...columns, buttons], selection } : { columns };
+
+  return (
+    <>
+      <Paged pages={pages} empty={t(`${status}Empty`)} emptyIcon={Wallet}>
+        {(rows) => <Table label={t(status)} rows={rows} {...table} />}
+      </Paged>
+      {selectable.length > 0 && (
+        <SelectionBar
+          count={selected.length}
+          note={selected.length > 0 ? t('total', { amount: formatTotal(selected) }) : undefined}
+        >
+          <Button look="danger" onClick={() => decide.refuse(selected)}>
+            {t('refuse')}
+          </Button>
+          <Button look="primary" busy={decide.isBusy} onClick={() => decide[advance](selected)}>
+            {t(advance)}
+          </Button>
+        </SelectionBar>
+      )}
+      {decide.dialogs}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ConsoleApi } from '@hitohi/core/contract/console';
+import type { Page } from '@hitohi/core/contract/console/paging';
+import type { TrackRecord, WorkerGroup } from '@hitohi/core/contract/console/workers';
+import type { Input } from '@hitohi/core/contract/route';
+import type { UniqueField } from '@hitohi/core/rules/registration';
+import { and, count, eq, gt, inArray, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
+import type { Database } from '../../db/connection';
+import { applications } from '../../db/schema/applications';
+import { type WorkerRow, workers } from '../../db/schema/workers';
+import { holdsKeyword } from '../keyword';
+import { readPage } from '../paging';
+
+const WORKERS_PER_INSERT = 500;
+const NO_RECORD: TrackRecord = { shiftsDone: 0, upcoming: 0, noShows: 0 };
+
+const GROUPS: Record<WorkerGroup, SQL | undefined> = {
+  all: undefined,
+  weekly_pay: eq(workers.weeklyPayEligible, true),
+  suspended: eq(workers.suspended, true),
+  no_email: isNull(workers.email),
+};
+
+export function pageOfWorkers(
+  db: Database,
+  { q, group, after }: Input<ConsoleApi['listWorkers']>,
+): Promise<Page<WorkerRow>> {
+  const { displayName, registrationNumber, email, phone } = workers;
+  return readPage(db.select().from(workers), {
+    where: and(GROUPS[group], holdsKeyword(q, displayName, registrationNumber, email, phone)),
+    orderBy: [registrationNumber],
+    keyOf: (worker) => [worker.registrationNumber],
+    after,
+  });
+}
+
+export async function findHolder(
+  db: Database,
+  field: UniqueField,
+  value: string,
+): Promise<WorkerRow | undefined> {
+  const [holder] = await db.select().from(workers).where(eq(workers[field], value));
+  return holder;
+}
+
+export async function insertWorkers(
+  db: Database,
+  rows: (typeof workers.$inferInsert)[],
+): Promise<void> {
+  for (const batch of chunk(rows, WORKERS_PER_INSERT)) await db.insert(workers).values(batch);
+}
+
+function countWhere(condition: SQL | undefined): SQL<number> {
+  return count(sql`case when ${condition} then 1 end`);
+}
+
+/** Reads these workers' records in one query, and gives the function that looks one up. */
+export async function readTrackRecords(
+  db: Database,
+  workerIds: string[],
+  now: Date,
+): Promise<(workerId: string) => TrackRecord> {
+  const { workerId, status, reportState, shiftStart, noShowAt } = applications;
+  const rows = await db
+    .select({
+      workerId,
+      shiftsDone: countWhere(and(eq(status, 'hired'), eq(reportState, 'completed'))),
+      upcoming: countWhere(and(eq(status, 'hired'), gt(shiftStart, now.toISOString()))),
+      noShows: count(noShowAt),
+    })
+    .from(applications)
+    .where(inArray(workerId, workerIds))
+    .groupBy(workerId);
+  const records = new Map(rows.map(({ workerId: id, ...record }) => [id, record]));
+  return (id) => records.get(id) ?? NO_RECORD;
+}
+
+export function pageOfApplicationIds(
+  db: Database,
+  { id: workerId, after }: Input<ConsoleApi['listWorkerJobs']>,
+): Promise<Page<{ id: string }>> {
+  const { id, shiftStart } = applications;
+  return readPage(db.select({ id, shiftStart }).from(applications), {
+    where: and(eq(applications.workerId, workerId), isNotNull(shiftStart)),
+    orderBy: [shiftStart, id],
+    descending: true,
+    keyOf: (row) => [String(row.shiftStart), row.id],
+    after,
+  });
+}
