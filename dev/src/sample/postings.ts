@@ -1,0 +1,146 @@
+import { JOB_CATEGORIES, type Language } from '@hitohi/core/enums';
+import { type Schedule, scheduledMinutes, shiftSpan } from '@hitohi/core/rules/shift';
+import { japanTime } from '@hitohi/core/time/japan';
+import type { Phrase } from '@hitohi/core/wording/phrase';
+import type { JobRow } from '@hitohi/server/db/schema/jobPostings';
+import { found } from '@hitohi/server/refusal';
+import { subMinutes } from 'date-fns/subMinutes';
+import * as v from 'valibot';
+import { choose, roll } from './dice';
+import roles from './roles.json' with { type: 'json' };
+import sites from './sites.json' with { type: 'json' };
+
+const SITE_KINDS = ['hall', 'store', 'depot', 'office'] as const;
+const phrase = v.object({ en: v.string(), ja: v.string() });
+
+/** An invented venue beside a real station. */
+const Site = v.object({
+  kind: v.picklist(SITE_KINDS),
+  name: phrase,
+  station: phrase,
+  address: phrase,
+  lat: v.number(),
+  lng: v.number(),
+});
+export type Site = v.InferOutput<typeof Site>;
+
+const Role = v.object({
+  category: v.picklist(JOB_CATEGORIES),
+  wage: v.number(),
+  hours: v.tupleWithRest([v.string()], v.string()),
+  title: phrase,
+  description: phrase,
+});
+type Role = v.InferOutput<typeof Role>;
+
+const someSites = v.tupleWithRest([Site], Site);
+export const SITES = v.parse(v.object({ tokyo: someSites, elsewhere: someSites }), sites);
+export const ROLES = v.parse(
+  v.object(v.entriesFromList(SITE_KINDS, v.tupleWithRest([Role], Role))),
+  roles,
+);
+
+const CUSTOMS: Record<Site['kind'], Record<'meetingPoint' | 'dressCode' | 'bring', Phrase>> = {
+  hall: {
+    meetingPoint: { en: 'Staff entrance, floor B1', ja: '地下1階 関係者入口' },
+    dressCode: { en: 'Dark suit, flat shoes', ja: '黒か紺のスーツ、歩きやすい靴' },
+    bring: { en: 'Photo ID, pen', ja: '顔写真付きの身分証、筆記用具' },
+  },
+  store: {
+    meetingPoint: { en: 'Security desk at the rear entrance', ja: '裏手の従業員入口（警備室前）' },
+    dressCode: { en: 'White shirt, black trousers', ja: '白いシャツ、黒のパンツ' },
+    bring: { en: 'Photo ID, something to drink', ja: '顔写真付きの身分証、飲み物' },
+  },
+  depot: {
+    meetingPoint: { en: 'Gate 2, by the guard post', ja: '第2ゲート 守衛所前' },
+    dressCode: { en: 'Long trousers and trainers', ja: '長ズボン、スニーカー' },
+    bring: { en: 'Work gloves, something to drink', ja: '軍手、飲み物' },
+  },
+  office: {
+    meetingPoint: { en: 'Ground-floor lobby, by the lifts', ja: '1階ロビー エレベーター前' },
+    dressCode: { en: 'Smart casual', ja: 'オフィスカジュアル' },
+    bring: { en: 'Photo ID, pen', ja: '顔写真付きの身分証、筆記用具' },
+  },
+};
+
+type SiteColumns = 'siteName' | 'address' | 'lat' | 'lng' | 'siteContact' | 'sitePhone';
+
+export function siteColumns(
+  site: Site,
+  language: Language,
+): Pick<JobRow, SiteColumns | 'meetingPoint'> {
+  return {
+    siteName: site.name[language],
+    address: site.address[language],
+    lat: site.lat,
+    lng: site.lng,
+    meetingPoint: CUSTOMS[site.kind].meetingPoint[language],
+    siteContact: choose<Phrase>(site.name.en, [
+      { en: 'Ms Noguchi', ja: '野口' },
+      { en: 'Mr Sakamoto', ja: '坂本' },
+      { en: 'Ms Uchida', ja: '内田' },
+    ])[language],
+    sitePhone: `03-0000-0${200 + roll(site.name.en, 800)}`,
+  };
+}
+
+function detailsOf({ station }: Site): Phrase {
+  return {
+    en: `The site is five minutes' walk from ${station.en} Station. Give your name and registration number at the meeting point to get a pass. Lockers are provided.`,
+    ja: `${station.ja}駅から徒歩5分です。集合場所でお名前と登録番号を伝え、入館証を受け取ってください。ロッカーをご利用いただけます。`,
+  };
+}
+
+export interface Work {
+  site: Site;
+  role: Role;
+}
+
+/** A role, by its English title, at the most central site of its kind. */
+export function workTitled(title: string): Work {
+  const all = SITES.tokyo.flatMap((site) => ROLES[site.kind].map((role) => ({ site, role })));
+  return found(all.find(({ role }) => role.title.en === title));
+}
+
+export function scheduleOn(workDate: string, hours: string): Schedule {
+  return { workDate, startTime: hours.slice(0, 5), endTime: hours.slice(-5) };
+}
+
+export type Draft = Omit<JobRow, 'createdAt' | 'updatedAt'>;
+
+export function isSampleId(id: string): boolean {
+  return id.startsWith('sample-');
+}
+
+/** `label` tells the postings of one date apart. */
+export function draftPosting(
+  label: string,
+  { site, role }: Work,
+  schedule: Schedule,
+  language: Language,
+): Draft {
+  const code = `J${schedule.workDate.replaceAll('-', '').slice(2)}-${label}`;
+  const { start } = shiftSpan(schedule);
+  const hours = scheduledMinutes({ ...schedule, breakMinutes: 0 }) / 60;
+  return {
+    id: `sample-${code}`,
+    code,
+    title: role.title[language],
+    category: role.category,
+    ...schedule,
+    breakMinutes: hours > 6 ? 60 : 0,
+    meetingTime: site.kind === 'hall' ? japanTime(subMinutes(start, 15)) : null,
+    hourlyWage: role.wage + choose(`${code} wage`, [0, 0, 50, 100]),
+    travelAllowance: choose(`${code} allowance`, [0, 500, 500, 1000]),
+    ...siteColumns(site, language),
+    dressCode: CUSTOMS[site.kind].dressCode[language],
+    bring: CUSTOMS[site.kind].bring[language],
+    description: role.description[language],
+    preWorkDetails: detailsOf(site)[language],
+    slotsTotal: 2 + roll(`${code} slots`, 4),
+    slotsFilled: 0,
+    applyDeadline: subMinutes(start, 60).toISOString(),
+    status: 'open',
+    cancelReason: null,
+  };
+}

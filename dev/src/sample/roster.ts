@@ -1,0 +1,74 @@
+/** The agency's everyday business: each date's postings, and the regulars who apply to them. */
+import { LANGUAGES } from '@hitohi/core/enums';
+import { slotsLeft } from '@hitohi/core/rules/posting';
+import { shiftSpan } from '@hitohi/core/rules/shift';
+import { datesIn, daysFrom, plusDays } from '@hitohi/core/time/dates';
+import { japanDate } from '@hitohi/core/time/japan';
+import type { Phrase } from '@hitohi/core/wording/phrase';
+import { subMinutes } from 'date-fns/subMinutes';
+import { range, sortBy } from 'es-toolkit';
+import { choose, inTurn, roll } from './dice';
+import { type Draft, draftPosting, ROLES, scheduleOn, SITES } from './postings';
+import { act, apply, decide, publish, type Stage } from './stage';
+import { REGULARS } from './workers';
+
+const DAYS_BEHIND = 8;
+const DAYS_AHEAD = 24;
+const IN_TOKYO_A_DAY = 13;
+const ELSEWHERE_A_DAY = 4;
+/** The first postings of each date get applicants. The others are left for you. */
+const STAFFED_A_DAY = 5;
+
+const MESSAGES: Phrase[] = [
+  { en: 'I have worked at this site before.', ja: '以前こちらの現場で勤務したことがあります。' },
+  { en: 'This is my first job of this kind.', ja: '初めてですが、よろしくお願いします。' },
+  { en: 'I can stay later if needed.', ja: '残業にも対応できます。' },
+];
+
+function postingsOn(date: string): Draft[] {
+  const day = daysFrom('2020-01-01', date);
+  return range(IN_TOKYO_A_DAY + ELSEWHERE_A_DAY).map((index) => {
+    const key = `${date} ${index}`;
+    const site =
+      index < IN_TOKYO_A_DAY
+        ? inTurn(SITES.tokyo, day * IN_TOKYO_A_DAY + index)
+        : inTurn(SITES.elsewhere, day * ELSEWHERE_A_DAY + index);
+    const role = choose(`${key} role`, ROLES[site.kind]);
+    const schedule = scheduleOn(date, choose(`${key} hours`, role.hours));
+    const label = String(index + 1).padStart(2, '0');
+    return draftPosting(label, { site, role }, schedule, choose(`${key} language`, LANGUAGES));
+  });
+}
+
+async function staff(stage: Stage, job: Draft, applicants: typeof REGULARS): Promise<void> {
+  const { start } = shiftSpan(job);
+  for (const { id: workerId, language } of applicants) {
+    const key = `${job.id} ${workerId}`;
+    const daysBefore = (least: number, most: number): Date =>
+      subMinutes(start, least * 1440 + roll(key, (most - least) * 1440));
+
+    const message = MESSAGES[roll(`${key} message`, 8)]?.[language];
+    const id = await apply(stage, daysBefore(4, 7), { workerId, job, message });
+    if (id === null) continue;
+    if (slotsLeft(stage.tables.find('jobs', job.id) ?? job) > 0) {
+      await act(stage, daysBefore(2, 4), (unit) => decide(unit, id, 'hired'));
+    } else {
+      await act(stage, start, (unit) => decide(unit, id, 'rejected'));
+    }
+  }
+}
+
+export async function keepRoster(stage: Stage): Promise<void> {
+  const today = japanDate(stage.now);
+  const dates = datesIn({ from: plusDays(today, -DAYS_BEHIND), to: plusDays(today, DAYS_AHEAD) });
+  for (const date of dates) {
+    const postings = postingsOn(date);
+    const staffed = postings.slice(0, STAFFED_A_DAY);
+    for (const job of date > today ? postings : staffed) publish(stage, job);
+
+    const free = sortBy(REGULARS, [({ id }) => roll(`${date} ${id}`, 1000)]);
+    for (const job of staffed) {
+      await staff(stage, job, free.splice(0, job.slotsTotal + choose(job.id, [-1, 0, 0, 1, 2])));
+    }
+  }
+}

@@ -1,0 +1,126 @@
+/** The sample workers turn up, tap and report, and their coordinator approves. */
+import type { StepKind } from '@hitohi/core/enums';
+import { meetingInstant, shiftSpan } from '@hitohi/core/rules/shift';
+import type { Phrase } from '@hitohi/core/wording/phrase';
+import type { ApplicationRow } from '@hitohi/server/db/schema/applications';
+import { found } from '@hitohi/server/refusal';
+import { recordStep, submitReport } from '@hitohi/server/reports/service';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
+import { listApplications } from '../memory/repositories';
+import { SAMPLE_WORKERS } from './accounts';
+import { roll } from './dice';
+import { isSampleId } from './postings';
+import { act, decide, type Stage } from './stage';
+import { CREW } from './workers';
+
+/** How one shift goes. The numbers are minutes. */
+interface Habit {
+  taps: boolean;
+  late: number;
+  overtime: number;
+  comment: Phrase | null;
+}
+
+export const ON_TIME: Habit = { taps: true, late: 0, overtime: 0, comment: null };
+
+const MISHAPS: Habit[] = [
+  {
+    ...ON_TIME,
+    taps: false,
+    comment: { en: 'My battery died on the way.', ja: '途中で充電が切れてしまいました。' },
+  },
+  {
+    ...ON_TIME,
+    late: 45,
+    comment: { en: 'My train was delayed.', ja: '電車の遅延で遅れました。' },
+  },
+  {
+    ...ON_TIME,
+    overtime: 30,
+    comment: { en: 'I was asked to stay and clear up.', ja: '片付けのため延長を依頼されました。' },
+  },
+];
+
+function habitOf({ workerId, jobId }: ApplicationRow): Habit {
+  const placeInCrew = CREW.findIndex(({ id }) => id === workerId);
+  return MISHAPS[placeInCrew < 0 ? roll(jobId + workerId, 14) : placeInCrew] ?? ON_TIME;
+}
+
+/** Acts out as much of a hired shift as lies in the past. */
+export async function workShift(
+  stage: Stage,
+  id: string,
+  habit: Habit,
+  reportFrom = new Date(0),
+): Promise<void> {
+  const { job, workerId } = found(listApplications(stage.tables, { ids: [id] })[0]);
+  const { start, end } = shiftSpan(job);
+  const slack = 2 + roll(`${job.id} ${workerId} slack`, 15);
+  const tap = (step: StepKind, when: Date, minutes: number | null = null): Promise<unknown> => {
+    const at = when.toISOString();
+    return act(stage, when, (unit) =>
+      recordStep(unit, workerId, { id, step, minutes, at, sentAt: at }),
+    );
+  };
+
+  const began = addMinutes(start, habit.late);
+  if (habit.taps) {
+    await tap('coming', addHours(start, -2 - slack));
+    if (habit.late > 0) await tap('running_late', addMinutes(start, -slack), habit.late);
+    await tap('arrived', habit.late > 0 ? began : addMinutes(meetingInstant(job), -slack));
+  }
+  if (habit.taps && job.breakMinutes > 0) {
+    await tap('break_start', addMinutes(start, 210));
+    await tap('break_end', addMinutes(start, 210 + job.breakMinutes));
+  }
+
+  const finished = addMinutes(end, habit.overtime);
+  const reported = max([addMinutes(finished, slack), reportFrom]);
+  const { language } = found(stage.tables.find('workers', workerId));
+  await act(stage, reported, (unit) =>
+    submitReport(unit, workerId, {
+      id,
+      actualStart: began.toISOString(),
+      actualEnd: finished.toISOString(),
+      breakMinutes: job.breakMinutes,
+      comment: habit.comment?.[language] ?? null,
+      confirmed: true,
+      at: reported.toISOString(),
+      sentAt: reported.toISOString(),
+    }),
+  );
+}
+
+/** What you could do yourself, on the phone or in the console, is left to you for this long. */
+const YOUR_TURN_HOURS = 48;
+
+export function isYours({ workerId }: { workerId: string }): boolean {
+  return Object.values(SAMPLE_WORKERS).some(({ id }) => id === workerId);
+}
+
+export async function workTheDays(stage: Stage): Promise<void> {
+  const { tables, now } = stage;
+  const acted = tables
+    .all('applications')
+    .filter(({ jobId, workerId }) => isSampleId(jobId) && isSampleId(workerId));
+
+  for (const row of acted) {
+    const yourTurnEnds = addHours(row.shiftStart ?? now, YOUR_TURN_HOURS);
+    if (row.status === 'pending') {
+      await act(stage, yourTurnEnds, (unit) => decide(unit, row.id, 'rejected'));
+    } else if (row.status === 'hired' && row.reportState !== 'completed' && !row.noShowAt) {
+      if (!isYours(row)) await workShift(stage, row.id, habitOf(row));
+      else if (yourTurnEnds < now) await workShift(stage, row.id, ON_TIME);
+    }
+  }
+
+  const actedIds = new Set(acted.map(({ id }) => id));
+  for (const report of tables.all('reports')) {
+    const approvedAt = addHours(report.submittedAt, YOUR_TURN_HOURS);
+    if (actedIds.has(report.applicationId) && !report.approvedAt && approvedAt < now) {
+      tables.update('reports', report.id, { approvedAt: approvedAt.toISOString() });
+    }
+  }
+}
