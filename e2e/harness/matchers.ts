@@ -5,7 +5,7 @@ import { PATIENCE_MS } from './screen';
 
 type Wanted = string | RegExp;
 type Matcher<Expected> = (
-  this: { isNot: boolean },
+  this: { isNot?: boolean },
   locator: Locator,
   expected: Expected,
 ) => Promise<{ pass: boolean; message: () => string }>;
@@ -18,7 +18,7 @@ function eventually<Seen, Expected = undefined>(
   return async function (locator, expected) {
     const patience = AbortSignal.timeout(PATIENCE_MS);
     let seen = await read(locator);
-    while (holds(seen, expected) === this.isNot && !patience.aborted) {
+    while (holds(seen, expected) === Boolean(this.isNot) && !patience.aborted) {
       await delay(50);
       seen = await read(locator);
     }
