@@ -1,5 +1,6 @@
-import { type Call, createCaller, type Transport } from '@hitohi/core/client/call';
+import { type Call, createCaller } from '@hitohi/core/client/call';
 import { CallFailure } from '@hitohi/core/client/failure';
+import { overFetch } from '@hitohi/core/client/overFetch';
 import { QueryClient } from '@tanstack/react-query';
 import { currentLanguage } from '../i18n/language';
 
@@ -17,18 +18,11 @@ export const queryClient = new QueryClient({
   },
 });
 
-const overFetch: Transport = async ({ url, headers, body, ...request }) => {
-  const response = await fetch(url, {
-    ...request,
-    headers: { ...headers, ...(body && { 'Content-Type': 'application/json' }) },
-    body: body && JSON.stringify(body),
-  });
-  if (response.status === 401) queryClient.setQueryData(SESSION_KEY, null);
-  const data: unknown = await response.json();
-  return { status: response.status, data };
-};
-
-export const call: Call = createCaller(overFetch, currentLanguage);
+export const call: Call = createCaller(async (request) => {
+  const answer = await overFetch(request);
+  if (answer.status === 401) queryClient.setQueryData(SESSION_KEY, null);
+  return answer;
+}, currentLanguage);
 
 /** Reads again whatever is on screen. One change can show on several pages, so none is spared. */
 export function refresh(): Promise<void> {

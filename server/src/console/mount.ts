@@ -2,7 +2,7 @@ import fastifyCookie from '@fastify/cookie';
 import { CONSOLE_PATH } from '@hitohi/core/contract/console';
 import type { FastifyInstance } from 'fastify';
 import type { Codes } from '../auth/codes';
-import { withoutParameters } from '../db/errors';
+import { startLoop } from '../background/loop';
 import type { MysqlStore } from '../store/mysqlStore';
 import { guardBrowsers } from './access/browserGuards';
 import { serveAccess, SESSION_COOKIE } from './access/routes';
@@ -30,16 +30,12 @@ const SIGNAL_EVERY_MS = 1000;
 function startStreams(app: FastifyInstance, { store, onChange }: ConsoleParts): Streams {
   const streams = createStreams(store);
   const stopListening = onChange(streams.noteChange);
-  const timer = setInterval(() => {
-    streams.signal().catch((error) => {
-      app.log.warn({ err: withoutParameters(error) }, 'could not signal the open consoles');
-    });
-  }, SIGNAL_EVERY_MS).unref();
-  app.addHook('preClose', (done) => {
-    clearInterval(timer);
+  const schedule = { name: 'signalling open consoles', everyMs: SIGNAL_EVERY_MS, log: app.log };
+  const loop = startLoop(schedule, streams.signal);
+  app.addHook('preClose', async () => {
     stopListening();
     streams.endAll();
-    done();
+    await loop.stop();
   });
   return streams;
 }
@@ -60,7 +56,7 @@ export async function mountConsole(app: FastifyInstance, parts: ConsoleParts): P
     );
     serveAccess(router, store, parts.codes);
     serveLive(router, startStreams(scope, parts));
-    serveFeatures(router, parts.codes.hasSms);
+    serveFeatures(router, parts.hasSmsGateway);
     await serveWebApp(scope, parts.webRoot);
   });
 }

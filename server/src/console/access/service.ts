@@ -1,8 +1,9 @@
-import { hash, randomBytes } from 'node:crypto';
 import type { Coordinator, Role } from '@hitohi/core/contract/console/coordinators';
 import { objection } from '@hitohi/core/rules/objection';
 import { addSeconds } from 'date-fns/addSeconds';
 import { secondsInWeek } from 'date-fns/constants';
+import { SIGNED_OUT } from '../../auth/refusals';
+import { hashToken, newToken } from '../../auth/tokens';
 import { Refusal } from '../../refusal';
 import type { MysqlUnit } from '../../store/mysqlStore';
 import { findServing } from '../coordinators/repository';
@@ -11,7 +12,6 @@ import { deleteExpiredSessions, findSignedIn, insertSession } from './repository
 
 export const SESSION_SECONDS = secondsInWeek;
 
-const SIGNED_OUT = objection('signed_out', 'Sign in to continue.', 'ログインしてください。');
 const NOT_A_COORDINATOR = objection(
   'not_a_coordinator',
   'No coordinator has this address. Ask an administrator to add you.',
@@ -31,10 +31,10 @@ export async function startSession(
   const coordinator = await findServing(db, email);
   if (!coordinator) throw new Refusal(403, NOT_A_COORDINATOR);
 
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await deleteExpiredSessions(db, now);
   await insertSession(db, {
-    id: hash('sha256', token),
+    id: hashToken(token),
     coordinatorId: coordinator.id,
     expiresAt: addSeconds(now, SESSION_SECONDS).toISOString(),
   });
@@ -46,7 +46,7 @@ export async function identifyCoordinator(
   token: string | undefined,
   needed: Role,
 ): Promise<SignedInCoordinator> {
-  const [coordinator] = token ? await findSignedIn(db, [hash('sha256', token)], now) : [];
+  const [coordinator] = token ? await findSignedIn(db, [hashToken(token)], now) : [];
   if (!coordinator) throw new Refusal(401, SIGNED_OUT);
   if (needed === 'administrator' && coordinator.role !== needed) {
     throw new Refusal(403, NOT_AN_ADMINISTRATOR);

@@ -1,20 +1,24 @@
 import type { ConsoleApi } from '@hitohi/core/contract/console';
 import type { WorkerFile } from '@hitohi/core/contract/console/workers';
 import type { Input, Output } from '@hitohi/core/contract/route';
+import { sortBy } from 'es-toolkit';
 import { toApplication } from '../../applications/view';
 import { hasLapsed, isPaused } from '../../auth/service';
 import { found } from '../../refusal';
 import type { ConsoleUnit } from '../unit';
-import { pageOfApplicationIds, pageOfWorkers, readTrackRecords } from './repository';
+import type { Directory } from './directory';
+import { pageOfApplicationIds, readTrackRecords } from './repository';
 import { toRegisteredWorker } from './view';
 
 export async function listWorkers(
   unit: ConsoleUnit,
   filter: Input<ConsoleApi['listWorkers']>,
+  directory: Directory,
   hasSms: boolean,
 ): Promise<Output<ConsoleApi['listWorkers']>> {
-  const { items, next } = await pageOfWorkers(unit.db, filter);
-  return { items: items.map((row) => toRegisteredWorker(row, hasSms)), next };
+  const { items: ids, next } = await directory(unit.db, filter);
+  const rows = sortBy(await unit.workers.findMany(ids), [({ id }) => ids.indexOf(id)]);
+  return { items: rows.map((row) => toRegisteredWorker(row, hasSms)), next };
 }
 
 export async function getWorker(

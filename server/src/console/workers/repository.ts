@@ -1,37 +1,60 @@
 import type { ConsoleApi } from '@hitohi/core/contract/console';
 import type { Page } from '@hitohi/core/contract/console/paging';
-import type { TrackRecord, WorkerGroup } from '@hitohi/core/contract/console/workers';
+import type { TrackRecord } from '@hitohi/core/contract/console/workers';
 import type { Input } from '@hitohi/core/contract/route';
 import type { UniqueField } from '@hitohi/core/rules/registration';
-import { and, count, eq, gt, inArray, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import {
+  and,
+  count,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  min,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+import { chunk, pick } from 'es-toolkit';
+import { readMark } from '../../changes/changeLog';
 import type { Database } from '../../db/connection';
 import { applications } from '../../db/schema/applications';
+import { changeLog } from '../../db/schema/changes';
 import { type WorkerRow, workers } from '../../db/schema/workers';
-import { holdsKeyword } from '../keyword';
 import { readPage } from '../paging';
 
 const WORKERS_PER_INSERT = 500;
 const NO_RECORD: TrackRecord = { shiftsDone: 0, upcoming: 0, noShows: 0 };
+const SEARCHABLE = [
+  'id',
+  'registrationNumber',
+  'displayName',
+  'email',
+  'phone',
+  'weeklyPayEligible',
+  'suspended',
+] as const;
 
-const GROUPS: Record<WorkerGroup, SQL | undefined> = {
-  all: undefined,
-  weekly_pay: eq(workers.weeklyPayEligible, true),
-  suspended: eq(workers.suspended, true),
-  no_email: isNull(workers.email),
-};
+export type SearchableWorker = Pick<WorkerRow, (typeof SEARCHABLE)[number]>;
 
-export function pageOfWorkers(
-  db: Database,
-  { q, group, after }: Input<ConsoleApi['listWorkers']>,
-): Promise<Page<WorkerRow>> {
-  const { displayName, registrationNumber, email, phone } = workers;
-  return readPage(db.select().from(workers), {
-    where: and(GROUPS[group], holdsKeyword(q, displayName, registrationNumber, email, phone)),
-    orderBy: [registrationNumber],
-    keyOf: (worker) => [worker.registrationNumber],
-    after,
-  });
+/** Every worker, or those with these ids. */
+export function listSearchable(db: Database, ids?: string[]): Promise<SearchableWorker[]> {
+  return db
+    .select(pick(workers, SEARCHABLE))
+    .from(workers)
+    .where(ids && inArray(workers.id, ids));
+}
+
+/** The workers changed after a place in the change log, or null if it no longer reaches back there. */
+export async function listChangedAfter(db: Database, seq: number): Promise<string[] | null> {
+  const changes = await db
+    .selectDistinct({ id: changeLog.rowId })
+    .from(changeLog)
+    .where(and(eq(changeLog.kind, 'worker'), or(gt(changeLog.seq, seq), isNull(changeLog.seq))));
+  const [log] = await db.select({ first: min(changeLog.seq) }).from(changeLog);
+  const first = log?.first ?? (await readMark(db, 'stamped')) + 1;
+  return first <= seq + 1 ? changes.map(({ id }) => id) : null;
 }
 
 export async function findHolder(

@@ -1,5 +1,6 @@
 import { consoleApi } from '@hitohi/core/contract/console';
 import type { ConsoleRouter } from '../router';
+import { createDirectory } from './directory';
 import { getWorker, listWorkerJobs, listWorkers } from './reading';
 import {
   editWorker,
@@ -11,7 +12,10 @@ import {
 } from './service';
 
 export function serveWorkers(router: ConsoleRouter, hasSms: boolean): void {
-  router.read(consoleApi.listWorkers, (unit, filter) => listWorkers(unit, filter, hasSms));
+  const directory = createDirectory();
+  router.read(consoleApi.listWorkers, (unit, filter) =>
+    listWorkers(unit, filter, directory, hasSms),
+  );
   router.read(consoleApi.getWorker, (unit, { id }) => getWorker(unit, id, hasSms));
   router.read(consoleApi.listWorkerJobs, listWorkerJobs);
   router.write(consoleApi.registerWorker, registerWorker);

@@ -1,0 +1,75 @@
+/**
+ * Finds workers by any part of their name, number or contact. No index in MySQL can do that, so
+ * the folded text is kept here, and each search first reads what has changed since the last.
+ */
+import type { ConsoleApi } from '@hitohi/core/contract/console';
+import { type Page, PAGE_SIZE } from '@hitohi/core/contract/console/paging';
+import type { WorkerGroup } from '@hitohi/core/contract/console/workers';
+import type { Input } from '@hitohi/core/contract/route';
+import { formatMobile } from '@hitohi/core/text/contact';
+import { fold, foldedWords } from '@hitohi/core/text/fold';
+import { compact } from '@hitohi/core/text/typed';
+import { Mutex, sortBy } from 'es-toolkit';
+import { readMark } from '../../changes/changeLog';
+import type { Database } from '../../db/connection';
+import { listChangedAfter, listSearchable, type SearchableWorker } from './repository';
+
+/** Gives a page of ids, by registration number. */
+export type Directory = (
+  db: Database,
+  filter: Input<ConsoleApi['listWorkers']>,
+) => Promise<Page<string>>;
+
+interface Entry {
+  worker: SearchableWorker;
+  text: string;
+}
+
+const GROUPS: Record<WorkerGroup, (worker: SearchableWorker) => boolean> = {
+  all: () => true,
+  weekly_pay: (worker) => worker.weeklyPayEligible,
+  suspended: (worker) => worker.suspended,
+  no_email: (worker) => worker.email === null,
+};
+
+/** People leave out the space in a name and the hyphens in a number, or put them in. */
+const runTogether = (folded: string): string => compact(folded).replaceAll('-', '');
+
+function toEntry(worker: SearchableWorker): Entry {
+  const { displayName, registrationNumber, email, phone } = worker;
+  const parts = [displayName, registrationNumber, email, phone, phone && formatMobile(phone)];
+  return { worker, text: parts.map((part) => runTogether(fold(part ?? ''))).join('\n') };
+}
+
+export function createDirectory(): Directory {
+  const oneAtATime = new Mutex();
+  let entries: Entry[] = [];
+  let readUpTo: number | null = null;
+
+  async function catchUp(db: Database): Promise<void> {
+    const stamped = await readMark(db, 'stamped');
+    const changed = readUpTo === null ? null : await listChangedAfter(db, readUpTo);
+    if (changed?.length !== 0) {
+      const stale = new Set(changed);
+      const kept = changed ? entries.filter(({ worker }) => !stale.has(worker.id)) : [];
+      const fresh = (await listSearchable(db, changed ?? undefined)).map(toEntry);
+      entries = sortBy([...kept, ...fresh], [({ worker }) => worker.registrationNumber]);
+    }
+    readUpTo = stamped;
+  }
+
+  return async (db, { q, group, after }) => {
+    await oneAtATime.acquire();
+    await catchUp(db).finally(() => oneAtATime.release());
+
+    const words = foldedWords(q).map(runTogether);
+    const items: string[] = [];
+    for (const { worker, text } of entries) {
+      if (after && worker.registrationNumber < after) continue;
+      if (!words.every((word) => text.includes(word)) || !GROUPS[group](worker)) continue;
+      if (items.length === PAGE_SIZE) return { items, next: worker.registrationNumber };
+      items.push(worker.id);
+    }
+    return { items, next: null };
+  };
+}
