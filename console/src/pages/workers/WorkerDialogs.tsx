@@ -4,6 +4,7 @@ import { objectToRegistration } from '@hitohi/core/rules/registration';
 import { pickBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useNavigate } from 'react-router';
+import * as v from 'valibot';
 import { FormDialog } from '../../components/form/FormDialog';
 import { useCheckedForm } from '../../components/form/useCheckedForm';
 import { useRecordAddress } from '../../components/ListDetail';
@@ -54,12 +55,15 @@ export function EditDialog({ worker, onClose }: EditDialogProps): ReactElement {
   const toast = useToast();
   const edit = useWrite(consoleApi.editWorker);
   const [initial] = useState(asTyped(worker));
+  // Only what changed is checked and sent, so a value that another tool wrote blocks no edit.
+  const changedIn = (typed: TypedRegistration): Partial<TypedRegistration> =>
+    pickBy(typed, (value, name) => value !== initial[name]);
   const form = useCheckedForm({
     initial,
-    schema: Registration,
-    object: (after) => objectToRegistration(after, worker, new Date()),
+    schema: v.pipe(v.any(), v.transform(changedIn), v.any(), v.partial(Registration)),
+    object: (edits) => objectToRegistration({ ...worker, ...edits }, worker, new Date()),
     submit: async (typed) => {
-      await edit({ id: worker.id, ...pickBy(typed, (value, name) => value !== initial[name]) });
+      await edit({ id: worker.id, ...changedIn(typed) });
       toast(common('saved'));
       onClose();
     },
