@@ -9,6 +9,14 @@ function describeRequest({ method, routeOptions }: FastifyRequest): object {
   return { method, route: routeOptions.url ?? null };
 }
 
+/** MySQL quotes the value, or the rest of the statement, that it could not take. */
+function withoutValues(text: string): string {
+  return text.replace(
+    /\b(entry|value:|near) (?:'[^]*'(?= for (?:key|column) | at line )|'.*')/,
+    "$1 '…'",
+  );
+}
+
 /** Libraries hang statements, addresses and raw packets on their errors, so fields are picked. */
 function describeError(thrown: unknown): object {
   const error = withoutParameters(thrown);
@@ -16,8 +24,8 @@ function describeError(thrown: unknown): object {
   return {
     type: error.name,
     code: errorCodeOf(error) ?? errorCodeOf(error.cause),
-    message: error.message,
-    stack: error.stack,
+    message: withoutValues(error.message),
+    stack: withoutValues(error.stack ?? ''),
   };
 }
 

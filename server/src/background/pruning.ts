@@ -26,7 +26,8 @@ function spentRows(now: Date): [MySqlTable, SQL][] {
   return [
     [outbox, lt(outbox.expiresAt, now.toISOString())],
     [signInChallenges, lt(signInChallenges.day, yesterday)],
-    [rateLimits, lt(rateLimits.expire, now.getTime())],
+    // The limiter reads the system clock, and not the one that is handed in.
+    [rateLimits, lt(rateLimits.expire, Date.now())],
     [idempotencyKeys, lt(idempotencyKeys.createdAt, keysCutoff)],
   ];
 }

@@ -7,7 +7,7 @@ import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { identifiersOf } from '../auth/service';
 import type { NoticeRow } from '../db/schema/notices';
-import type { Lane, NewOutboxRow } from '../db/schema/outbox';
+import type { NewOutboxRow } from '../db/schema/outbox';
 import type { WorkerRow } from '../db/schema/workers';
 
 const MAILED: NoticeType[] = [
@@ -20,7 +20,8 @@ const MAILED: NoticeType[] = [
 ];
 /** A relay can hide its failures, so a notice that stays unread this long is mailed as well. */
 const UNREAD_MINUTES = 30;
-const GIVE_UP_HOURS = 72;
+/** A push that is a day late is only noise, while mail is the last way to reach someone. */
+const GIVE_UP_HOURS = { notice_push: 12, notice_mail: 72 };
 const QUIET = { from: '22:00', until: '07:00' };
 
 export function isWanted(notice: NoticeRow, worker: WorkerRow): boolean {
@@ -44,11 +45,11 @@ export function planMessages(
   { hasRelay, now }: { hasRelay: boolean; now: Date },
 ): NewOutboxRow[] {
   if (!isWanted(notice, worker)) return [];
-  const message = (lane: Lane, due: Date): NewOutboxRow => ({
+  const message = (lane: keyof typeof GIVE_UP_HOURS, due: Date): NewOutboxRow => ({
     lane,
     noticeId: notice.id,
     dueAt: due.toISOString(),
-    expiresAt: addHours(now, GIVE_UP_HOURS).toISOString(),
+    expiresAt: addHours(due, GIVE_UP_HOURS[lane]).toISOString(),
   });
 
   const canPush = hasRelay && worker.pushToken !== null;

@@ -5,11 +5,18 @@ import { answerFailure, answerNotFound } from './failures';
 const BODY_LIMIT_BYTES = 256 * 1024;
 /** Long enough to upload a large spreadsheet on a slow line. */
 const REQUEST_TIMEOUT_MS = 120_000;
+const STOP_GRACE_MS = 15_000;
 
 interface AppOptions {
   log: Log;
   /** The proxies whose `X-Forwarded-For` is believed. */
   trustProxy?: string[];
+}
+
+/** Node closes only the connections that are idle at a stop, and would wait for the rest forever. */
+function drainConnections({ server }: FastifyInstance): void {
+  server.keepAliveTimeout = 1;
+  setTimeout(() => server.closeAllConnections(), STOP_GRACE_MS).unref();
 }
 
 /** An HTTP server with no routes yet, which gives every refusal in the one shape. */
@@ -32,6 +39,10 @@ export function createApp({ log, trustProxy = [] }: AppOptions): FastifyInstance
     // Searches and polls come by the thousand each second, and the metrics already count them.
     const level = request.method === 'GET' && status < 400 ? 'debug' : 'info';
     request.log[level]({ req: request, status, ms: Math.round(elapsedTime) }, 'answered');
+    done();
+  });
+  app.addHook('preClose', (done) => {
+    drainConnections(app);
     done();
   });
   return app;
