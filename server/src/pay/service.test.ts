@@ -60,6 +60,7 @@ it('tells the worker of each change of status, once', async () => {
     await runAt(EVENING, settlePayRequest, request.id);
   }
   expect((await noticesOf(request)).map(({ title }) => title)).toEqual([
+    'You are hired',
     'Weekly pay approved',
     'Weekly pay paid',
   ]);

@@ -65,12 +65,13 @@ const followTerms: Effect = (record) => {
   const shiftStart = shiftSpan(record.job).start.toISOString();
   if (!isLive(record)) return { shiftStart, settledTerms: null };
 
-  const terms = termsOf(jobAsOwed(record));
+  const isHired = record.status === 'hired';
+  const terms = termsOf(isHired ? jobAsOwed(record) : record.job);
   const before = record.settledTerms ?? terms;
   return {
     shiftStart,
     settledTerms: terms,
-    hiredWage: record.status === 'hired' ? terms.hourlyWage : null,
+    hiredWage: isHired ? terms.hourlyWage : null,
     tell: changedTopics(before, terms).some(deservesNotice) && news.termsChanged(before, terms),
   };
 };
