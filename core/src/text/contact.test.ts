@@ -33,5 +33,5 @@ it.each([
 });
 
 it('writes a number the way people in Japan do', () => {
-  expect(formatMobile('+819011110001')).toBe('090-1111-0001');
+  expect(formatMobile(readIdentifier('09000000101'))).toBe('090-0000-0101');
 });

@@ -10,13 +10,16 @@ export function readEmail(typed: string): string | null {
   return address.length <= 254 && EMAIL.test(address) ? address : null;
 }
 
+/** Wider than the library's list of issued blocks, which a released app outlives. 0800 is toll-free. */
+const JAPANESE_MOBILE = /^\+81(?!800)[6-9]0\d{8}$/;
+
 /** A mobile number in E.164. A number without a country code is taken as Japanese. */
 export function readMobile(typed: string): string | null {
   const number = parsePhoneNumberFromString(compact(typed), {
     defaultCountry: 'JP',
     extract: false,
   });
-  return number?.isValid() ? number.number : null;
+  return number && (JAPANESE_MOBILE.test(number.number) || number.isValid()) ? number.number : null;
 }
 
 export function readIdentifier(typed: string): string | null {
