@@ -4,6 +4,7 @@ import { serveAlerts } from './alerts/routes';
 import { serveApplications } from './applications/routes';
 import { type AuthParts, identifyWorker, serveAuth } from './auth/routes';
 import { serveCalendarFeed } from './calendar/routes';
+import { compressAnswers } from './http/compression';
 import { createWorkerRouter } from './http/workerRouter';
 import { serveJobs } from './jobs/routes';
 import type { LiveHub } from './live/hub';
@@ -30,6 +31,7 @@ interface WorkerAppParts extends AuthParts {
 export async function serveWorkerApp(app: FastifyInstance, parts: WorkerAppParts): Promise<void> {
   const { store, sessions, settings, clock, index, hub, isReady } = parts;
   await serveLive(app, { hub, isHealthy: isReady, authenticate: sessions.identify });
+  await compressAnswers(app);
 
   const router = createWorkerRouter(app, store, identifyWorker(sessions));
   serveAgency(router, settings.agency, isReady);
