@@ -4,13 +4,7 @@
 @layer base {
   html {
     color-scheme: light dark;
-    scrollbar-gutter: stable;
     @apply scroll-py-20 bg-page;
-  }
-
-  /* Radix locks scrolling with a style element, which the content policy forbids. */
-  html:has([role='dialog']) {
-    overflow: hidden;
   }
 
   body {

@@ -27,13 +27,14 @@ export function Dialog({
   return (
     <Radix.Root open onOpenChange={onClose}>
       <Radix.Portal>
-        <div className="pointer-events-auto fixed inset-0 z-40 flex items-center justify-center bg-backdrop p-2 transition-opacity sm:p-6 starting:opacity-0">
+        {/* Radix’s own overlay adds a style element, which the content policy forbids. */}
+        <div className="pointer-events-auto fixed inset-0 z-40 flex items-center justify-center overflow-hidden overscroll-contain bg-backdrop p-2 transition-opacity sm:p-6 starting:opacity-0">
           <Radix.Content
             {...(description === undefined && { 'aria-describedby': undefined })}
             onCloseAutoFocus={() => opener instanceof HTMLElement && opener.focus()}
             onInteractOutside={(event) => event.preventDefault()}
             className={clsx(
-              'relative flex max-h-full w-full scroll-py-24 flex-col gap-4 overflow-y-auto rounded-sheet border bg-page px-5 pt-5 outline-none *:shrink-0',
+              'relative flex max-h-full w-full scroll-py-24 flex-col gap-4 overflow-y-auto overscroll-contain rounded-sheet border bg-page px-5 pt-5 outline-none *:shrink-0',
               WIDTHS[width],
             )}
           >

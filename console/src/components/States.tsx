@@ -1,5 +1,6 @@
+import { CallFailure } from '@hitohi/core/client/failure';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { CloudAlert, Inbox, LoaderCircle, type LucideIcon } from 'lucide-react';
+import { CloudAlert, Inbox, LoaderCircle, type LucideIcon, SearchX } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import type { Pages } from '../data/usePages';
 import { useCommonWords } from '../i18n/common';
@@ -43,6 +44,9 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode 
   const t = useCommonWords();
   if (query.data !== undefined) return children(query.data);
   if (!query.error) return <Loading />;
+  if (query.error instanceof CallFailure && query.error.status === 404) {
+    return <Empty icon={SearchX}>{query.error.message}</Empty>;
+  }
   return (
     <Empty icon={CloudAlert} action={<Button onClick={() => query.refetch()}>{t('retry')}</Button>}>
       {query.error.message}

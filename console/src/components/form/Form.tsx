@@ -9,6 +9,12 @@ interface FormProps {
 
 async function send(form: AnyFormApi, element: HTMLFormElement): Promise<void> {
   if (form.state.isSubmitting) return;
+  // A half-filled date reads as empty, and would be saved as no date at all.
+  const halfFilled = [...element.querySelectorAll('input')].find(
+    ({ validity }) => validity.badInput,
+  );
+  if (halfFilled) return void halfFilled.reportValidity();
+
   // An earlier verdict would block the form, though the server may now say otherwise.
   form.setErrorMap({ onDynamic: { fields: {} }, onSubmit: { fields: {} } });
   await form.handleSubmit();

@@ -38,7 +38,8 @@ export function PayQueue({ status }: { status: PayStatus }): ReactElement {
         <Button look="dangerLink" onClick={() => decide.refuse([row])}>
           {t('refuse')}
         </Button>
-        <Button look="link" onClick={() => decide[advance]([row])}>
+        {/* The second click of a double click would land on the row that moves up. */}
+        <Button look="link" onClick={({ detail }) => detail < 2 && decide[advance]([row])}>
           {t(advance)}
         </Button>
       </fieldset>

@@ -54,7 +54,7 @@ function OpenFile({ file }: { file: WorkerFile }): ReactElement {
         tabs={[
           { name: 'details', label: t('details'), content: <WorkerFacts file={file} /> },
           { name: 'jobs', label: t('jobs'), content: <WorkerJobs id={worker.id} /> },
-          { name: 'pay', label: t('weekly_pay'), content: <WorkerPay workerId={worker.id} /> },
+          { name: 'pay', label: t('pay'), content: <WorkerPay workerId={worker.id} /> },
           { name: 'history', label: common('history'), content: <History recordId={worker.id} /> },
         ]}
       />

@@ -11,7 +11,7 @@ import { useRecordAddress } from '../../components/ListDetail';
 import { useToast } from '../../components/Toasts';
 import { useWrite } from '../../data/useWrite';
 import { useCommonWords } from '../../i18n/common';
-import { asTyped, RegistrationFields } from './RegistrationFields';
+import { asTyped, RegistrationFields, type TypedRegistration } from './RegistrationFields';
 import { useWords } from './wording';
 
 export function RegisterDialog({ onClose }: { onClose: () => void }): ReactElement {

@@ -7,7 +7,7 @@ export const useWords = wording('workers', {
     ja: 'スタッフの登録・情報の更新・勤務実績の確認',
   },
   register: { en: 'Register worker', ja: 'スタッフを登録' },
-  search: { en: 'Name, number, contact', ja: '氏名・番号・連絡先' },
+  search: { en: 'Name, number or contact', ja: '氏名・番号・連絡先' },
   show: { en: 'Show', ja: '絞り込み' },
   all: { en: 'All', ja: 'すべて' },
   weekly_pay: { en: 'Weekly pay', ja: '週払い対象' },
@@ -28,6 +28,7 @@ export const useWords = wording('workers', {
 
   registeredOn: { en: 'Registered {{date}}', ja: '{{date}} 登録' },
   details: { en: 'Details', ja: '登録情報' },
+  pay: { en: 'Weekly pay', ja: '週払い' },
   jobs: { en: 'Jobs', ja: '応募・勤務' },
   shiftsDone: { en: 'Shifts done', ja: '勤務回数' },
   upcoming: { en: 'Upcoming shifts', ja: '勤務予定' },
