@@ -1,6 +1,7 @@
 /** How the dev panel and the browser tests steer the stand-ins. It runs in Node and in a browser. */
 import { PushData } from '@hitohi/core/entities/notice';
 import { PUSH_PLATFORMS } from '@hitohi/core/enums';
+import type { Reminder } from '@hitohi/mobile/device/notifications';
 import * as v from 'valibot';
 
 export const PHONE_PATH = '/phone/';
@@ -38,13 +39,6 @@ export function settingsFragment(settings: Partial<PhoneSettings>): string {
   return `#${encodeURIComponent(JSON.stringify(settings))}`;
 }
 
-export interface ScheduledReminder {
-  jobId: string;
-  at: Date;
-  title: string;
-  body: string;
-}
-
 /** The phone's page keeps one at `window.phoneRemote`. */
 export interface PhoneRemote {
   settings: () => PhoneSettings;
@@ -52,7 +46,7 @@ export interface PhoneRemote {
   /** Delivers a scripted push, as if the relay had sent it. */
   push: (push: Push) => void;
   /** Soonest first. */
-  reminders: () => readonly ScheduledReminder[];
+  reminders: () => readonly Reminder[];
   /** Shows the soonest reminder now. False when none is scheduled. */
   ringNextReminder: () => boolean;
   /** Every address that the app asked the phone to open, oldest first. */

@@ -56,7 +56,7 @@ function Contents({ map, ...props }: MapViewProps & { map: Leaflet }): ReactElem
 
 /** Leaflet over the bundled base map. It makes no request, and draws the phone's own pins. */
 export function OfflineMap(props: MapViewProps): ReactElement {
-  const { label, interactive = true, bottomInset = 0 } = props;
+  const { label, scheme, interactive = true, bottomInset = 0 } = props;
   const [map, setMap] = useState<Leaflet | null>(null);
 
   const attach = useCallback(
@@ -68,9 +68,13 @@ export function OfflineMap(props: MapViewProps): ReactElement {
     [interactive],
   );
 
-  const inset: CSSProperties & Record<'--inset', string> = { '--inset': `${bottomInset}px` };
+  const variables: CSSProperties & Record<`--${string}`, string> = {
+    '--inset': `${bottomInset}px`,
+    '--page': COLOURS[scheme].page,
+    '--muted': COLOURS[scheme].muted,
+  };
   return (
-    <div className="map" data-interactive={interactive} style={inset}>
+    <div className="map" data-interactive={interactive} style={variables}>
       <div ref={attach} role="region" aria-label={label} />
       {map && <Contents map={map} {...props} />}
     </div>

@@ -18,6 +18,19 @@
   bottom: var(--inset);
 }
 
+.map .leaflet-container .leaflet-control-attribution {
+  margin: 3px;
+  border-radius: 6px;
+  background: var(--page);
+  color: var(--muted);
+  font-size: 9px;
+}
+
+.map .leaflet-container .leaflet-control-attribution a {
+  color: inherit;
+  text-decoration: underline;
+}
+
 .map-pin {
   display: block;
   padding: 0;
