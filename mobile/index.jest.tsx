@@ -1,14 +1,16 @@
 import { aJob } from '@hitohi/core/__fixtures__/examples';
 import { beforeEach, expect, it, jest } from '@jest/globals';
-import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { registerRootComponent } from 'expo';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { aWorker } from './src/data/__fixtures__/worker';
 import { loadMap } from './src/device/native/__fixtures__/map';
 import { GRANTED, NEVER_ASKED } from './src/device/native/__fixtures__/permissions';
 import { tokenStore } from './src/device/native/tokenStore';
+import { MapAndList } from './src/screens/search/MapAndList';
 import './index';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
@@ -18,24 +20,7 @@ jest.mock('expo-constants', () => ({
 
 const [[Root]] = jest.mocked(registerRootComponent).mock.calls;
 
-const worker = {
-  id: 'worker',
-  registrationNumber: 'W-0101',
-  authSubject: '+819012340101',
-  displayName: 'Haruka Sato',
-  language: 'en',
-  homeLat: null,
-  homeLng: null,
-  homeLabel: null,
-  pushToken: null,
-  mutedNotices: [],
-  weeklyPayEligible: true,
-  suspended: false,
-  birthDate: null,
-  hoursCap: null,
-  createdAt: '2027-01-01T00:00:00.000Z',
-};
-
+const worker = aWorker();
 const REPLIES = {
   '/agency': { name: 'Agency', phone: '03-5555-0100', registrationUrl: 'https://hitohi.invalid' },
   '/auth/code': { channel: 'sms' },
@@ -78,6 +63,18 @@ it('signs in, registers for push, and shows a job on the map', async () => {
   await user.press(screen.getByRole('button', { name: 'Send code' }));
   await user.type(await screen.findByLabelText('6-digit code'), '123456');
   await user.press(screen.getByRole('button', { name: 'Sign in' }));
+  await user.press(await screen.findByRole('button', { name: 'Allow location' }));
+
+  const { children } = await waitFor(() => screen.UNSAFE_getByType(MapAndList));
+  fireEvent(children[0], 'layout', { nativeEvent: { layout: { height: 700 } } });
+  loadMap();
+  expect(await screen.findByLabelText('Trade fair reception, ¥1,500, 2 slots left')).toHaveProp(
+    'coordinate',
+    { latitude: expect.closeTo(35.6766, 6), longitude: expect.closeTo(139.7701, 6) },
+  );
+  expect(requests().map(({ url }) => url)).toContainEqual(
+    expect.stringContaining('lat=35.681&lng=139.767'),
+  );
 
   expect(await tokenStore.read()).toBe('session-token');
   await waitFor(() =>
