@@ -1,31 +1,11 @@
 import { at } from '@hitohi/core/__fixtures__/examples';
 import { type ManualTimers, manualTimers } from '@hitohi/core/__fixtures__/timers';
-import type { Worker } from '@hitohi/core/entities/worker';
 import { WebSocket } from 'ws';
 import type { Account } from '../account';
 import { type AppData, openAppData } from '../appData';
 import type { KeyValueStorage } from '../storage';
 import { type ScriptedServer, startScriptedServer } from './scriptedServer';
-
-export function aWorker(id = 'worker'): Worker {
-  return {
-    id,
-    registrationNumber: '000101',
-    authSubject: null,
-    displayName: 'Aoi Tanaka',
-    language: 'en',
-    homeLat: null,
-    homeLng: null,
-    homeLabel: null,
-    pushToken: null,
-    mutedNotices: [],
-    weeklyPayEligible: true,
-    suspended: false,
-    birthDate: null,
-    hoursCap: null,
-    createdAt: '2026-04-01T00:00:00.000Z',
-  };
-}
+import { aWorker } from './worker';
 
 export function storageOn(disk: Map<string, string>): KeyValueStorage {
   return {
