@@ -1,0 +1,62 @@
+import { connect } from '@hitohi/server/db/connection';
+import { errorCodeOf, withoutParameters } from '@hitohi/server/db/errors';
+import { migrate } from '@hitohi/server/db/migrate';
+import { StartupProblem } from '@hitohi/server/startupProblem';
+import { compact } from 'es-toolkit';
+import { createConnection } from 'mysql2/promise';
+import { writeSampleData } from '../sample/database';
+import type { Options } from './options';
+
+function databaseNameOf({ suffix }: Options): string {
+  return compact(['hitohi_dev', suffix]).join('_');
+}
+
+const SET_ADDRESS = 'set DATABASE_URL to mysql://user:password@host:3306';
+
+/** Only the server is taken from `DATABASE_URL`. A database that it names is never touched. */
+function urlOf(database: string): string {
+  const given = process.env.DATABASE_URL || 'mysql://root@127.0.0.1:3306';
+  if (!given.startsWith('mysql://') || !URL.canParse(given)) {
+    throw new StartupProblem(`The MySQL server's address cannot be read: ${SET_ADDRESS}.`);
+  }
+  return Object.assign(new URL(given), { pathname: `/${database}` }).href;
+}
+
+export function databaseUrlOf(options: Options): string {
+  return urlOf(databaseNameOf(options));
+}
+
+async function create(name: string, reset: boolean): Promise<void> {
+  const { href, host, username } = new URL(urlOf(''));
+  try {
+    const connection = await createConnection(href);
+    if (reset) await connection.query('DROP DATABASE IF EXISTS ??', [name]);
+    await connection.query('CREATE DATABASE IF NOT EXISTS ??', [name]);
+    await connection.end();
+  } catch (error) {
+    const code = errorCodeOf(error);
+    throw new StartupProblem(
+      code?.startsWith('ER_')
+        ? `MySQL at ${host} does not let ${username} create ${name} (${code}): ${SET_ADDRESS} with a user who may.`
+        : `No MySQL server answers at ${host}: start one, or ${SET_ADDRESS}.`,
+    );
+  }
+}
+
+/** Makes the development database if need be, and brings its schema and sample data up to date. */
+export async function prepareDatabase(options: Options): Promise<void> {
+  const name = databaseNameOf(options);
+  await create(name, options.reset);
+  const db = connect(urlOf(name));
+  try {
+    await migrate(urlOf(name));
+    await writeSampleData(db, new Date());
+  } catch (error) {
+    if (!errorCodeOf(error)?.startsWith('ER_')) throw error;
+    throw new StartupProblem(
+      `${name} could not be brought up to date (${String(withoutParameters(error))}): begin it again with \`npm run dev -- --reset\`.`,
+    );
+  } finally {
+    await db.$client.end();
+  }
+}
