@@ -52,7 +52,7 @@ export const JobCard = memo(function JobCard(job: Props): ReactElement {
             <Text bold grow numberOfLines={3}>
               {job.title}
             </Text>
-            <Text bold ink="accent">
+            <Text bold ink="accent" style={styles.wage}>
               {formatYen(job.hourlyWage)}
               <Text size="caption" ink="muted">
                 {t('perHour')}
@@ -60,8 +60,8 @@ export const JobCard = memo(function JobCard(job: Props): ReactElement {
             </Text>
           </Row>
           <Text>{when.filter(Boolean).join(' · ')}</Text>
-          <Row wrap justify="between" style={styles.foot}>
-            <Text size="caption" ink="muted">
+          <Row wrap align="end" justify="end" style={styles.foot}>
+            <Text size="caption" ink="muted" numberOfLines={2} style={styles.caption}>
               {what.filter(Boolean).join(' · ')}
             </Text>
             {job.badge !== undefined && <Badge label={job.badge} tone={job.badgeTone} />}
@@ -72,5 +72,10 @@ export const JobCard = memo(function JobCard(job: Props): ReactElement {
   );
 });
 
-// As tall as a badge, so that one appearing does not move the rows below.
-const styles = StyleSheet.create({ foot: { minHeight: 22, alignContent: 'center', rowGap: 2 } });
+const styles = StyleSheet.create({
+  wage: { flexShrink: 0 },
+  foot: { rowGap: 0 },
+  // As tall as a badge, so that one appearing does not move the rows below. A badge that would
+  // leave it less than this width goes on a line of its own.
+  caption: { flexGrow: 1, flexBasis: '40%', paddingVertical: 2 },
+});

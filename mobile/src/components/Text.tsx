@@ -46,7 +46,7 @@ const useInks = themed((colours) => styleEach(INKS, (ink) => ({ color: inkColour
 
 const styles = StyleSheet.create({
   ...TYPE_SCALE,
-  base: { fontFamily: FONT.regular, flexShrink: 1, includeFontPadding: false },
+  base: { fontFamily: FONT.regular, flexShrink: 1, minWidth: 0, includeFontPadding: false },
   bold: { fontFamily: FONT.bold },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },

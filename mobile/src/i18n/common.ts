@@ -14,7 +14,7 @@ export const common = wording({
   perHour: { en: '/h', ja: '/時' },
   offline: {
     en: 'Offline. Reports are saved and sent on reconnect.',
-    ja: 'オフラインです。報告は接続後に送信されます。',
+    ja: 'オフライン中。報告は接続後に送信します。',
   },
   unexpected: {
     en: 'Something went wrong. Please try again.',

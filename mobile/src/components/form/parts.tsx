@@ -11,6 +11,7 @@ function errorOf(field: AnyFieldApi): string | undefined {
   return errors.find((error) => typeof error === 'string');
 }
 
+/** Blur is not reported: it would clear a failure just as the worker reaches for its Retry. */
 export function BoundText(props: Omit<TextFieldProps, 'value' | 'error'>): ReactElement {
   const field = useFieldContext<string>();
   return (
@@ -18,7 +19,6 @@ export function BoundText(props: Omit<TextFieldProps, 'value' | 'error'>): React
       value={field.state.value}
       error={errorOf(field)}
       onChangeText={field.handleChange}
-      onBlur={field.handleBlur}
       {...props}
     />
   );
@@ -45,6 +45,9 @@ export function BoundSubmit(props: Omit<ButtonProps, 'onPress' | 'busy'>): React
 /** Why the last submit failed, when no one field is to blame. */
 export function BoundFailure(): ReactElement {
   const form = useFormContext();
-  const error = useStore(form.store, (state): unknown => state.errorMap.onSubmit);
-  return <FailureBanner error={error} onRetry={() => sendForm(form)} />;
+  const failed = useStore(
+    form.store,
+    (state): { error: unknown } | undefined => state.errorMap.onSubmit,
+  );
+  return <FailureBanner error={failed?.error} onRetry={() => sendForm(form)} />;
 }

@@ -39,7 +39,8 @@ interface Options<Typed, Clean> {
 function showFailure(form: AnyFormApi, error: unknown): void {
   const fields = error instanceof CallFailure ? error.fields : {};
   const shownAtField = Object.keys(fields).some((name) => form.getFieldMeta(name) !== undefined);
-  form.setErrorMap({ onSubmit: { form: shownAtField ? undefined : error, fields } });
+  // The error is boxed, because the library takes apart any object that has `fields`.
+  form.setErrorMap({ onSubmit: { form: shownAtField ? undefined : { error }, fields } });
 }
 
 /** A form that stays quiet until it is first submitted, and then checks as the worker types. */
