@@ -1,20 +1,7 @@
-import { cp, rm } from 'node:fs/promises';
-import { build } from 'esbuild';
-import manifest from '../package.json';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { bundleServer, SERVER_FOLDER } from './bundle';
 
-const OUTPUT = 'dist';
-
-await rm(OUTPUT, { recursive: true, force: true });
-await build({
-  entryPoints: ['src/entries/*.ts'],
-  outdir: OUTPUT,
-  bundle: true,
-  platform: 'node',
-  target: 'node20',
-  format: 'esm',
-  sourcemap: true,
-  // Our own packages are TypeScript source, so they go into the bundle. The rest is installed.
-  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@hitohi/')),
-  logLevel: 'info',
-});
-await cp('src/db/migrations', `${OUTPUT}/migrations`, { recursive: true });
+const outdir = join(SERVER_FOLDER, 'dist');
+await rm(outdir, { recursive: true, force: true });
+await bundleServer(outdir);

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { connect } from './db/connection';
+import { connect, PATIENT_LOCK_WAIT_SECONDS } from './db/connection';
 import { withoutParameters } from './db/errors';
 import { migrate } from './db/migrate';
 import { Refusal } from './refusal';
@@ -8,8 +8,6 @@ import { StartupProblem } from './startupProblem';
 import { createMysqlStore, type MysqlStore } from './store/mysqlStore';
 
 const ENV_FILE = '.env';
-/** No phone is waiting on a command, so it can afford patience. */
-const LOCK_WAIT_SECONDS = 120;
 
 /** Runs an entry point. What the operator can put right is printed as a sentence, with no stack. */
 export async function runCommand(command: () => Promise<void>): Promise<void> {
@@ -29,6 +27,6 @@ export async function withStore<Result>(
 ): Promise<Result> {
   const databaseUrl = readDatabaseUrl(process.env);
   await migrate(databaseUrl);
-  const db = connect(databaseUrl, LOCK_WAIT_SECONDS);
+  const db = connect(databaseUrl, PATIENT_LOCK_WAIT_SECONDS);
   return work(createMysqlStore(db, () => new Date())).finally(() => db.$client.end());
 }

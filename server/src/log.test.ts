@@ -7,6 +7,7 @@ it.each([
   ["Incorrect datetime value: 'secret' for column 'at' at row 1", "for column 'at' at row 1"],
   ["Truncated incorrect DOUBLE value: 'secret'", 'Truncated incorrect DOUBLE'],
   ["The right syntax to use near 'x = 'secret'\nand y = 'secret'' at line 1", 'at line 1'],
+  ['Reply was already sent in /jobs?lat=secret&lng=secret (GET)', '/jobs?… (GET)'],
 ])('logs "%s" without the value', (message, kept) => {
   const lines: string[] = [];
   const cause = Object.assign(new Error(message), { sql: "select 'secret'" });

@@ -10,11 +10,12 @@ function describeRequest({ method, routeOptions }: FastifyRequest): object {
 }
 
 /** MySQL quotes the value, or the rest of the statement, that it could not take. */
+const QUOTED_VALUE =
+  /(?<=\b(?:entry|value:|near) )(?:'[^]*'(?= for (?:key|column) | at line )|'.*')/;
+const QUERY_STRING = /\?\w+=\S*/g;
+
 function withoutValues(text: string): string {
-  return text.replace(
-    /\b(entry|value:|near) (?:'[^]*'(?= for (?:key|column) | at line )|'.*')/,
-    "$1 '…'",
-  );
+  return text.replace(QUOTED_VALUE, "'…'").replace(QUERY_STRING, '?…');
 }
 
 /** Libraries hang statements, addresses and raw packets on their errors, so fields are picked. */

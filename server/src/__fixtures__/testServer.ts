@@ -7,7 +7,7 @@ import { milliseconds } from 'date-fns/milliseconds';
 import { openSession } from '../auth/service';
 import { insertWorker, type NewWorker } from '../db/__fixtures__/rows';
 import { createEmptyDatabase } from '../db/__fixtures__/testDatabase';
-import { connect, type PooledDatabase } from '../db/connection';
+import { connect, PATIENT_LOCK_WAIT_SECONDS, type PooledDatabase } from '../db/connection';
 import type { WorkerRow } from '../db/schema/workers';
 import type { Inbox } from '../delivery/__fixtures__/inbox';
 import { startMailbox } from '../delivery/__fixtures__/mailbox';
@@ -114,7 +114,7 @@ export async function startTestServer(
     startSmsGateway(),
     startPushRelay(),
   ]);
-  const db = connect(database.url);
+  const db = connect(database.url, PATIENT_LOCK_WAIT_SECONDS);
   const clock = createTestClock(options.now ?? TEST_START);
   const servers: Server[] = [];
 

@@ -9,6 +9,8 @@ export type PooledDatabase = Database & { $client: Pool };
 
 /** Below a client's timeout, so that a row locked by another tool gives a 503 and not a hang. */
 const LOCK_WAIT_SECONDS = 8;
+/** For work on which no phone is waiting. */
+export const PATIENT_LOCK_WAIT_SECONDS = 120;
 
 /** An unused connection says goodbye before its silence would be taken for a fault. */
 const POOL = { connectionLimit: 10, maxIdle: 9, idleTimeout: 6000, gracefulEnd: true };
@@ -30,7 +32,7 @@ export function connect(databaseUrl: string, lockWaitSeconds = LOCK_WAIT_SECONDS
       'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
       `SET SESSION innodb_lock_wait_timeout = ${lockWaitSeconds}`,
       // A server that vanishes in mid-transaction would otherwise hold its locks for eight hours.
-      `SET SESSION wait_timeout = ${silenceSeconds + 1}`,
+      `SET SESSION wait_timeout = ${2 * silenceSeconds}`,
     ]) {
       connection.query(setting, (error) => error && connection.destroy());
     }

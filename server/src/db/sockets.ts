@@ -2,6 +2,8 @@ import { Socket } from 'node:net';
 
 /** The database speaks first, and at once. */
 const GREETING_MS = 4000;
+/** After this process has stalled, timers run before the answers that are waiting are read. */
+const LAST_CHANCE_MS = 250;
 
 interface Target {
   config: { host: string; port: number; socketPath?: string };
@@ -20,6 +22,12 @@ export function watchedSockets(silenceMs: number): (target: Target) => Socket {
   let isCutOff = false;
   let newest: Socket | undefined;
 
+  function closeIfSilent(socket: Socket, bytesRead: number): void {
+    if (socket.destroyed || socket.bytesRead > bytesRead) return;
+    isCutOff = performance.now() - heardAt >= GREETING_MS;
+    socket.destroy(silence());
+  }
+
   return ({ config: { host, port, socketPath } }) => {
     const socket = new Socket();
     if (isCutOff && newest?.destroyed === false && newest.bytesRead === 0) {
@@ -34,9 +42,6 @@ export function watchedSockets(silenceMs: number): (target: Target) => Socket {
         heardAt = performance.now();
         isCutOff = false;
       })
-      .on('timeout', () => {
-        isCutOff = performance.now() - heardAt >= GREETING_MS;
-        socket.destroy(silence());
-      });
+      .on('timeout', () => setTimeout(closeIfSilent, LAST_CHANCE_MS, socket, socket.bytesRead));
   };
 }
