@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './components/CrashBoundary';
-import { Toasts } from './components/Toasts';
 import { DeviceContext } from './device/context';
 import type { Device } from './device/device';
 import { DataProvider } from './hooks/DataProvider';
@@ -27,7 +26,6 @@ export function HitohiApp({ device }: { device: Device }): ReactElement | null {
               <StatusBar style="auto" />
               <CrashBoundary>
                 <WorkerPages />
-                <Toasts />
               </CrashBoundary>
             </SafeAreaProvider>
           </GestureHandlerRootView>

@@ -59,7 +59,7 @@ const useStyles = themed((colours) => ({
     borderWidth: 1,
     borderRadius: RADIUS.sheet,
     borderColor: colours.border,
-    backgroundColor: colours.page,
+    backgroundColor: colours.surface,
   },
   content: { gap: SPACE.xl, padding: SPACE.xl },
 }));

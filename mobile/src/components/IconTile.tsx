@@ -15,7 +15,14 @@ export function IconTile({ icon, tone, large }: Props): ReactElement {
   const styles = useStyles();
   const tones = useToneStyles();
   return (
-    <View style={[styles.tile, tone && tones[tone], large && styles.large]}>
+    <View
+      style={[
+        styles.tile,
+        tone && tones[tone],
+        tone === 'slate' && styles.slate,
+        large && styles.large,
+      ]}
+    >
       <Icon name={icon} ink={tone ?? 'accent'} size={large ? 'xl' : 'md'} />
     </View>
   );
@@ -30,5 +37,7 @@ const useStyles = themed((colours) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colours.accentTint,
   },
+  // Slate's own fill would vanish against a card.
+  slate: { backgroundColor: colours.tones.slate.border },
   large: { width: 64, height: 64, borderRadius: RADIUS.sheet },
 }));

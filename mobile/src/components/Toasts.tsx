@@ -10,6 +10,7 @@ import { themed } from '../theme';
 import { HEADER_HEIGHT } from './HeaderBar';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
+import { OFFLINE_BANNER_HEIGHT } from './OfflineBanner';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -21,7 +22,7 @@ const config = createTamagui({
 });
 
 /** Under the header, so that a toast covers neither the way back nor a screen's main action. */
-const OFFSET = { top: HEADER_HEIGHT + SPACE.sm, left: 0, right: 0 };
+const TOP = HEADER_HEIGHT + SPACE.sm;
 
 interface Extras {
   detail?: string;
@@ -87,12 +88,13 @@ function renderToast({ toast: shown, index }: ToastItemRenderProps): ReactElemen
 }
 
 /** Where toasts appear. It is drawn once, over everything else, and shows the newest alone. */
-export function Toasts(): ReactElement {
+export function Toasts({ offline }: { offline: boolean }): ReactElement {
   const { t } = useTranslation();
+  const offset = { top: TOP + (offline ? OFFLINE_BANNER_HEIGHT : 0), left: 0, right: 0 };
   return (
     <TamaguiProvider config={config} defaultTheme="plain">
       <Toast position="top-center" duration={5000} visibleToasts={1}>
-        <Toast.Viewport portalToRoot={false} width="100%" offset={OFFSET} label={t('messages')}>
+        <Toast.Viewport portalToRoot={false} width="100%" offset={offset} label={t('messages')}>
           <Toast.List renderItem={renderToast} />
         </Toast.Viewport>
       </Toast>

@@ -4,6 +4,8 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AboveKeyboard } from '../components/AboveKeyboard';
 import { CrashBoundary } from '../components/CrashBoundary';
+import { Toasts } from '../components/Toasts';
+import { useOnline } from '../hooks/useOnline';
 import { useSession } from '../hooks/useSession';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { useColours, useScheme } from '../theme';
@@ -41,6 +43,7 @@ function header({ options, back, navigation }: NativeStackHeaderProps): ReactEle
 export function WorkerPages(): ReactElement {
   const { t } = useTranslation();
   const { account } = useSession();
+  const online = useOnline();
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <Pages.Navigator
@@ -68,6 +71,7 @@ export function WorkerPages(): ReactElement {
           <Pages.Screen name="SignIn" component={SignInScreen} options={{ headerShown: false }} />
         )}
       </Pages.Navigator>
+      <Toasts offline={!online} />
     </NavigationContainer>
   );
 }

@@ -24,7 +24,7 @@ export const notifications = wording({
   about_hired: { en: 'When you get a job', ja: '採用が決まったとき' },
   about_rejected: { en: 'When a job goes to someone else', ja: '採用が見送られたとき' },
   about_pre_work_details: { en: 'Where to meet and what to know', ja: '集合場所や当日の注意事項' },
-  about_job_changed: { en: 'A new time, place or wage', ja: '時間・場所・時給が変わったとき' },
+  about_job_changed: { en: 'A new time, place or wage', ja: '時間・場所・時給の変更' },
   about_job_cancelled: { en: 'When a job is called off', ja: 'お仕事がなくなったとき' },
   about_report_reminder: { en: 'When a work report is overdue', ja: '勤務報告が未提出のとき' },
   about_pay_update: { en: 'Approved, paid or refused', ja: '申請の承認・振込・却下' },

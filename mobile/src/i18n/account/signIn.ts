@@ -46,7 +46,7 @@ export const signIn = wording({
     en: 'Not registered yet? How to register',
     ja: 'スタッフ登録がまだの方はこちら',
   },
-  registrationRequired: { en: 'Registration required', ja: 'スタッフ登録が必要です' },
+  registrationRequired: { en: 'Registration required', ja: 'ご登録が必要です' },
   noRegistration: {
     en: 'We found no registration for {{to}}. Reserve a spot registration on the agency’s website, then sign in here.',
     ja: '{{to}} でのご登録が見つかりませんでした。派遣会社のサイトで登録をご予約のうえ、登録後にログインしてください。',

@@ -26,13 +26,15 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen kind="bare">
       <Stack gap="md" style={styles.column}>
-        <Stack gap="md" style={styles.brand}>
-          <BrandMark />
-          <Text heading size="display">
-            Hitohi
+        <BrandMark />
+        <Text heading size="display">
+          Hitohi
+        </Text>
+        {step === 'identifier' && (
+          <Text ink="muted" style={styles.tagline}>
+            {t('tagline')}
           </Text>
-          <Text ink="muted">{t('tagline')}</Text>
-        </Stack>
+        )}
         {expired && step === 'identifier' && <Banner tone="orange" message={t('expired')} />}
         {!online && <Banner tone="slate" icon="cloud-offline-outline" message={t('offline')} />}
         {step === 'identifier' && <IdentifierForm last={sent?.identifier} onSend={sendCode} />}
@@ -57,5 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.lg,
   },
-  brand: { marginBottom: SPACE.xl },
+  tagline: { marginBottom: SPACE.xl },
 });
