@@ -49,6 +49,7 @@ export function useCheckedForm<Typed, Clean>(options: Options<Typed, Clean>): Ch
       try {
         await options.submit(value, v.parse(options.schema, value));
         setSaved(value);
+        formApi.reset(value);
       } catch (error) {
         showFailure(formApi, error);
       }
