@@ -6,7 +6,7 @@ interface Props {
   label: string;
   detail?: string | null;
   amount: string;
-  /** A badge after the amount. */
+  /** A badge. It comes before the amount, so that amounts line up. */
   children?: ReactNode;
 }
 
@@ -22,8 +22,8 @@ export function AmountRow({ label, detail, amount, children }: Props): ReactElem
           </Text>
         )}
       </Stack>
-      <Text bold>{amount}</Text>
       {children}
+      <Text bold>{amount}</Text>
     </Row>
   );
 }

@@ -1,10 +1,12 @@
 import type { Terms } from '@hitohi/core/entities/job';
+import { SPACE } from '@hitohi/core/theme';
 import { wordChanges } from '@hitohi/core/wording/terms';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useLanguage } from '../i18n/language';
 import { Card } from './Card';
-import { Row, Stack } from './Layout';
+import { Row } from './Layout';
 import { Text } from './Text';
 
 function Version({
@@ -17,14 +19,14 @@ function Version({
   current?: boolean;
 }): ReactElement {
   return (
-    <Stack accessible grow gap="none">
-      <Text size="caption" ink="muted">
+    <Row accessible align="baseline">
+      <Text size="caption" ink="muted" style={styles.label}>
         {label}
       </Text>
-      <Text bold={current} ink={current ? 'text' : 'muted'}>
+      <Text grow bold={current} ink={current ? 'text' : 'muted'}>
         {value}
       </Text>
-    </Stack>
+    </Row>
   );
 }
 
@@ -34,10 +36,10 @@ export function ChangedTerms({ before, after }: { before: Terms; after: Terms })
   const language = useLanguage();
   return wordChanges(before, after, language).map((change) => (
     <Card key={change.topic} plain padding="row" gap="xs" title={change.label}>
-      <Row align="start" gap="md">
-        <Version label={t('was')} value={change.before} />
-        <Version current label={t('now')} value={change.after} />
-      </Row>
+      <Version label={t('was')} value={change.before} />
+      <Version current label={t('now')} value={change.after} />
     </Card>
   ));
 }
+
+const styles = StyleSheet.create({ label: { minWidth: SPACE.xxl } });

@@ -27,14 +27,21 @@ interface Props {
   topics: readonly TermTopic[];
 }
 
+/** "None" is an answer for what to bring, but noise for an address or a meeting time. */
+function isWorthARow(topic: TermTopic, terms: Terms): boolean {
+  return topic === 'address' || topic === 'meetingTime' ? Boolean(terms[topic]) : true;
+}
+
 export function TermRows({ terms, topics }: Props): ReactNode {
   const language = useLanguage();
-  return topics.map((topic) => (
-    <FactRow
-      key={topic}
-      icon={ICONS[topic]}
-      label={topicLabel(topic, language)}
-      value={topicValue(topic, terms, language)}
-    />
-  ));
+  return topics
+    .filter((topic) => isWorthARow(topic, terms))
+    .map((topic) => (
+      <FactRow
+        key={topic}
+        icon={ICONS[topic]}
+        label={topicLabel(topic, language)}
+        value={topicValue(topic, terms, language)}
+      />
+    ));
 }

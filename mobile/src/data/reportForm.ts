@@ -1,7 +1,8 @@
+import { say } from '@hitohi/core/contract/check';
 import * as field from '@hitohi/core/contract/fields';
 import { reportFields } from '@hitohi/core/contract/worker/reports';
 import type { WorkedTimes } from '@hitohi/core/entities/report';
-import { dateTypedTimes } from '@hitohi/core/rules/report';
+import { objectToTimes, dateTypedTimes } from '@hitohi/core/rules/report';
 import type { Schedule, ScheduleWithBreak } from '@hitohi/core/rules/shift';
 import { japanTime } from '@hitohi/core/time/japan';
 import * as v from 'valibot';
@@ -15,23 +16,41 @@ export interface TypedReport {
   confirmed: boolean;
 }
 
-const ReportFields = v.object({ actualStart: field.time, actualEnd: field.time, ...reportFields });
+const { breakMinutes, ...remarks } = reportFields;
 
-/** Reads the form, and gives each bare time its date. */
-export function reportSchema(job: Schedule): v.GenericSchema<unknown, ReportEntry> {
+function datedTimes(job: Schedule): v.GenericSchema<unknown, WorkedTimes> {
   return v.pipe(
-    ReportFields,
-    v.transform(({ actualStart, actualEnd, breakMinutes, comment }) => ({
-      ...dateTypedTimes(job, actualStart, actualEnd),
-      breakMinutes,
-      comment,
+    v.object({ actualStart: field.time, actualEnd: field.time, breakMinutes }),
+    v.transform((typed) => ({
+      ...typed,
+      ...dateTypedTimes(job, typed.actualStart, typed.actualEnd),
     })),
+  );
+}
+
+/** The times are judged apart from the rest, so that an unticked box hides no mistake in them. */
+export function reportSchema(
+  job: Schedule,
+  now: () => Date,
+): v.GenericSchema<unknown, ReportEntry> {
+  const judged = v.rawCheck<WorkedTimes>(({ dataset, addIssue }) => {
+    const objection = dataset.typed && objectToTimes(job, dataset.value, now());
+    if (!objection) return;
+    const { value } = dataset;
+    addIssue({
+      message: say(objection.message),
+      path: [{ type: 'unknown', origin: 'value', input: value, key: objection.field, value }],
+    });
+  });
+  return v.pipe(
+    v.intersect([v.pipe(datedTimes(job), judged), v.object(remarks)]),
+    v.transform(({ confirmed, ...entry }) => entry),
   );
 }
 
 /** The times of a form that is still being filled in, or null while they cannot be read. */
 export function timesSoFar(job: Schedule, typed: TypedReport): WorkedTimes | null {
-  const read = v.safeParse(reportSchema(job), { ...typed, comment: '', confirmed: true });
+  const read = v.safeParse(datedTimes(job), typed);
   return read.success ? read.output : null;
 }
 

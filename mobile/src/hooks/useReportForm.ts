@@ -1,5 +1,4 @@
 import type { Application } from '@hitohi/core/entities/application';
-import { objectToTimes } from '@hitohi/core/rules/report';
 import { useState } from 'react';
 import { type CheckedForm, useCheckedForm } from '../components/form/useCheckedForm';
 import { refusedReport } from '../data/queueItem';
@@ -23,8 +22,7 @@ export function useReportForm({ id, job, report }: Application, onQueued: () => 
 
   const form = useCheckedForm({
     initial,
-    schema: reportSchema(job),
-    object: (times) => objectToTimes(job, times, now()),
+    schema: reportSchema(job, now),
     submit: (entry) => add(id, entry).then(onQueued),
   });
   useDraft(`report/${id}`, form);

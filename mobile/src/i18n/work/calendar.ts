@@ -4,13 +4,13 @@ export const calendar = wording({
   emptyMonth: { en: 'No jobs this month.', ja: 'この月のお仕事はありません。' },
   emptyDay: { en: 'No jobs on this day.', ja: 'この日のお仕事はありません。' },
   findJobs: { en: 'Find a job', ja: 'お仕事を探す' },
-  reportPending: { en: 'Report pending for {{date}}', ja: '{{date}}の勤務報告が未提出です' },
-  termsChanged: { en: 'Your job on {{date}} has changed', ja: '{{date}}のお仕事に変更があります' },
+  reportPending: { en: 'Report pending for {{date}}', ja: '{{date}}の報告が未提出です' },
+  termsChanged: { en: 'Your job on {{date}} has changed', ja: '{{date}}に変更があります' },
   refused: {
     en: 'A report for {{date}} was not accepted',
     ja: '{{date}}の報告が受理されませんでした',
   },
-  hoursLeft: { en: '{{left}} left for {{date}}', ja: '{{date}}はあと{{left}}働けます' },
+  hoursLeft: { en: '{{left}} left for {{date}}', ja: '{{date}} 残り{{left}}' },
   hoursCap: {
     en: 'Your limit is {{hours}} hours in any seven days. Hours for other employers are not counted.',
     ja: '上限は連続する7日間で{{hours}}時間です。他社での勤務時間は含まれていません。',

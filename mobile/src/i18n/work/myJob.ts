@@ -21,7 +21,7 @@ export const myJob = wording({
   },
   withdrawn: { en: 'You withdrew this application.', ja: 'この応募は取り下げ済みです。' },
   cancelled_by_agency: {
-    en: 'The agency cancelled this job. Please do not go to the site.',
+    en: 'The agency cancelled this job, so you are not expected at the site.',
     ja: 'このお仕事は取り消しになりました。現場へ向かう必要はありません。',
   },
   reason: { en: 'Reason: {{reason}}', ja: '理由：{{reason}}' },

@@ -10,10 +10,10 @@ export const workReport = wording({
   actualEnd: { en: 'Actual end', ja: '終了時刻' },
   nextDay: { en: 'next day', ja: '翌日' },
   dayBefore: { en: 'day before', ja: '前日' },
-  now: { en: 'Now', ja: '現在時刻' },
+  now: { en: 'Now', ja: '現在時刻にする' },
   notOver: {
     en: 'Finishing early? It is {{time}}.',
-    ja: '早めに終了しましたか？（現在 {{time}}）',
+    ja: '現在 {{time}} です',
   },
   breakMinutes: { en: 'Break minutes', ja: '休憩時間（分）' },
   useTaps: { en: 'Use my taps: {{minutes}}', ja: '打刻から入力：{{minutes}}分' },

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountRow } from '../../components/AmountRow';
 import { Card } from '../../components/Card';
+import { Divider } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { PayChart } from './PayChart';
 import { WorkTotals } from './WorkTotals';
@@ -26,6 +27,7 @@ export function MonthTotals({ month, earnings: { shifts, total }, requests }: Pr
         label={t('shifts', { count: shifts.length })}
         earned={total}
       />
+      <Divider />
       <PayChart month={month} shifts={shifts} />
       <AmountRow label={t('allowance')} amount={formatYen(total.allowance)} />
       {requests && (

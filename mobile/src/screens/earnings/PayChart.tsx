@@ -1,11 +1,13 @@
 import type { ShiftEarnings } from '@hitohi/core/rules/earnings';
+import { SPACE } from '@hitohi/core/theme';
 import { type DateRange, datesIn } from '@hitohi/core/time/dates';
-import { formatYen } from '@hitohi/core/wording/format';
+import { formatDate, formatYen } from '@hitohi/core/wording/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useLanguage } from '../../i18n/language';
 import { themed } from '../../theme';
 
 const HEIGHT = 72;
@@ -18,6 +20,7 @@ interface Props {
 /** A bar for each day's pay. The list of shifts gives the same figures in words. */
 export function PayChart({ month, shifts }: Props): ReactElement {
   const { t } = useTranslation('earnings');
+  const language = useLanguage();
   const styles = useStyles();
   const pays = datesIn(month).map((date) =>
     shifts
@@ -45,28 +48,19 @@ export function PayChart({ month, shifts }: Props): ReactElement {
           />
         ))}
       </Row>
-      <Row gap="none">
-        {[1, 8, 15, 22].map((day) => (
-          <Text
-            key={day}
-            size="caption"
-            ink="muted"
-            style={{ flex: day === 22 ? pays.length - 21 : 7 }}
-          >
-            {day}
+      <Row justify="between">
+        {[month.from, month.to].map((date) => (
+          <Text key={date} size="caption" ink="muted">
+            {formatDate(date, language, 'short')}
           </Text>
         ))}
-        <Text size="caption" ink="muted" style={styles.lastDay}>
-          {pays.length}
-        </Text>
       </Row>
     </Stack>
   );
 }
 
 const useStyles = themed((colours) => ({
-  plot: { height: HEIGHT, gap: 2 },
+  plot: { height: HEIGHT, marginTop: SPACE.xs, gap: 2 },
   bar: { flex: 1, minHeight: 3, borderRadius: 2, backgroundColor: colours.border },
   paid: { backgroundColor: colours.accent },
-  lastDay: { position: 'absolute', right: 0 },
 }));

@@ -20,13 +20,13 @@ export function JobHeading({ application, now }: JobNowProps): ReactElement {
   const day = nearDay ?? formatDate(job.workDate, language);
   return (
     <Stack gap="xs">
-      <Row wrap justify="between">
-        <Text heading size="title">
+      <Row align="baseline">
+        <Text heading grow size="title">
           {job.title}
         </Text>
         <Badge label={standing[language]} tone={standing.tone} />
       </Row>
-      <Text ink="muted">{[day, formatHours(job, language), job.siteName].join(' · ')}</Text>
+      <Text ink="muted">{`${day} · ${formatHours(job, language)}\n${job.siteName}`}</Text>
     </Stack>
   );
 }

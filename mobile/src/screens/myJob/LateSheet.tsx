@@ -9,7 +9,7 @@ import { Row } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { useLanguage } from '../../i18n/language';
 
-const USUAL_MINUTES = [5, 10, 15, 30, 60];
+const USUAL_MINUTES = [5, 10, 15, 30];
 const LateForm = v.object({ minutes: lateMinutes });
 
 interface Props {

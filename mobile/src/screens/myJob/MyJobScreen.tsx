@@ -36,17 +36,21 @@ export function MyJobScreen({ navigation, route }: ScreenProps<'MyJob'>): ReactE
   const footer = isHired && !objectToCorrecting(application.report) && (
     <StepButtons application={application} now={now} onReport={openReport} />
   );
+  // After the first tap the timeline leads, so that each tap can be seen to land without scrolling.
+  const hasBegun = application.steps.length > 0 || application.report !== null;
+  const preWork = isHired && <PreWork application={application} />;
+
   return (
     <Screen onRefresh={loading.refetch} footer={footer}>
       <JobHeading application={application} now={now} />
       <Decision application={application} now={now} />
       <TermChanges application={application} />
       {isHired && <OnTheWay application={application} now={now} />}
-      {isHired && !application.report && <PreWork application={application} />}
+      {!hasBegun && preWork}
       <Timeline application={application} now={now} onReport={openReport} />
       <HoursAndPay application={application} />
+      {hasBegun && preWork}
       <JobTerms application={application} />
-      {isHired && application.report && <PreWork application={application} />}
       {standingOf(application, now) === 'hired' && (
         <Text size="caption" ink="muted">
           {CONTACT_AGENCY_TO_CANCEL.message[language]}

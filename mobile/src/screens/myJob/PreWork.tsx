@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
 import { FactRow } from '../../components/FactRow';
+import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { showProblem } from '../../components/Toasts';
@@ -37,7 +37,12 @@ export function PreWork({ application: { job, preWorkDetails } }: JobProps): Rea
         value={[job.siteContact, job.sitePhone].filter(Boolean).join('\n')}
         trailing={
           job.sitePhone !== '' && (
-            <Chip icon="call-outline" label={t('callSite')} onPress={() => call(job.sitePhone)} />
+            <IconButton
+              ink="accent"
+              icon="call-outline"
+              label={t('callSite')}
+              onPress={() => call(job.sitePhone)}
+            />
           )
         }
       />

@@ -4,6 +4,7 @@ import { formatDate } from '@hitohi/core/wording/format';
 import { STEP_LABELS } from '@hitohi/core/wording/labels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ViewStyle } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -12,6 +13,9 @@ import { useLanguage } from '../../i18n/language';
 import type { JobNowProps, ReportingProps } from './props';
 
 const TAPS = ['arrived', 'break_start', 'break_end'] as const;
+
+/** Wider for a longer label, since equal thirds would break "Started break" in two. */
+const roomFor = (label: string): ViewStyle => ({ flex: label.length + 2 });
 
 /** Says when the next button that is waiting for the clock can be tapped. */
 function NextOpening({ application, now }: JobNowProps): ReactElement | null {
@@ -55,14 +59,15 @@ export function StepButtons({ application, now, onReport }: ReportingProps): Rea
       <NextOpening application={application} now={now} />
       <Row align="stretch">
         {TAPS.map((step) => (
-          <Button
-            key={step}
-            grow
-            kind={step === main ? 'primary' : 'secondary'}
-            label={STEP_LABELS[step][language]}
-            disabled={!open.includes(step)}
-            onPress={() => void add(application.id, { step, minutes: null })}
-          />
+          <Row key={step} align="stretch" style={roomFor(STEP_LABELS[step][language])}>
+            <Button
+              grow
+              kind={step === main ? 'primary' : 'secondary'}
+              label={STEP_LABELS[step][language]}
+              disabled={!open.includes(step)}
+              onPress={() => void add(application.id, { step, minutes: null })}
+            />
+          </Row>
         ))}
       </Row>
       <Button

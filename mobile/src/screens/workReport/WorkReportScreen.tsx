@@ -36,9 +36,17 @@ function ReportForm({
   const { job } = application;
   const closed = objectToCorrecting(application.report);
 
+  const footer = (
+    <>
+      <form.AppField name="confirmed">
+        {(field) => <field.Checkbox label={t('confirm')} />}
+      </form.AppField>
+      <form.Submit label={t('submit')} disabled={closed !== null} />
+    </>
+  );
   return (
     <form.AppForm>
-      <Screen footer={<form.Submit label={t('submit')} disabled={closed !== null} />}>
+      <Screen footer={footer}>
         <Stack gap="none">
           <Text heading size="heading">
             {job.title}
@@ -53,9 +61,7 @@ function ReportForm({
         <form.AppField name="comment">
           {(field) => <field.Text multiline label={t('comment')} limit={MAX_COMMENT_LENGTH} />}
         </form.AppField>
-        <form.AppField name="confirmed">
-          {(field) => <field.Checkbox label={t('confirm')} />}
-        </form.AppField>
+
         <form.Failure />
       </Screen>
       <ConfirmDialog {...leaving} />
