@@ -1,5 +1,6 @@
 /** The taps of a working day: which one is allowed when, and what state they add up to. */
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { Application } from '../entities/application';
 import type { Step } from '../entities/report';
@@ -140,9 +141,11 @@ export function tappedBreaks(steps: readonly Step[], finishedAt: Date): Span[] {
   });
 }
 
+/** By the clock's minutes, so that it agrees with the times that the timeline shows. */
 export function tappedBreakMinutes(steps: readonly Step[], finishedAt: Date): number {
   return tappedBreaks(steps, finishedAt).reduce(
-    (total, { start, end }) => total + differenceInMinutes(end, start),
+    (total, { start, end }) =>
+      total + differenceInMinutes(startOfMinute(end), startOfMinute(start)),
     0,
   );
 }
