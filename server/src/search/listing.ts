@@ -8,6 +8,7 @@ import {
 } from '@hitohi/core/rules/search';
 import { foldedWords } from '@hitohi/core/text/fold';
 import { isWithin } from '@hitohi/core/time/dates';
+import { memoize } from 'es-toolkit';
 import * as v from 'valibot';
 
 type Compared = 'id' | 'workDate' | 'startTime' | 'category' | 'hourlyWage';
@@ -33,13 +34,16 @@ export interface Findings {
   truncated: boolean;
 }
 
+/** One copy of each date, time and category, which then stays in the processor's cache. */
+const shared = memoize(<Text extends string>(text: Text) => text);
+
 export function toListing(job: JobPosting): Listing {
   const summary = JSON.stringify(v.parse(JobSummary, job));
   return {
     id: job.id,
-    workDate: job.workDate,
-    startTime: job.startTime,
-    category: job.category,
+    workDate: shared(job.workDate),
+    startTime: shared(job.startTime),
+    category: shared(job.category),
     hourlyWage: job.hourlyWage,
     closesAt: applicationsCloseAt(job).getTime(),
     text: searchableText(job),
