@@ -6,7 +6,7 @@ export const SAMPLE_WORKERS = {
   main: { id: 'sample-w101', name: 'Mori Aoi', login: 'aoi@example.com' },
   japanese: { id: 'sample-w102', name: '佐藤 蓮', login: 'ren@example.com' },
   student: { id: 'sample-w103', name: 'Nguyen Linh', login: 'linh@example.com' },
-  phoneOnly: { id: 'sample-w104', name: 'Ono Kai', login: '090-1000-0104' },
+  phoneOnly: { id: 'sample-w104', name: 'Ono Kai', login: '090-0000-0104' },
 } as const;
 
 export const UNREGISTERED_LOGIN = 'visitor@example.com';

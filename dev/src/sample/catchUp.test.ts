@@ -42,6 +42,9 @@ async function expectSomethingToTry(tables: Tables, now: Date) {
   expect(jobs.length - inEnglish.length).toBeGreaterThan(30);
 
   expect(tables.all('notices').filter(({ queuedAt }) => queuedAt === null)).toEqual([]);
+  expect(tables.all('applications').filter(({ dueAt }) => dueAt && new Date(dueAt) <= now)).toEqual(
+    [],
+  );
 }
 
 test.each([

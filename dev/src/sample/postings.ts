@@ -8,21 +8,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import * as v from 'valibot';
 import { choose, roll } from './dice';
 import roles from './roles.json' with { type: 'json' };
-import sites from './sites.json' with { type: 'json' };
-
-const SITE_KINDS = ['hall', 'store', 'depot', 'office'] as const;
-const phrase = v.object({ en: v.string(), ja: v.string() });
-
-/** An invented venue beside a real station. */
-const Site = v.object({
-  kind: v.picklist(SITE_KINDS),
-  name: phrase,
-  station: phrase,
-  address: phrase,
-  lat: v.number(),
-  lng: v.number(),
-});
-export type Site = v.InferOutput<typeof Site>;
+import { CUSTOMS, phrase, type Site, SITE_KINDS, siteColumns, SITES } from './sites';
 
 const Role = v.object({
   category: v.picklist(JOB_CATEGORIES),
@@ -33,56 +19,10 @@ const Role = v.object({
 });
 type Role = v.InferOutput<typeof Role>;
 
-const someSites = v.tupleWithRest([Site], Site);
-export const SITES = v.parse(v.object({ tokyo: someSites, elsewhere: someSites }), sites);
 export const ROLES = v.parse(
   v.object(v.entriesFromList(SITE_KINDS, v.tupleWithRest([Role], Role))),
   roles,
 );
-
-const CUSTOMS: Record<Site['kind'], Record<'meetingPoint' | 'dressCode' | 'bring', Phrase>> = {
-  hall: {
-    meetingPoint: { en: 'Staff entrance, floor B1', ja: '地下1階 関係者入口' },
-    dressCode: { en: 'Dark suit, flat shoes', ja: '黒か紺のスーツ、歩きやすい靴' },
-    bring: { en: 'Photo ID, pen', ja: '顔写真付きの身分証、筆記用具' },
-  },
-  store: {
-    meetingPoint: { en: 'Security desk at the rear entrance', ja: '裏手の従業員入口（警備室前）' },
-    dressCode: { en: 'White shirt, black trousers', ja: '白いシャツ、黒のパンツ' },
-    bring: { en: 'Photo ID, something to drink', ja: '顔写真付きの身分証、飲み物' },
-  },
-  depot: {
-    meetingPoint: { en: 'Gate 2, by the guard post', ja: '第2ゲート 守衛所前' },
-    dressCode: { en: 'Long trousers and trainers', ja: '長ズボン、スニーカー' },
-    bring: { en: 'Work gloves, something to drink', ja: '軍手、飲み物' },
-  },
-  office: {
-    meetingPoint: { en: 'Ground-floor lobby, by the lifts', ja: '1階ロビー エレベーター前' },
-    dressCode: { en: 'Smart casual', ja: 'オフィスカジュアル' },
-    bring: { en: 'Photo ID, pen', ja: '顔写真付きの身分証、筆記用具' },
-  },
-};
-
-type SiteColumns = 'siteName' | 'address' | 'lat' | 'lng' | 'siteContact' | 'sitePhone';
-
-export function siteColumns(
-  site: Site,
-  language: Language,
-): Pick<JobRow, SiteColumns | 'meetingPoint'> {
-  return {
-    siteName: site.name[language],
-    address: site.address[language],
-    lat: site.lat,
-    lng: site.lng,
-    meetingPoint: CUSTOMS[site.kind].meetingPoint[language],
-    siteContact: choose<Phrase>(site.name.en, [
-      { en: 'Ms Noguchi', ja: '野口' },
-      { en: 'Mr Sakamoto', ja: '坂本' },
-      { en: 'Ms Uchida', ja: '内田' },
-    ])[language],
-    sitePhone: `03-0000-0${200 + roll(site.name.en, 800)}`,
-  };
-}
 
 function detailsOf({ station }: Site): Phrase {
   return {

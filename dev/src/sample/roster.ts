@@ -8,15 +8,16 @@ import type { Phrase } from '@hitohi/core/wording/phrase';
 import { subMinutes } from 'date-fns/subMinutes';
 import { range, sortBy } from 'es-toolkit';
 import { choose, inTurn, roll } from './dice';
-import { type Draft, draftPosting, ROLES, scheduleOn, SITES } from './postings';
+import { type Draft, draftPosting, ROLES, scheduleOn } from './postings';
+import { occasionalSite, SITES } from './sites';
 import { act, apply, decide, publish, type Stage } from './stage';
 import { REGULARS } from './workers';
 
 const DAYS_BEHIND = 8;
 const DAYS_AHEAD = 24;
-const IN_TOKYO_A_DAY = 13;
+const OCCASIONAL_A_DAY = 7;
 const ELSEWHERE_A_DAY = 4;
-/** The first postings of each date get applicants. The others are left for you. */
+/** Postings at the regular sites in Tokyo get applicants. The others are left for you. */
 const STAFFED_A_DAY = 5;
 
 const MESSAGES: Phrase[] = [
@@ -27,12 +28,13 @@ const MESSAGES: Phrase[] = [
 
 function postingsOn(date: string): Draft[] {
   const day = daysFrom('2020-01-01', date);
-  return range(IN_TOKYO_A_DAY + ELSEWHERE_A_DAY).map((index) => {
+  const sites = [
+    ...range(STAFFED_A_DAY).map((turn) => inTurn(SITES.tokyo, day * STAFFED_A_DAY + turn)),
+    ...range(OCCASIONAL_A_DAY).map((turn) => occasionalSite(`${date} site ${turn}`)),
+    ...range(ELSEWHERE_A_DAY).map((turn) => inTurn(SITES.elsewhere, day * ELSEWHERE_A_DAY + turn)),
+  ];
+  return sites.map((site, index) => {
     const key = `${date} ${index}`;
-    const site =
-      index < IN_TOKYO_A_DAY
-        ? inTurn(SITES.tokyo, day * IN_TOKYO_A_DAY + index)
-        : inTurn(SITES.elsewhere, day * ELSEWHERE_A_DAY + index);
     const role = choose(`${key} role`, ROLES[site.kind]);
     const schedule = scheduleOn(date, choose(`${key} hours`, role.hours));
     const label = String(index + 1).padStart(2, '0');

@@ -5,6 +5,7 @@ import type { Phrase } from '@hitohi/core/wording/phrase';
 import type { ApplicationRow } from '@hitohi/server/db/schema/applications';
 import { found } from '@hitohi/server/refusal';
 import { recordStep, submitReport } from '@hitohi/server/reports/service';
+import { settleApplication } from '@hitohi/server/settlement/service';
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { max } from 'date-fns/max';
@@ -93,6 +94,14 @@ export async function workShift(
   );
 }
 
+/** The end of an unreported shift, and then its reminder. */
+async function letTimePass(stage: Stage, id: string): Promise<void> {
+  const dueAt = stage.tables.find('applications', id)?.dueAt;
+  if (!dueAt || new Date(dueAt) > stage.now) return;
+  await act(stage, new Date(dueAt), (unit) => settleApplication(unit, id));
+  await letTimePass(stage, id);
+}
+
 /** What you could do yourself, on the phone or in the console, is left to you for this long. */
 const YOUR_TURN_HOURS = 48;
 
@@ -113,6 +122,7 @@ export async function workTheDays(stage: Stage): Promise<void> {
     } else if (row.status === 'hired' && row.reportState !== 'completed' && !row.noShowAt) {
       if (!isYours(row)) await workShift(stage, row.id, habitOf(row));
       else if (yourTurnEnds < now) await workShift(stage, row.id, ON_TIME);
+      await letTimePass(stage, row.id);
     }
   }
 

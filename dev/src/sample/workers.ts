@@ -23,7 +23,7 @@ const GIVEN_NAMES: Choices<Name> = [
   ['Yuma', '悠真'], ['Kaori', '香織'], ['Koji', '浩二'], ['Misaki', '美咲'],
 ];
 
-function worker(number: number, given: Partial<WorkerRow> = {}): WorkerRow {
+export function sampleWorker(number: number, given: Partial<WorkerRow> = {}): WorkerRow {
   const language = number % 5 < 3 ? 'en' : 'ja';
   const script = language === 'en' ? 0 : 1;
   const [family, first] = [inTurn(FAMILY_NAMES, number), inTurn(GIVEN_NAMES, number)];
@@ -33,7 +33,7 @@ function worker(number: number, given: Partial<WorkerRow> = {}): WorkerRow {
     authSubject: null,
     displayName: `${family[script]} ${first[script]}`,
     email: `${first[0]}.${family[0]}@example.com`.toLowerCase(),
-    phone: `+819010000${number}`,
+    phone: `+819000000${number}`,
     language,
     homeLat: null,
     homeLng: null,
@@ -55,7 +55,7 @@ const { main, japanese, student, phoneOnly } = SAMPLE_WORKERS;
 
 /** The two who have a job in every calendar state: one in English, one in Japanese. */
 export const LEADS = [
-  worker(101, {
+  sampleWorker(101, {
     displayName: main.name,
     email: main.login,
     language: 'en',
@@ -63,7 +63,7 @@ export const LEADS = [
     homeLng: 139.8144,
     homeLabel: 'Kinshicho',
   }),
-  worker(102, {
+  sampleWorker(102, {
     displayName: japanese.name,
     email: japanese.login,
     language: 'ja',
@@ -73,7 +73,7 @@ export const LEADS = [
   }),
 ];
 
-export const STUDENT = worker(103, {
+export const STUDENT = sampleWorker(103, {
   displayName: student.name,
   email: student.login,
   language: 'en',
@@ -82,15 +82,15 @@ export const STUDENT = worker(103, {
 });
 
 /** Kept free of the daily roster, so that they can be at work whatever the hour. */
-export const CREW = range(105, 115).map((number) => worker(number));
+export const CREW = range(105, 115).map((number) => sampleWorker(number));
 
-export const REGULARS = range(115, 160).map((number) => worker(number));
+export const REGULARS = range(115, 160).map((number) => sampleWorker(number));
 
 export const WORKERS = [
   ...LEADS,
   STUDENT,
-  worker(104, { displayName: phoneOnly.name, email: null, language: 'en' }),
+  sampleWorker(104, { displayName: phoneOnly.name, email: null, language: 'en' }),
   ...CREW,
   ...REGULARS,
-  worker(160, { suspended: true }),
+  sampleWorker(160, { suspended: true }),
 ];
