@@ -81,11 +81,16 @@ export class Agency extends Records {
     return phone;
   }
 
-  async openConsole({ coordinator, path = '/', ...options }: ConsoleOptions = {}): Promise<Screen> {
-    await Promise.all([buildConsole(), this.settled()]);
+  async openAddress(url: string, options: ScreenOptions = {}): Promise<Screen> {
     const screen = new Screen(await openPage(this.browser, this.clock, options));
     this.screens.push(screen);
+    await screen.page.goto(url);
+    return screen;
+  }
 
+  async openConsole({ coordinator, path = '/', ...options }: ConsoleOptions = {}): Promise<Screen> {
+    await Promise.all([buildConsole(), this.settled()]);
+    const screen = await this.openAddress('about:blank', options);
     if (coordinator !== null) {
       const { email } = coordinator ?? (await this.addCoordinator());
       const { token } = await this.server.store.write((unit) => startSession(unit, email));

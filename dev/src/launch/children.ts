@@ -48,4 +48,10 @@ export function stopOnSignals(): void {
     process.on(signal, () => void stopEverything(0));
   }
   process.once('exit', () => running.forEach((child) => child.kill()));
+
+  // A signal sent to npm alone ends only the shell between it and this process.
+  const shell = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== shell) void stopEverything(0);
+  }, 500);
 }

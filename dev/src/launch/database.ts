@@ -1,13 +1,16 @@
 import { connect } from '@hitohi/server/db/connection';
 import { errorCodeOf, withoutParameters } from '@hitohi/server/db/errors';
 import { migrate } from '@hitohi/server/db/migrate';
+import { isLoopback } from '@hitohi/server/settings';
 import { StartupProblem } from '@hitohi/server/startupProblem';
 import { compact } from 'es-toolkit';
 import { createConnection } from 'mysql2/promise';
 import { writeSampleData } from '../sample/database';
 import type { Options } from './options';
 
-function databaseNameOf({ suffix }: Options): string {
+type Which = Pick<Options, 'suffix' | 'reset'>;
+
+function databaseNameOf({ suffix }: Which): string {
   return compact(['hitohi_dev', suffix]).join('_');
 }
 
@@ -19,10 +22,13 @@ function urlOf(database: string): string {
   if (!given.startsWith('mysql://') || !URL.canParse(given)) {
     throw new StartupProblem(`The MySQL server's address cannot be read: ${SET_ADDRESS}.`);
   }
-  return Object.assign(new URL(given), { pathname: `/${database}` }).href;
+  const url = Object.assign(new URL(given), { pathname: `/${database}` });
+  // MySQL 8.4 takes a password only over TLS or under its own key, which is safe to ask for here.
+  if (isLoopback(given)) url.searchParams.set('allowPublicKeyRetrieval', 'true');
+  return url.href;
 }
 
-export function databaseUrlOf(options: Options): string {
+export function databaseUrlOf(options: Which): string {
   return urlOf(databaseNameOf(options));
 }
 
@@ -35,6 +41,9 @@ async function create(name: string, reset: boolean): Promise<void> {
     await connection.end();
   } catch (error) {
     const code = errorCodeOf(error);
+    if (code === 'PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED') {
+      throw new StartupProblem(`MySQL at ${host} wants TLS: add ?ssl={} to DATABASE_URL.`);
+    }
     throw new StartupProblem(
       code?.startsWith('ER_')
         ? `MySQL at ${host} does not let ${username} create ${name} (${code}): ${SET_ADDRESS} with a user who may.`
@@ -44,7 +53,7 @@ async function create(name: string, reset: boolean): Promise<void> {
 }
 
 /** Makes the development database if need be, and brings its schema and sample data up to date. */
-export async function prepareDatabase(options: Options): Promise<void> {
+export async function prepareDatabase(options: Which): Promise<void> {
   const name = databaseNameOf(options);
   await create(name, options.reset);
   const db = connect(urlOf(name));
