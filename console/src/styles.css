@@ -4,11 +4,16 @@
 @layer base {
   html {
     color-scheme: light dark;
-    @apply scroll-py-20 bg-page;
+    @apply scroll-py-28 bg-page;
   }
 
   body {
+    line-break: strict;
     @apply text-body wrap-break-word text-text antialiased;
+  }
+
+  p {
+    text-wrap-style: pretty;
   }
 
   * {

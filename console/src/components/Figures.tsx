@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 
 export function Figures({ children }: { children: ReactNode }): ReactElement {
-  return <dl className="grid grid-cols-[repeat(auto-fit,minmax(7.5rem,1fr))] gap-2">{children}</dl>;
+  return <dl className="grid grid-cols-[repeat(auto-fit,minmax(5.5rem,1fr))] gap-2">{children}</dl>;
 }
 
 interface FigureProps {

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
-import { xorBy } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import type { Selection } from '../hooks/useSelection';
 import { useCommonWords } from '../i18n/common';
 import { Toolbar } from './Page';
+import { TickAll, TickRow } from './TableTicks';
 
 export interface Column<Row> {
   /** Leave it out for a column of buttons. */
@@ -22,59 +22,10 @@ interface TableProps<Row> {
   selection?: Selection<Row> | undefined;
 }
 
-interface TickProps {
-  label: string;
-  checked: boolean;
-  mixed?: boolean;
-  onChange: () => void;
-}
-
-function Tick({ label, mixed = false, ...input }: TickProps): ReactElement {
-  const showMixed = (box: HTMLInputElement | null): void => {
-    if (box) box.indeterminate = mixed;
-  };
-  return (
-    <label className="grid h-9 w-10 cursor-pointer place-items-center pointer-coarse:size-11">
-      <input ref={showMixed} type="checkbox" aria-label={label} className="size-4" {...input} />
-    </label>
-  );
-}
-
-function TickAll<Row>({ selection }: { selection: Selection<Row> }): ReactNode {
-  const t = useCommonWords();
-  const { selectable, selected, select } = selection;
-  const all = selected.length === selectable.length;
-  return (
-    selectable.length > 0 && (
-      <Tick
-        label={t('selectAll')}
-        checked={all}
-        mixed={!all && selected.length > 0}
-        onChange={() => select(all ? [] : selectable)}
-      />
-    )
-  );
-}
-
-function TickRow<Row extends { id: string }>({
-  selection,
-  row,
-}: {
-  selection: Selection<Row>;
-  row: Row;
-}): ReactNode {
-  const t = useCommonWords();
-  const isRow = ({ id }: Row): boolean => id === row.id;
-  return (
-    selection.selectable.some(isRow) && (
-      <Tick
-        label={t('selectRow', { name: selection.nameOf(row) })}
-        checked={selection.selected.some(isRow)}
-        onChange={() => selection.select(xorBy(selection.selected, [row], ({ id }) => id))}
-      />
-    )
-  );
-}
+// On a phone a row is a block: its first cell, then each other cell on a line beside its heading.
+const ROW = 'grid-cols-[auto_minmax(0,1fr)] items-center border-b max-sm:grid';
+const LATER_CELL =
+  'col-start-2 items-baseline justify-between gap-3 before:shrink-0 before:text-caption before:text-muted max-sm:flex max-sm:py-0.5 max-sm:text-end max-sm:whitespace-normal max-sm:before:content-[attr(data-heading)] max-sm:has-[>:empty]:hidden';
 
 export function Table<Row extends { id: string }>({
   label,
@@ -85,9 +36,9 @@ export function Table<Row extends { id: string }>({
   const t = useCommonWords();
   return (
     <div role="group" aria-label={label} tabIndex={0} className="relative overflow-x-auto">
-      <table aria-label={label} className="w-full">
+      <table aria-label={label} className="w-full max-sm:table-fixed">
         <thead className="text-caption whitespace-nowrap text-muted">
-          <tr className="border-b">
+          <tr className={ROW}>
             {selection && (
               <td className="w-10">
                 <TickAll selection={selection} />
@@ -97,7 +48,11 @@ export function Table<Row extends { id: string }>({
               <th
                 key={place}
                 scope="col"
-                className={clsx('px-2.5 py-2 font-normal', align ? 'text-end' : 'text-start')}
+                className={clsx(
+                  'px-2.5 py-2 font-normal',
+                  align ? 'text-end' : 'text-start',
+                  place > 0 && 'max-sm:hidden',
+                )}
               >
                 {heading ?? <span className="sr-only">{t('actions')}</span>}
               </th>
@@ -106,22 +61,27 @@ export function Table<Row extends { id: string }>({
         </thead>
         <tbody>
           {rows.map((row) => (
-            <tr key={row.id} className="border-b hover:bg-surface has-checked:bg-accent-tint">
+            <tr
+              key={row.id}
+              className={clsx(ROW, 'hover:bg-surface has-checked:bg-accent-tint max-sm:pb-2')}
+            >
               {selection && (
                 <td>
                   <TickRow selection={selection} row={row} />
                 </td>
               )}
-              {columns.map(({ cell, align, wraps }, place) => (
+              {columns.map(({ heading, cell, align, wraps }, place) => (
                 <td
                   key={place}
+                  data-heading={heading}
                   className={clsx(
                     'px-2.5 py-2',
                     align && 'text-end',
-                    wraps ? 'min-w-44 wrap-anywhere' : 'whitespace-nowrap',
+                    wraps ? 'wrap-anywhere sm:min-w-44' : 'whitespace-nowrap',
+                    place > 0 ? LATER_CELL : 'col-start-2 max-sm:whitespace-normal',
                   )}
                 >
-                  {cell(row)}
+                  <div className="min-w-0">{cell(row)}</div>
                 </td>
               ))}
             </tr>

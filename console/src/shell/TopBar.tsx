@@ -21,7 +21,9 @@ const PAGES = [
 type PageName = (typeof PAGES)[number];
 
 function revealIfCurrent(link: HTMLAnchorElement | null): void {
-  if (link?.ariaCurrent) link.parentElement?.scrollTo({ left: link.offsetLeft - link.offsetWidth });
+  const bar = link?.parentElement;
+  if (!link?.ariaCurrent || !bar) return;
+  bar.scrollTo({ left: link.offsetLeft - (bar.clientWidth - link.offsetWidth) / 2 });
 }
 
 function PageTab({
@@ -53,17 +55,17 @@ export function TopBar(): ReactElement {
   const t = useWords();
   const counts: Partial<Record<PageName, number>> = useRead(consoleApi.countWaiting, {}).data ?? {};
   return (
-    <div className="flex h-13 items-center gap-2 border-b bg-page pr-2 pl-4 sm:gap-6 sm:pl-6">
+    <div className="flex flex-wrap items-center justify-between gap-x-6 border-b bg-page pr-2 pl-4 sm:pl-6 lg:h-13">
       <a href="#page" className="link sr-only focus:not-sr-only">
         {t('skipToPage')}
       </a>
       <span className="flex shrink-0 items-center gap-2.5 text-heading font-bold">
         <img src={mark} alt="" className="size-6.5" />
-        <span className="max-sm:sr-only">Hitohi</span>
+        Hitohi
       </span>
       <nav
         aria-label={t('pages')}
-        className="relative flex flex-1 gap-1 overflow-x-auto [scrollbar-width:thin]"
+        className="relative flex gap-1 overflow-x-auto [scrollbar-width:thin] max-lg:order-last max-lg:w-full max-lg:pb-2 lg:flex-1"
       >
         {PAGES.map((page) => (
           <PageTab key={page} page={page} waiting={counts[page]} />

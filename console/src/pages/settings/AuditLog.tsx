@@ -18,7 +18,7 @@ export function AuditLog(): ReactElement {
     label: value === 'all' ? t('everything') : SUBJECT_LABELS[value][language],
   }));
   return (
-    <div className="flex max-w-4xl flex-col gap-2">
+    <div className="flex flex-col gap-2">
       <Select
         aria-label={t('kind')}
         className="self-start"

@@ -1,0 +1,58 @@
+import { xorBy } from 'es-toolkit';
+import type { ReactElement, ReactNode } from 'react';
+import type { Selection } from '../hooks/useSelection';
+import { useCommonWords } from '../i18n/common';
+
+interface TickProps {
+  label: string;
+  checked: boolean;
+  mixed?: boolean;
+  onChange: () => void;
+}
+
+function Tick({ label, mixed = false, ...input }: TickProps): ReactElement {
+  const showMixed = (box: HTMLInputElement | null): void => {
+    if (box) box.indeterminate = mixed;
+  };
+  return (
+    <label className="grid h-9 w-10 cursor-pointer place-items-center pointer-coarse:size-11">
+      <input ref={showMixed} type="checkbox" aria-label={label} className="size-4" {...input} />
+    </label>
+  );
+}
+
+export function TickAll<Row>({ selection }: { selection: Selection<Row> }): ReactNode {
+  const t = useCommonWords();
+  const { selectable, selected, select } = selection;
+  const all = selected.length === selectable.length;
+  return (
+    selectable.length > 0 && (
+      <Tick
+        label={t('selectAll')}
+        checked={all}
+        mixed={!all && selected.length > 0}
+        onChange={() => select(all ? [] : selectable)}
+      />
+    )
+  );
+}
+
+export function TickRow<Row extends { id: string }>({
+  selection,
+  row,
+}: {
+  selection: Selection<Row>;
+  row: Row;
+}): ReactNode {
+  const t = useCommonWords();
+  const isRow = ({ id }: Row): boolean => id === row.id;
+  return (
+    selection.selectable.some(isRow) && (
+      <Tick
+        label={t('selectRow', { name: selection.nameOf(row) })}
+        checked={selection.selected.some(isRow)}
+        onChange={() => selection.select(xorBy(selection.selected, [row], ({ id }) => id))}
+      />
+    )
+  );
+}
