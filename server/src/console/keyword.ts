@@ -20,10 +20,13 @@ const SPELLINGS = groupBy(
   fold,
 );
 
+/** Half-width `ﾊﾞ` begins with `ﾊ`, but is another letter. */
+const NO_MARK_FOLLOWS = '(?![ﾞﾟ])';
+
 /** A name is found whether or not a space parts its family and given names. */
 function patternOf(word: string): string {
   return Array.from(word, (character) => SPELLINGS[character] ?? [character])
-    .map((spellings) => `(?:${spellings.map(escapeRegExp).join('|')})`)
+    .map((spellings) => `(?:${spellings.map(escapeRegExp).join('|')})${NO_MARK_FOLLOWS}`)
     .join('[ \u3000]?');
 }
 

@@ -34,7 +34,7 @@ function startStreams(app: FastifyInstance, { store, onChange }: ConsoleParts): 
   const loop = startLoop(schedule, streams.signal);
   app.addHook('preClose', async () => {
     stopListening();
-    streams.endAll();
+    streams.stop();
     await loop.stop();
   });
   return streams;

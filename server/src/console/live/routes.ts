@@ -6,7 +6,7 @@ export function serveLive(router: ConsoleRouter, streams: Streams): void {
   router.serve(consoleApi.watchChanges, async ({ caller, reply }) => {
     await reply
       .type('text/event-stream')
-      .header('X-Accel-Buffering', 'no')
+      .headers({ 'X-Accel-Buffering': 'no', Connection: 'close' })
       .send(streams.open(caller.sessionId));
     return {};
   });

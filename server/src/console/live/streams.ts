@@ -13,11 +13,13 @@ export interface Streams {
   noteChange: () => void;
   /** Ends the streams of those who are no longer signed in, and tells the rest of any change. */
   signal: () => Promise<void>;
-  endAll: () => void;
+  /** Ends every stream, and any that opens later, since one would keep the server from stopping. */
+  stop: () => void;
 }
 
 export function createStreams(store: MysqlStore): Streams {
   const sessionIds = new Map<PassThrough, string>();
+  let stopped = false;
   let changed = false;
   let lastEntryId: string | null = null;
 
@@ -31,6 +33,7 @@ export function createStreams(store: MysqlStore): Streams {
       const stream = new PassThrough().on('close', () => sessionIds.delete(stream));
       sessionIds.set(stream, sessionId);
       stream.write(NOTHING_NEW);
+      if (stopped) end(stream);
       return stream;
     },
     noteChange() {
@@ -54,6 +57,9 @@ export function createStreams(store: MysqlStore): Streams {
         else end(stream);
       }
     },
-    endAll: () => [...sessionIds.keys()].forEach(end),
+    stop() {
+      stopped = true;
+      for (const stream of sessionIds.keys()) end(stream);
+    },
   };
 }
