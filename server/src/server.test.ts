@@ -49,6 +49,13 @@ describe('a request that is wrong as a whole', () => {
   });
 });
 
+it('takes a call that names JSON and sends nothing', async () => {
+  const { token } = await server.signIn();
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+  const answer = await app.inject({ method: 'POST', url: '/auth/sign-out', headers });
+  expect(answer.statusCode).toBe(200);
+});
+
 it('logs no position, token or query parameter, even when a query fails', async () => {
   const { call, token } = await server.signIn();
   await call(workerApi.searchJobs, { lat: 35.123456, lng: 139.654321, q: 'private-word' });

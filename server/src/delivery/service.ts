@@ -1,5 +1,5 @@
-import type { PushPlatform } from '@hitohi/core/enums';
 import type { Agency } from '@hitohi/core/contract/worker/agency';
+import type { PushPlatform } from '@hitohi/core/enums';
 import { keyBy } from 'es-toolkit';
 import { hasLapsed } from '../auth/service';
 import type { NoticeRow } from '../db/schema/notices';

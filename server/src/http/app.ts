@@ -13,6 +13,16 @@ interface AppOptions {
   trustProxy?: string[];
 }
 
+/** Many clients name JSON on every call, also on one that has nothing to send. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => parse(request, body || '{}', done),
+  );
+}
+
 /** Node closes only the connections that are idle at a stop, and would wait for the rest forever. */
 function drainConnections({ server }: FastifyInstance): void {
   server.keepAliveTimeout = 1;
@@ -32,6 +42,7 @@ export function createApp({ log, trustProxy = [] }: AppOptions): FastifyInstance
     return503OnClosing: false,
     frameworkErrors: answerFailure,
   });
+  acceptEmptyJson(app);
   app.setErrorHandler(answerFailure);
   app.setNotFoundHandler(answerNotFound);
   app.addHook('onResponse', (request, reply, done) => {
