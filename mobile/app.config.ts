@@ -1,5 +1,6 @@
 // Expo compiles only this file, so tsx compiles the TypeScript that it imports.
 import 'tsx/cjs';
+import { existsSync } from 'node:fs';
 import { LANGUAGES } from '@hitohi/core/enums';
 import { BRAND, COLOURS } from '@hitohi/core/theme';
 import type { ExpoConfig } from 'expo/config';
@@ -7,6 +8,10 @@ import { version } from '../package.json';
 import { PERMISSION_TEXTS } from './release/permissionTexts';
 import { readBuildSettings } from './release/settings';
 import { NOTICE_CHANNEL } from './src/device/native/channels';
+
+// `expo export` reads this file before it has loaded `.env`.
+const envFile = `${__dirname}/.env`;
+if (existsSync(envFile)) process.loadEnvFile(envFile);
 
 const settings = readBuildSettings(process.env);
 

@@ -9,7 +9,6 @@ const env = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
-  EXPO_NO_DOTENV: '1',
   HITOHI_VARIANT: 'release',
   HITOHI_API_URL: 'https://hitohi.invalid',
   GOOGLE_MAPS_ANDROID_KEY: 'not-a-key',
