@@ -56,7 +56,7 @@ export function createConsoleRouter(
       const work = (): Promise<Output<R>> => service({ ...unit, actor, language });
       if (!given) return work();
       const key = `${String(given)}/${rowId}`;
-      return onlyOnce(unit, { workerId: actor.id, key, route, input }, work);
+      return onlyOnce(unit, { callerId: actor.id, key, route, input }, work);
     });
   }
 

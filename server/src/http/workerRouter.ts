@@ -44,7 +44,8 @@ export function createWorkerRouter(
         const key = idempotencyKeyOf(request);
         return store.write((unit) => {
           const work = (): ReturnType<typeof service> => service(unit, workerId, input);
-          return key ? onlyOnce(unit, { workerId, key, route, input }, work) : work();
+          if (!key) return work();
+          return onlyOnce(unit, { callerId: workerId, key, route, input }, work);
         });
       }),
   };

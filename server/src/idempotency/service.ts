@@ -6,7 +6,7 @@ import { Refusal } from '../refusal';
 import type { Unit } from '../store/store';
 
 interface KeyedCall<R extends Route> {
-  workerId: string;
+  callerId: string;
   key: string;
   route: R;
   input: Input<R>;
@@ -26,10 +26,10 @@ function exceptSentAt(name: string, value: unknown): unknown {
 /** Does the work the first time that a key is seen, and repeats its answer after that. */
 export async function onlyOnce<R extends Route>(
   unit: Unit,
-  { workerId, key, route, input }: KeyedCall<R>,
+  { callerId, key, route, input }: KeyedCall<R>,
   work: () => Promise<Output<R>>,
 ): Promise<Output<R>> {
-  const id = hash('sha256', JSON.stringify([workerId, key]));
+  const id = hash('sha256', JSON.stringify([callerId, key]));
   const requestHash = hash('sha256', JSON.stringify([route.path, input], exceptSentAt));
   const createdAt = unit.now.toISOString();
 
