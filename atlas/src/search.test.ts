@@ -69,6 +69,12 @@ describe('searchPlaces', () => {
     expect(names(query)).toEqual([]);
   });
 
+  it('prefers the namesake that is near', () => {
+    const from = (lat: number, lng: number) =>
+      searchPlaces('日本橋', 1, { lat, lng })[0].prefecture.en;
+    expect([from(35.7, 139.6), from(34.7, 135.5)]).toEqual(['Tokyo', 'Osaka']);
+  });
+
   it('keeps to the limit on any text', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'binary' }), (query) => searchPlaces(query, 5).length <= 5),

@@ -1,3 +1,4 @@
+import { distanceKm, type Point } from '@hitohi/core/rules/geo';
 import { foldedWords } from '@hitohi/core/text/fold';
 import { toRomaji } from 'wanakana';
 import { type Listing, listingsWith } from './gazetteer';
@@ -7,7 +8,8 @@ import type { Place } from './place';
 const MAX_PLACE_QUERY_LENGTH = 50;
 
 /** A place's rank is added, so that a hub outranks a small stop that matches slightly better. */
-const SCORES = { whole: 30, start: 24, address: 12, inside: 1 };
+const SCORES = { whole: 30, start: 24, address: 12, inside: 1, nearby: 5 };
+const NEARBY_KM = 50;
 
 const KANJI = /[一-龠々]/;
 const STATION_WORD = /(駅|えき|[ -]?eki| sta(t(i(on?)?)?|\.)?)$/;
@@ -68,23 +70,26 @@ function candidatesFor({ written, sounds }: Term): Set<Listing> {
   ]);
 }
 
-function rank(name: string, suits: (place: Place) => boolean): Place[] {
+function rank(name: string, near: Point | null, suits: (place: Place) => boolean): Place[] {
   const term = termOf(name);
   if (term.written === '') return [];
   const matches: { place: Place; score: number }[] = [];
   for (const listing of candidatesFor(term)) {
     const { place } = listing;
     const score = scoreName(listing, term);
-    if (score > 0 && suits(place)) matches.push({ place, score: score + place.rank });
+    if (score === 0 || !suits(place)) continue;
+    const isNearby = near !== null && distanceKm(near, place) < NEARBY_KM;
+    matches.push({ place, score: score + place.rank + (isNearby ? SCORES.nearby : 0) });
   }
   return matches.sort((first, second) => second.score - first.score).map(({ place }) => place);
 }
 
 /**
  * Stations and municipalities by kanji, kana or romaji, the likeliest first. A prefecture or a line
- * before or after the name narrows namesakes: `府中 広島`, `fuchu tokyo`, `東京都北区`.
+ * before or after the name narrows namesakes: `府中 広島`, `fuchu tokyo`, `東京都北区`. Places within a
+ * commute of `near` are preferred.
  */
-export function searchPlaces(query: string, limit = 20): Place[] {
+export function searchPlaces(query: string, limit = 20, near: Point | null = null): Place[] {
   const typed = foldedWords(query.slice(0, MAX_PLACE_QUERY_LENGTH).replace(/[,、]/g, ' ')).join(
     ' ',
   );
@@ -93,13 +98,13 @@ export function searchPlaces(query: string, limit = 20): Place[] {
   const words = name.replace(PREFECTURE_FIRST, '$1 ').split(' ');
   const narrowed = (rest: string[], context = ''): Place[] => {
     const term = termOf(context);
-    return rank(rest.join(''), (place) => suitsKind(place) && liesIn(place, term));
+    return rank(rest.join(''), near, (place) => suitsKind(place) && liesIn(place, term));
   };
 
   const readings = [
     // The end of Shimonoseki is not the word for a station.
-    () => (typed.endsWith('seki') ? rank(typed, () => true) : []),
-    () => rank(name, suitsKind),
+    () => (typed.endsWith('seki') ? rank(typed, near, () => true) : []),
+    () => rank(name, near, suitsKind),
     () => narrowed(words.slice(0, -1), words.at(-1)),
     () => narrowed(words.slice(1), words[0]),
   ];
