@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Chip } from './Chip';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -19,7 +20,12 @@ export function ChipGroup<Option extends string | number>(group: Props<Option>):
   return (
     <Stack gap="xs">
       {!group.titleHidden && <Text bold>{title}</Text>}
-      <Row wrap gap="xs" role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={title}>
+      <Row
+        wrap
+        style={styles.chips}
+        role={role === 'radio' ? 'radiogroup' : 'group'}
+        aria-label={title}
+      >
         {group.options.map((option) => (
           <Chip
             key={option}
@@ -33,3 +39,6 @@ export function ChipGroup<Option extends string | number>(group: Props<Option>):
     </Stack>
   );
 }
+
+// A chip's touch target is taller than its pill, which already parts the lines.
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -9,11 +9,14 @@ import { patchQueries } from '../data/queries';
 import { useAccount } from './useAccount';
 import { useAppData } from './useAppData';
 import { useLiveEvents, useWatchArea } from './useLive';
+import { useOnline } from './useOnline';
 
 /** It has no distance while there is no centre to measure from. */
 export type FoundJob = JobSummary & { distanceKm?: number };
 
 export interface Found {
+  /** Changes with the search, so that its list can start again from the top. */
+  searchId: string;
   jobs: readonly FoundJob[];
   truncated: boolean;
   /** False while the jobs are those that the phone has kept. */
@@ -27,10 +30,12 @@ export interface Found {
 export function useJobSearch(search: JobSearch | null): Found {
   const { call, cache } = useAccount();
   const { queries, now } = useAppData();
-  const queryKey = [workerApi.searchJobs.path, JSON.stringify(search)];
+  const online = useOnline();
+  const searchId = JSON.stringify(search);
+  const queryKey = [workerApi.searchJobs.path, searchId];
 
   useWatchArea(search);
-  const { data, error, isPlaceholderData, isLoading, refetch } = useQuery({
+  const query = useQuery({
     queryKey,
     queryFn: search
       ? () => call(workerApi.searchJobs, { ...search, category: [...search.category] })
@@ -39,6 +44,10 @@ export function useJobSearch(search: JobSearch | null): Found {
     // Only the search on screen hears of changes, so no other is worth holding.
     gcTime: 0,
   });
+  const { error, isPlaceholderData, isLoading, refetch } = query;
+  // The last search's results bridge a short wait. They do not stand in for a search that fails.
+  const data =
+    isPlaceholderData && (!online || query.errorUpdateCount > 0) ? undefined : query.data;
 
   useLiveEvents((event) => {
     if (search && event.type === 'job') {
@@ -71,6 +80,7 @@ export function useJobSearch(search: JobSearch | null): Found {
 
   return {
     ...results,
+    searchId,
     answered: data !== undefined,
     loading: isLoading || isPlaceholderData,
     error,

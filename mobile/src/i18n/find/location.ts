@@ -8,7 +8,7 @@ export const location = wording({
   },
   neverSaved: {
     en: 'It is never saved, on this phone or by the agency.',
-    ja: 'この端末にも派遣会社にも、保存されることはありません。',
+    ja: 'この端末にも派遣会社にも保存されません。',
   },
   optional: {
     en: 'You can also search around your home area or any station.',

@@ -18,7 +18,7 @@ export const places = wording({
   },
   homeIsPrivate: {
     en: 'A nearby station is enough. Coordinators never see it.',
-    ja: '最寄り駅で構いません。担当者には表示されません。',
+    ja: '最寄り駅で十分です。担当者には見えません。',
   },
   setHome: { en: 'Set home area', ja: '自宅エリアを設定する' },
   saveHome: { en: 'Save home area', ja: 'この場所に設定する' },

@@ -12,6 +12,7 @@ export const search = wording({
   saved_other: { en: '{{count}} jobs seen earlier', ja: '前回までのお仕事{{count}}件' },
   jobsHere_one: { en: '{{count}} job here', ja: 'この場所のお仕事{{count}}件' },
   jobsHere_other: { en: '{{count}} jobs here', ja: 'この場所のお仕事{{count}}件' },
+  wageFrom: { en: '{{wage}}+', ja: '{{wage}}〜' },
   nearestFirst: { en: '{{centre}} · Nearest first', ja: '{{centre}}から近い順' },
   soonestFirst: { en: 'Soonest first', ja: '勤務日が近い順' },
   searching: { en: 'Searching…', ja: '検索中…' },

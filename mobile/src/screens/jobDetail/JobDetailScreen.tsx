@@ -16,7 +16,7 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactEleme
   const { job } = posting;
   return (
     <Screen onRefresh={reload} footer={<JobActions {...posting} />}>
-      <JobHeadline job={job} />
+      <JobHeadline {...posting} />
       <ShiftCard job={job} />
       <SiteCard job={job} />
       {job.description !== '' && <Text selectable>{job.description}</Text>}

@@ -1,21 +1,25 @@
-import type { JobPosting } from '@hitohi/core/entities/job';
 import { estimatedPay } from '@hitohi/core/rules/pay';
 import { slotsLeft, statusBySlots } from '@hitohi/core/rules/posting';
+import { standingOf } from '@hitohi/core/rules/standing';
 import { formatYen } from '@hitohi/core/wording/format';
-import { CATEGORY_LABELS, JOB_STATUS_LABELS } from '@hitohi/core/wording/labels';
+import { CATEGORY_LABELS, JOB_STATUS_LABELS, STANDING_LABELS } from '@hitohi/core/wording/labels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { FigureCard } from '../../components/Figure';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
+import type { Posting } from '../../hooks/usePosting';
 import { useLanguage } from '../../i18n/language';
 import { isNearlyFull } from '../search/slots';
 
-export function JobHeadline({ job }: { job: JobPosting }): ReactElement {
+export function JobHeadline({ job, application }: Posting): ReactElement {
   const { t } = useTranslation('jobDetail');
   const language = useLanguage();
+  const now = useNow();
   const status = statusBySlots(job);
+  const standing = application && STANDING_LABELS[standingOf({ ...application, job }, now)];
   return (
     <>
       <Row wrap>
@@ -31,6 +35,7 @@ export function JobHeadline({ job }: { job: JobPosting }): ReactElement {
             tone={JOB_STATUS_LABELS[status].tone}
           />
         )}
+        {standing && <Badge label={standing[language]} tone={standing.tone} />}
       </Row>
       <Text heading size="title">
         {job.title}

@@ -18,7 +18,8 @@ export function ShiftCard({ job }: { job: Terms }): ReactElement {
         label={formatDate(job.workDate, language, 'full')}
         value={`${formatHours(job, language)} · ${rest}`}
       />
-      <TermRows terms={job} topics={['allowance', 'dressCode', 'bring']} />
+      {job.travelAllowance > 0 && <TermRows terms={job} topics={['allowance']} />}
+      <TermRows terms={job} topics={['dressCode', 'bring']} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { gazetteer } from '@hitohi/atlas/gazetteer';
 import { type Place, placeContext, placeName } from '@hitohi/atlas/place';
 import { searchPlaces } from '@hitohi/atlas/search';
 import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
@@ -9,6 +10,7 @@ import { Menu, MenuRow } from '../../components/Menu';
 import { SearchBox } from '../../components/SearchBox';
 import { Text } from '../../components/Text';
 import type { NamedPoint } from '../../data/searchChoices';
+import { useCentre } from '../../hooks/useSearchChoices';
 import { useLanguage } from '../../i18n/language';
 
 const MOST_PLACES = 10;
@@ -25,7 +27,8 @@ export function PlaceFinder({ autoFocus, beside, onPick }: Props): ReactElement 
   const language = useLanguage();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
-  const places = useMemo(() => searchPlaces(query, MOST_PLACES), [query]);
+  const near = useCentre();
+  const places = useMemo(() => searchPlaces(query, MOST_PLACES, near), [query, near]);
 
   const pick = (place: Place): void => {
     Keyboard.dismiss();
@@ -41,6 +44,8 @@ export function PlaceFinder({ autoFocus, beside, onPick }: Props): ReactElement 
             autoFocus={autoFocus}
             value={typed}
             onChangeText={setTyped}
+            // The list is unpacked while the keyboard rises, and not on the first keystroke.
+            onFocus={gazetteer}
           />
         </Stack>
         {beside}

@@ -2,13 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Chip } from '../../components/Chip';
+import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { showToast } from '../../components/Toasts';
 import { useDevice } from '../../device/context';
 import { useLocate } from '../../hooks/useLocate';
 import { useCentre, useChoose, useHome } from '../../hooks/useSearchChoices';
 import type { Navigation } from '../../navigation/params';
+
+/** On a narrower phone the icons would push the radius out of view. */
+const WIDTH_FOR_ICONS = 375;
 
 /** Marks the centre that is in use, which is the home area when there is no position to be had. */
 export function CentreToggle(): ReactElement {
@@ -19,6 +24,11 @@ export function CentreToggle(): ReactElement {
   const locate = useLocate();
   const home = useHome();
   const inUse = useCentre()?.kind;
+  const isNarrow = useWindowDimensions().width < WIDTH_FOR_ICONS;
+  const iconOf = (kind: typeof inUse, icon: 'navigate' | 'home'): IconName | undefined => {
+    if (isNarrow) return undefined;
+    return kind === inUse ? icon : `${icon}-outline`;
+  };
 
   const goToPosition = useMutation({
     async mutationFn() {
@@ -38,20 +48,14 @@ export function CentreToggle(): ReactElement {
     <Row role="radiogroup" aria-label={t('searchAround')}>
       <Chip
         role="radio"
-        icon={
-          goToPosition.isPending
-            ? 'hourglass-outline'
-            : inUse === 'current'
-              ? 'navigate'
-              : 'navigate-outline'
-        }
+        icon={goToPosition.isPending ? 'hourglass-outline' : iconOf('current', 'navigate')}
         label={t('current')}
         selected={inUse === 'current'}
         onPress={goToPosition.mutate}
       />
       <Chip
         role="radio"
-        icon={inUse === 'home' ? 'home' : 'home-outline'}
+        icon={iconOf('home', 'home')}
         label={t('home')}
         selected={inUse === 'home'}
         onPress={goHome}

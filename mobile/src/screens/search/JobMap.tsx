@@ -11,7 +11,7 @@ import type { FoundJob } from '../../hooks/useJobSearch';
 import { useChoice } from '../../hooks/useSearchChoices';
 import { useScheme } from '../../theme';
 import { MapButtons } from './MapButtons';
-import { clusterJobs, type Pin } from './pins';
+import { type Pin, pinsAt } from './pins';
 import { SiteJobs } from './SiteJobs';
 import { useMapCamera } from './useMapCamera';
 
@@ -24,27 +24,21 @@ interface Props {
   onFindPlace: (() => void) | null;
 }
 
-function markerOf({ id, lat, lng, jobs }: Pin<FoundJob>, t: TFunction<'search'>): MapMarker {
+/** A cluster shows its count. A single spot shows its wage, or the lowest of its jobs' wages. */
+function markerOf({ jobs, splitsAt, ...spot }: Pin<FoundJob>, t: TFunction<'search'>): MapMarker {
+  const count = jobs.length;
+  const jobsHere = t('jobsHere', { count });
+  if (splitsAt !== null) return { ...spot, kind: 'cluster', text: String(count), label: jobsHere };
+
+  const wages = new Set(jobs.map(({ hourlyWage }) => hourlyWage));
+  const wage = formatYen(Math.min(...wages));
+  const text = wages.size > 1 ? t('wageFrom', { wage }) : wage;
   const [job] = jobs;
-  if (!job || jobs.length > 1) {
-    return {
-      id,
-      lat,
-      lng,
-      kind: 'cluster',
-      text: String(jobs.length),
-      label: t('jobsHere', { count: jobs.length }),
-    };
-  }
-  const wage = formatYen(job.hourlyWage);
-  return {
-    id,
-    lat,
-    lng,
-    kind: 'wage',
-    text: wage,
-    label: [job.title, wage, t('slotsLeft', { count: slotsLeft(job) })].join(', '),
-  };
+  const spoken =
+    job && count === 1
+      ? [job.title, text, t('slotsLeft', { count: slotsLeft(job) })]
+      : [jobsHere, text];
+  return { ...spot, kind: 'wage', text, label: spoken.join(', ') };
 }
 
 export function JobMap({ area, jobs, bottomInset, onOpen, onFindPlace }: Props): ReactElement {
@@ -52,8 +46,7 @@ export function JobMap({ area, jobs, bottomInset, onOpen, onFindPlace }: Props):
   const { MapView } = useDevice();
   const { camera, zoom, pannedTo, zoomTo, onRegionChange } = useMapCamera(area);
   const [site, setSite] = useState({ open: false, jobIds: new Set<string>() });
-  const pinsAt = useMemo(() => clusterJobs(jobs), [jobs]);
-  const pins = useMemo(() => (zoom === null ? [] : pinsAt(zoom)), [pinsAt, zoom]);
+  const pins = useMemo(() => (zoom === null ? [] : pinsAt(zoom, jobs)), [zoom, jobs]);
 
   function pressPin(id: string): void {
     const pin = pins.find((candidate) => candidate.id === id);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { HeaderBar } from '../../components/HeaderBar';
@@ -31,9 +32,9 @@ export function LocationPrimer({ onDone }: { onDone: () => void }): ReactElement
     <>
       <HeaderBar icon="map" title={t('tabs:Search')} />
       <Screen kind="tab" footer={footer}>
-        <Stack gap="md">
+        <Stack gap="md" align="center" justify="center" style={styles.lead}>
           <IconTile large icon="navigate" />
-          <Text heading size="figure">
+          <Text heading size="figure" align="center">
             {t('primerTitle')}
           </Text>
         </Stack>
@@ -49,3 +50,5 @@ export function LocationPrimer({ onDone }: { onDone: () => void }): ReactElement
     </>
   );
 }
+
+const styles = StyleSheet.create({ lead: { flexGrow: 1 } });

@@ -1,4 +1,3 @@
-import { SPACE } from '@hitohi/core/theme';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +34,7 @@ export function MapAndList(): ReactElement {
     [navigation],
   );
 
-  const heights = { low: headHeight, half: Math.round(room * HALF_SHARE), full: room - SPACE.sm };
+  const heights = { low: headHeight, half: Math.round(room * HALF_SHARE), full: room };
   const hasSheet = !needsPlace || found.jobs.length > 0;
   const covered = hasSheet ? Math.min(heights[stop], heights.half) : 0;
   return (

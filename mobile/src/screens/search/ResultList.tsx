@@ -1,8 +1,8 @@
 import { MAX_RESULTS } from '@hitohi/core/rules/search';
 import { SPACE } from '@hitohi/core/theme';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -10,7 +10,7 @@ import { Stack } from '../../components/Layout';
 import { FailureBanner, LoadingState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useApplications } from '../../hooks/useApplications';
-import type { Found } from '../../hooks/useJobSearch';
+import type { Found, FoundJob } from '../../hooks/useJobSearch';
 import { useOnline } from '../../hooks/useOnline';
 import type { Navigation } from '../../navigation/params';
 import { LocationNote } from './LocationNote';
@@ -58,8 +58,12 @@ export function ResultList({
 }): ReactElement {
   const applications = useApplications().data;
   const online = useOnline();
+  const list = useRef<FlashListRef<FoundJob>>(null);
+  useEffect(() => list.current?.scrollToTop(), [found.searchId]);
+
   return (
     <FlashList
+      ref={list}
       testID="results"
       data={found.jobs}
       keyExtractor={({ id }) => id}

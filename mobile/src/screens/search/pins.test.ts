@@ -1,22 +1,22 @@
 import { expect, it } from 'vitest';
-import { clusterJobs } from './pins';
+import { pinsAt } from './pins';
 
 const HALL = { lat: 35.6766, lng: 139.7701 };
-const pinsAt = clusterJobs([
+const JOBS = [
   { id: 'morning', ...HALL },
   { id: 'evening', ...HALL },
   { id: 'ginza', lat: 35.6712, lng: 139.765 },
-]);
-const groupsAt = (zoom: number) => pinsAt(zoom).map(({ jobs }) => jobs.map(({ id }) => id));
+];
+const groupsAt = (zoom: number) => pinsAt(zoom, JOBS).map(({ jobs }) => jobs.map(({ id }) => id));
 
-it('joins near jobs when zoomed out, and knows the zoom that parts them', () => {
-  expect(groupsAt(11)).toEqual([['morning', 'evening', 'ginza']]);
-  expect(groupsAt(pinsAt(11)[0].splitsAt)).toEqual([['morning', 'evening'], ['ginza']]);
+it.each([11, 11.75])('joins near jobs at zoom %d, and knows the zoom that parts them', (zoom) => {
+  expect(groupsAt(zoom)).toEqual([['morning', 'evening', 'ginza']]);
+  expect(groupsAt(pinsAt(zoom, JOBS)[0].splitsAt)).toEqual([['morning', 'evening'], ['ginza']]);
 });
 
 it('keeps jobs at one coordinate together at any zoom, to open as a list', () => {
   for (const zoom of [15, 17, 21]) {
-    expect(pinsAt(zoom)[0]).toMatchObject({
+    expect(pinsAt(zoom, JOBS)[0]).toMatchObject({
       jobs: [{ id: 'morning' }, { id: 'evening' }],
       splitsAt: null,
     });
@@ -24,5 +24,5 @@ it('keeps jobs at one coordinate together at any zoom, to open as a list', () =>
 });
 
 it('has no pins without jobs', () => {
-  expect(clusterJobs([])(12)).toEqual([]);
+  expect(pinsAt(12, [])).toEqual([]);
 });

@@ -5,8 +5,8 @@ import { cameraOn, GREATER_TOKYO } from '../places/camera';
 
 /** The share of the radius by which the map must be panned before another search is worth offering. */
 const WORTHWHILE_PAN = 0.25;
-/** Fitting bounds is not exact, and a zoom just short of its aim would leave the cluster whole. */
-const ZOOM_MARGIN = 0.2;
+/** Pins regroup in steps, so that a pan or an inexact fit does not shuffle them. */
+const ZOOM_STEP = 0.25;
 
 interface MapCamera {
   camera: Bounds;
@@ -28,10 +28,10 @@ export function useMapCamera(area: Area | null): MapCamera {
     region !== null && (!area || distanceKm(area, region.centre) > area.radius * WORTHWHILE_PAN);
   return {
     camera: zoomed?.from === fitted ? zoomed.to : fitted,
-    zoom: region && Math.floor(region.zoom),
+    zoom: region && Math.round(region.zoom / ZOOM_STEP) * ZOOM_STEP,
     pannedTo: isAway && pannedFrom === fitted ? region.centre : null,
     zoomTo(point, zoom) {
-      if (region) setZoomed({ from: fitted, to: cameraOn(point, region, zoom + ZOOM_MARGIN) });
+      if (region) setZoomed({ from: fitted, to: cameraOn(point, region, zoom) });
     },
     onRegionChange(moved) {
       setRegion(moved);
