@@ -13,4 +13,4 @@ export function AboveKeyboard({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1, pointerEvents: 'box-none' } });

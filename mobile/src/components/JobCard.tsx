@@ -48,11 +48,11 @@ export const JobCard = memo(function JobCard(job: Props): ReactElement {
       <Row align="start" gap="md">
         <IconTile icon={CATEGORY_ICONS[job.category]} />
         <Stack grow gap="none">
-          <Row align="start">
-            <Text bold grow numberOfLines={3}>
+          <Row wrap align="start" style={styles.line}>
+            <Text bold numberOfLines={3} style={styles.words}>
               {job.title}
             </Text>
-            <Text bold ink="accent" style={styles.wage}>
+            <Text bold ink="accent">
               {formatYen(job.hourlyWage)}
               <Text size="caption" ink="muted">
                 {t('perHour')}
@@ -60,8 +60,13 @@ export const JobCard = memo(function JobCard(job: Props): ReactElement {
             </Text>
           </Row>
           <Text>{when.filter(Boolean).join(' · ')}</Text>
-          <Row wrap align="end" justify="end" style={styles.foot}>
-            <Text size="caption" ink="muted" numberOfLines={2} style={styles.caption}>
+          <Row wrap align="end" justify="end" style={styles.line}>
+            <Text
+              size="caption"
+              ink="muted"
+              numberOfLines={2}
+              style={[styles.words, styles.caption]}
+            >
               {what.filter(Boolean).join(' · ')}
             </Text>
             {job.badge !== undefined && <Badge label={job.badge} tone={job.badgeTone} />}
@@ -73,9 +78,9 @@ export const JobCard = memo(function JobCard(job: Props): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  wage: { flexShrink: 0 },
-  foot: { rowGap: 0 },
-  // As tall as a badge, so that one appearing does not move the rows below. A badge that would
-  // leave it less than this width goes on a line of its own.
-  caption: { flexGrow: 1, flexBasis: '40%', paddingVertical: 2 },
+  line: { rowGap: 0 },
+  // With large text, a wage or a badge that would leave the words less goes on a line of its own.
+  words: { flexGrow: 1, flexBasis: '48%' },
+  // As tall as a badge, so that one appearing does not move the rows below.
+  caption: { paddingVertical: 2 },
 });

@@ -1,8 +1,9 @@
 import { SPACE } from '@hitohi/core/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useColours } from '../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 
 const MOTIONS = {
   centre: { animationIn: 'fadeIn', animationOut: 'fadeOut' },
@@ -28,7 +29,6 @@ export function Overlay({ visible, label, place, onClose, children }: Props): Re
       {...MOTIONS[place]}
       aria-label={label}
       isVisible={visible}
-      avoidKeyboard
       animationInTiming={MOTION_MS}
       animationOutTiming={MOTION_MS}
       backdropTransitionInTiming={MOTION_MS}
@@ -38,14 +38,23 @@ export function Overlay({ visible, label, place, onClose, children }: Props): Re
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
-      style={styles[place]}
+      style={styles.window}
     >
-      {children}
+      <AboveKeyboard>
+        <View style={[styles.stage, styles[place]]}>{children}</View>
+      </AboveKeyboard>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  centre: { margin: SPACE.xl, alignItems: 'center' },
-  bottom: { margin: 0, justifyContent: 'flex-end' },
+  window: { margin: 0 },
+  stage: { flex: 1, pointerEvents: 'box-none' },
+  centre: {
+    marginHorizontal: SPACE.xl,
+    marginVertical: SPACE.xxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  bottom: { justifyContent: 'flex-end' },
 });

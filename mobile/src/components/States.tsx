@@ -61,6 +61,11 @@ export function ErrorState({ error, onRetry }: FailureProps): ReactElement {
   );
 }
 
+/** In place of content that has not come: the wait, or why it failed. */
+export function NotLoaded(failure: FailureProps): ReactElement {
+  return failure.error ? <ErrorState {...failure} /> : <LoadingState />;
+}
+
 /** Beside content that stays. It offers Retry only where trying again can help. */
 export function FailureBanner({ error, onRetry }: FailureProps): ReactElement | null {
   const { t } = useTranslation();

@@ -107,7 +107,9 @@ const useStyles = themed((colours) => ({
     marginHorizontal: SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
+    borderWidth: 1,
     borderRadius: RADIUS.card,
+    borderColor: colours.page,
     backgroundColor: colours.inverse,
   },
 }));

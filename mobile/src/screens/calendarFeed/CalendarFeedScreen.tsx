@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
 import { Screen } from '../../components/Screen';
-import { ErrorState, FailureBanner, LoadingState } from '../../components/States';
+import { FailureBanner, NotLoaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useRead } from '../../hooks/useRead';
 import { AddressCard } from './AddressCard';
@@ -17,7 +17,9 @@ export function CalendarFeedScreen(): ReactElement {
   const { data: feed, error, refetch } = useRead(workerApi.getCalendarFeed, {});
   if (!feed) {
     return (
-      <Screen>{error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}</Screen>
+      <Screen>
+        <NotLoaded error={error} onRetry={refetch} />
+      </Screen>
     );
   }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
-import { ErrorState, LoadingState } from '../../components/States';
+import { NotLoaded } from '../../components/States';
 import { useNotices } from '../../hooks/useNotices';
 import { NoticeList } from './NoticeList';
 
@@ -8,8 +8,7 @@ export function NotificationsScreen(): ReactElement {
   const { data, error, refetch } = useNotices();
   return (
     <Screen kind="tab" scrolls={false}>
-      {data && <NoticeList />}
-      {!data && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+      {data ? <NoticeList /> : <NotLoaded error={error} onRetry={refetch} />}
     </Screen>
   );
 }

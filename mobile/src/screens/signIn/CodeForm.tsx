@@ -3,6 +3,7 @@ import { CODE_LIFETIME_MINUTES } from '@hitohi/core/contract/worker/auth';
 import { formatMobile } from '@hitohi/core/text/contact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { sendForm } from '../../components/form/binding';
@@ -29,8 +30,8 @@ export function CodeForm({ sent, onVerify, onResend, onChange }: Props): ReactEl
   return (
     <form.AppForm>
       <Card padding="row">
-        <Row>
-          <Text grow accessibilityLiveRegion="polite">
+        <Row wrap justify="end">
+          <Text style={styles.sentTo} accessibilityLiveRegion="polite">
             {t(`sentBy_${sent.channel}`, { to: formatMobile(sent.identifier) })}
           </Text>
           <Button kind="quiet" label={t('change')} onPress={onChange} />
@@ -55,3 +56,5 @@ export function CodeForm({ sent, onVerify, onResend, onChange }: Props): ReactEl
     </form.AppForm>
   );
 }
+
+const styles = StyleSheet.create({ sentTo: { flexGrow: 1, flexBasis: '62%' } });
