@@ -1,6 +1,9 @@
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { mkdirSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { REPOSITORY } from '@hitohi/dev/launch/tools';
 import { SAMPLE_STAFF } from '@hitohi/dev/sample/accounts';
 import { loopbackUrl } from '@hitohi/dev/standIns/frontDoor';
@@ -8,11 +11,15 @@ import getPort from 'get-port';
 import { expect, onTestFinished } from 'vitest';
 import { test } from '../harness/test';
 
+/** Metro is stopped here while it may be writing its cache, so it does not get the usual one. */
+const TMPDIR = join(tmpdir(), 'hitohi-dev-test');
+mkdirSync(TMPDIR, { recursive: true });
+
 /** In a process group of its own, as a terminal would run it. */
 function run(script: string, args: (string | number)[], env = {}) {
   const child = spawn('npm', ['run', '--silent', script, '--', ...args.map(String)], {
     cwd: REPOSITORY,
-    env: { ...process.env, ...env },
+    env: { ...process.env, TMPDIR, ...env },
     detached: true,
   });
   let printed = '';

@@ -3,7 +3,7 @@ import { destinationOf } from './routing';
 
 const PORTS = { server: 1, site: 2, panel: 3, console: 4, metro: 5 };
 const THIS_MACHINE = { address: '127.0.0.1', host: '127.0.0.1:4100' };
-const A_PHONE = { address: '192.0.2.7', host: '192.0.2.1:4100' };
+const A_PHONE = { address: '203.0.113.7', host: '203.0.113.1:4100' };
 
 const route = (url: string, { address, host } = THIS_MACHINE) =>
   destinationOf({ url, socket: { remoteAddress: address }, headers: { host } }, PORTS);

@@ -6,7 +6,7 @@ import { inEachLanguage, type Phrase } from '@hitohi/core/wording/phrase';
 import { TOKYO_STATION } from '@hitohi/dev-phone/protocol';
 import type { JobRow } from '@hitohi/server/db/schema/jobPostings';
 import { found } from '@hitohi/server/refusal';
-import { memoize } from 'es-toolkit';
+import { inRange, memoize } from 'es-toolkit';
 import * as v from 'valibot';
 import { choose, roll } from './dice';
 import regularSites from './regularSites.json' with { type: 'json' };
@@ -38,7 +38,7 @@ const stationsWithin = memoize((km: number) =>
   gazetteer()
     .map(({ place }) => place)
     .filter((place) => place.kind === 'station' && place.latin !== null)
-    .filter((place) => distanceKm(place, TOKYO_STATION) < km),
+    .filter((place) => inRange(distanceKm(place, TOKYO_STATION), 0.3, km)),
 );
 
 /** The site of a client who books only now and then, up to 200 metres from its station. */
