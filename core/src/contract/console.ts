@@ -1,9 +1,12 @@
 import { accessRoutes } from './console/access';
+import { applicationRoutes } from './console/applications';
 import { auditRoutes } from './console/audit';
 import { coordinatorRoutes } from './console/coordinators';
 import { overviewRoutes } from './console/overview';
 import { payRoutes } from './console/pay';
+import { postingRoutes } from './console/postings';
 import { settingsRoutes } from './console/settings';
+import { siteRoutes } from './console/sites';
 import { workerRoutes } from './console/workers';
 
 export const CONSOLE_PATH = '/console';
@@ -12,6 +15,9 @@ export const CONSOLE_PATH = '/console';
 export const consoleApi = {
   ...accessRoutes,
   ...overviewRoutes,
+  ...postingRoutes,
+  ...siteRoutes,
+  ...applicationRoutes,
   ...payRoutes,
   ...workerRoutes,
   ...coordinatorRoutes,

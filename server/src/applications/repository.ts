@@ -53,43 +53,43 @@ function matching({
   );
 }
 
+/** Unlike `list`, this keeps the applications to a posting that holds nonsense. */
+export async function readRecords(
+  db: Database,
+  where: SQL | undefined,
+): Promise<ApplicationRecord[]> {
+  const rows = await db
+    .select({ application: applications, job: jobPostings, report: workReports })
+    .from(applications)
+    .innerJoin(jobPostings, eq(jobPostings.id, applications.jobId))
+    .leftJoin(workReports, eq(workReports.applicationId, applications.id))
+    .where(where)
+    .orderBy(jobPostings.workDate, jobPostings.startTime, applications.createdAt, applications.id);
+  if (rows.length === 0) return [];
+
+  const steps = await db
+    .select()
+    .from(reportSteps)
+    .where(
+      inArray(
+        reportSteps.applicationId,
+        rows.map((row) => row.application.id),
+      ),
+    )
+    .orderBy(reportSteps.at, reportSteps.id);
+  const stepsOf = groupBy(steps, (step) => step.applicationId);
+  return rows.map(({ application, job, report }) => ({
+    ...application,
+    job,
+    report,
+    steps: stepsOf[application.id] ?? [],
+  }));
+}
+
 export function applicationRepository(db: Database): ApplicationRepository {
   return {
-    async list(filter) {
-      const rows = await db
-        .select({ application: applications, job: jobPostings, report: workReports })
-        .from(applications)
-        .innerJoin(jobPostings, eq(jobPostings.id, applications.jobId))
-        .leftJoin(workReports, eq(workReports.applicationId, applications.id))
-        .where(matching(filter))
-        .orderBy(
-          jobPostings.workDate,
-          jobPostings.startTime,
-          applications.createdAt,
-          applications.id,
-        );
-      if (rows.length === 0) return [];
-
-      const steps = await db
-        .select()
-        .from(reportSteps)
-        .where(
-          inArray(
-            reportSteps.applicationId,
-            rows.map((row) => row.application.id),
-          ),
-        )
-        .orderBy(reportSteps.at, reportSteps.id);
-      const stepsOf = groupBy(steps, (step) => step.applicationId);
-      return rows
-        .filter(({ job }) => ifSound(job))
-        .map(({ application, job, report }) => ({
-          ...application,
-          job,
-          report,
-          steps: stepsOf[application.id] ?? [],
-        }));
-    },
+    list: async (filter) =>
+      (await readRecords(db, matching(filter))).filter(({ job }) => ifSound(job)),
     listApplicants: (jobIds) =>
       db
         .select({ id: applications.id, workerId: applications.workerId, jobId: applications.jobId })

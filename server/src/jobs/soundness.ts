@@ -1,3 +1,4 @@
+import { objection, type Objection } from '@hitohi/core/rules/objection';
 import { isRealDate } from '@hitohi/core/time/dates';
 import type { JobRow } from '../db/schema/jobPostings';
 
@@ -23,4 +24,14 @@ export function nonsenseIn(job: JobRow): string | null {
 
 export function ifSound(job: JobRow | undefined): JobRow | undefined {
   return job && nonsenseIn(job) === null ? job : undefined;
+}
+
+export function objectToNonsense(job: JobRow): Objection | null {
+  const column = nonsenseIn(job);
+  if (column === null) return null;
+  return objection(
+    'nonsense',
+    `This posting holds an impossible value in ${column}. Correct it first.`,
+    `この案件の ${column} に不正な値があります。先に修正してください。`,
+  );
 }

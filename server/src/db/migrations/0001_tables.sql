@@ -264,6 +264,20 @@ CREATE TABLE `worker_sessions` (
 	CONSTRAINT `worker_sessions_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `sites` (
+	`id` varchar(36) NOT NULL,
+	`name_key` varchar(255) NOT NULL,
+	`site_name` varchar(255) NOT NULL,
+	`address` varchar(255) NOT NULL DEFAULT '',
+	`lat` double NOT NULL,
+	`lng` double NOT NULL,
+	`site_contact` varchar(255) NOT NULL DEFAULT '',
+	`site_phone` varchar(32) NOT NULL DEFAULT '',
+	`meeting_point` varchar(500) NOT NULL DEFAULT '',
+	CONSTRAINT `sites_id` PRIMARY KEY(`id`),
+	CONSTRAINT `sites_name_key` UNIQUE(`name_key`)
+);
+--> statement-breakpoint
 CREATE TABLE `workers` (
 	`id` varchar(36) NOT NULL,
 	`registration_number` varchar(64) NOT NULL,
@@ -304,6 +318,8 @@ ALTER TABLE `work_reports` ADD CONSTRAINT `work_reports_application_id_applicati
 ALTER TABLE `worker_sessions` ADD CONSTRAINT `worker_sessions_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX `applications_worker` ON `applications` (`worker_id`,`shift_start`);--> statement-breakpoint
 CREATE INDEX `applications_job` ON `applications` (`job_id`,`worker_id`);--> statement-breakpoint
+CREATE INDEX `applications_queue` ON `applications` (`status`,`shift_start`,`job_id`);--> statement-breakpoint
+CREATE INDEX `applications_record` ON `applications` (`worker_id`,`status`,`report_state`,`shift_start`,`no_show_at`);--> statement-breakpoint
 CREATE INDEX `applications_status_start` ON `applications` (`status`,`shift_start`);--> statement-breakpoint
 CREATE INDEX `applications_due` ON `applications` (`due_at`);--> statement-breakpoint
 CREATE INDEX `audit_log_subject` ON `audit_log` (`subject`,`id`);--> statement-breakpoint

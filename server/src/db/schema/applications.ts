@@ -41,6 +41,15 @@ export const applications = mysqlTable(
   (table) => [
     index('applications_worker').on(table.workerId, table.shiftStart),
     index('applications_job').on(table.jobId, table.workerId),
+    index('applications_queue').on(table.status, table.shiftStart, table.jobId),
+    // A worker's record is counted from this alone, without reading a row.
+    index('applications_record').on(
+      table.workerId,
+      table.status,
+      table.reportState,
+      table.shiftStart,
+      table.noShowAt,
+    ),
     index('applications_status_start').on(table.status, table.shiftStart),
     index('applications_due').on(table.dueAt),
   ],

@@ -1,15 +1,7 @@
 import { JOB_CATEGORIES, JOB_STATUSES } from '@hitohi/core/enums';
-import {
-  date,
-  double,
-  index,
-  int,
-  mysqlEnum,
-  mysqlTable,
-  text,
-  varchar,
-} from 'drizzle-orm/mysql-core';
+import { date, index, int, mysqlEnum, mysqlTable, text, varchar } from 'drizzle-orm/mysql-core';
 import { AS_STRING, ID, instant, timeOfDay, UTC_NOW } from '../columns';
+import { siteColumns } from './sites';
 
 export const jobPostings = mysqlTable(
   'job_postings',
@@ -26,13 +18,7 @@ export const jobPostings = mysqlTable(
     meetingTime: timeOfDay(),
     hourlyWage: int().notNull(),
     travelAllowance: int().notNull().default(0),
-    siteName: varchar({ length: 255 }).notNull(),
-    address: varchar({ length: 255 }).notNull().default(''),
-    lat: double().notNull(),
-    lng: double().notNull(),
-    siteContact: varchar({ length: 255 }).notNull().default(''),
-    sitePhone: varchar({ length: 32 }).notNull().default(''),
-    meetingPoint: varchar({ length: 500 }).notNull().default(''),
+    ...siteColumns,
     dressCode: varchar({ length: 500 }).notNull().default(''),
     bring: varchar({ length: 500 }).notNull().default(''),
     description: text().notNull(),

@@ -1,0 +1,63 @@
+import type { ConsoleApi } from '@hitohi/core/contract/console';
+import type { Candidate } from '@hitohi/core/contract/console/applications';
+import type { Page } from '@hitohi/core/contract/console/paging';
+import type { Input } from '@hitohi/core/contract/route';
+import { japanDate } from '@hitohi/core/time/japan';
+import { inArray } from 'drizzle-orm';
+import { keyBy, sortBy, uniq } from 'es-toolkit';
+import type { ApplicationRecord } from '../../applications/record';
+import { readRecords } from '../../applications/repository';
+import { toWorkDay } from '../../applications/view';
+import { applications } from '../../db/schema/applications';
+import { nonsenseIn } from '../../jobs/soundness';
+import { found } from '../../refusal';
+import type { ConsoleUnit } from '../unit';
+import { readTrackRecords } from '../workers/repository';
+import { readObstacles } from './bookings';
+import { pageOfApplicants, pageOfQueue } from './repository';
+
+/** Reads the workers behind these applications, and gives the function that presents one. */
+export async function readCandidates(
+  unit: ConsoleUnit,
+  records: ApplicationRecord[],
+): Promise<(record: ApplicationRecord) => Candidate> {
+  const workerIds = uniq(records.map(({ workerId }) => workerId));
+  const workers = await unit.workers.findMany(workerIds);
+  const [trackRecordOf, obstacleTo] = await Promise.all([
+    readTrackRecords(unit.db, workerIds, unit.now),
+    readObstacles(unit, records, workers),
+  ]);
+  const workerById = keyBy(workers, ({ id }) => id);
+  return (record) => {
+    const obstacle = record.status === 'pending' ? obstacleTo(record) : null;
+    return {
+      ...record,
+      reportState: toWorkDay(record).reportState,
+      job: { ...record.job, nonsense: nonsenseIn(record.job) },
+      worker: found(workerById[record.workerId]),
+      record: trackRecordOf(record.workerId),
+      obstacle: obstacle && { code: obstacle.code, message: obstacle.message[unit.language] },
+    };
+  };
+}
+
+async function present(unit: ConsoleUnit, page: Page<{ id: string }>): Promise<Page<Candidate>> {
+  const ids = page.items.map(({ id }) => id);
+  const records = await readRecords(unit.db, inArray(applications.id, ids));
+  const toCandidate = await readCandidates(unit, records);
+  return { ...page, items: sortBy(records, [({ id }) => ids.indexOf(id)]).map(toCandidate) };
+}
+
+export async function listApplications(
+  unit: ConsoleUnit,
+  filter: Input<ConsoleApi['listApplications']>,
+): Promise<Page<Candidate>> {
+  return present(unit, await pageOfQueue(unit.db, filter, japanDate(unit.now)));
+}
+
+export async function listApplicants(
+  unit: ConsoleUnit,
+  filter: Input<ConsoleApi['listApplicants']>,
+): Promise<Page<Candidate>> {
+  return present(unit, await pageOfApplicants(unit.db, filter));
+}

@@ -1,0 +1,51 @@
+/** Postings and sites are saved in two steps: a plan, which is also the preview, and its writing. */
+import type { Language } from '@hitohi/core/enums';
+import type { Objection } from '@hitohi/core/rules/objection';
+import { groupBy, isEqual, mapValues, pickBy } from 'es-toolkit';
+import { errorCodeOf } from '../db/errors';
+import { Refusal } from '../refusal';
+
+export interface Planned<Fields> {
+  id: string;
+  outcome: 'added' | 'changed' | 'unchanged';
+  before: Fields | null;
+  after: Fields;
+  /** Each names its field. A plan with any cannot be written. */
+  objections: Objection[];
+}
+
+export function outcomeOf<Fields>(
+  before: Fields | null,
+  after: Fields,
+): Planned<Fields>['outcome'] {
+  if (before === null) return 'added';
+  return isEqual(before, after) ? 'unchanged' : 'changed';
+}
+
+export function changedValues<Fields extends Record<string, unknown>>({
+  id,
+  before,
+  after,
+}: Planned<Fields>): { id: string; values: Partial<Fields> } {
+  return { id, values: pickBy(after, (value, name) => value !== before?.[name]) };
+}
+
+/** A 409 that puts every objection beside its field. */
+export function refuseAll(objections: Objection[], language: Language): void {
+  const [first] = objections;
+  if (!first) return;
+  const fields = mapValues(
+    groupBy(objections, ({ field = 'body' }) => field),
+    (atField) => atField.map(({ message }) => message[language]).join(' '),
+  );
+  throw new Refusal(409, first, { fields });
+}
+
+/** A unique key decides when another coordinator takes a name or code after the plan was made. */
+export async function unlessTaken(taken: Objection, write: () => Promise<void>): Promise<void> {
+  try {
+    await write();
+  } catch (error) {
+    throw errorCodeOf(error) === 'ER_DUP_ENTRY' ? new Refusal(409, taken) : error;
+  }
+}

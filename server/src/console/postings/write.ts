@@ -1,0 +1,49 @@
+/** The second half of the one way in which postings are saved. */
+import { statusBySlots } from '@hitohi/core/rules/posting';
+import { chunk } from 'es-toolkit';
+import { jobPostings } from '../../db/schema/jobPostings';
+import { settleJob } from '../../settlement/service';
+import { audit, changesBetween, type Deed } from '../audit/service';
+import { ROWS_PER_STATEMENT, updateEach } from '../batches';
+import { changedValues, refuseAll, unlessTaken } from '../planning';
+import type { ConsoleUnit } from '../unit';
+import { CODE_TAKEN, type PlannedPosting } from './plan';
+
+function deedOf({ id, before, after }: PlannedPosting): Deed {
+  const about = { subject: 'posting', subjectId: id, label: after.title } as const;
+  const changes = changesBetween(before, after);
+  if (!before) return { ...about, action: 'added', changes: changes.filter(({ to }) => to !== '') };
+  const isDetails =
+    after.preWorkDetails && changes.every(({ field }) => field === 'preWorkDetails');
+  return { ...about, action: isDetails ? 'details_sent' : 'edited', changes };
+}
+
+async function writeBatch(unit: ConsoleUnit, batch: PlannedPosting[]): Promise<void> {
+  const changed = batch.flatMap((planned) => {
+    if (!planned.stored) return [];
+    const { id, values } = changedValues(planned);
+    return { id, values: { ...values, status: statusBySlots({ ...planned.stored, ...values }) } };
+  });
+  await updateEach(unit.db, jobPostings, changed);
+
+  const createdAt = unit.now.toISOString();
+  const added = batch
+    .filter(({ outcome }) => outcome === 'added')
+    .map(({ id, after }) => ({ ...after, id, createdAt }));
+  if (added.length > 0) await unit.db.insert(jobPostings).values(added);
+
+  for (const { id, live } of batch) if (live.length > 0) await settleJob(unit, id);
+  await audit(unit, batch.map(deedOf));
+}
+
+/** Takes a plan that was made in the same transaction, or a part of one. */
+export async function writePostings(unit: ConsoleUnit, plan: PlannedPosting[]): Promise<void> {
+  refuseAll(
+    plan.flatMap(({ objections }) => objections),
+    unit.language,
+  );
+  const due = plan.filter(({ outcome }) => outcome !== 'unchanged');
+  for (const batch of chunk(due, ROWS_PER_STATEMENT)) {
+    await unlessTaken(CODE_TAKEN, () => writeBatch(unit, batch));
+  }
+}
