@@ -74,9 +74,9 @@ export function suitsCategoryAndWage(
 
 /** The order of postings at the same distance: by start, then by id. */
 export function bySoonest(first: Scheduled, second: Scheduled): number {
-  for (const key of ['workDate', 'startTime', 'id'] as const) {
-    if (first[key] !== second[key]) return first[key] < second[key] ? -1 : 1;
-  }
+  if (first.workDate !== second.workDate) return first.workDate < second.workDate ? -1 : 1;
+  if (first.startTime !== second.startTime) return first.startTime < second.startTime ? -1 : 1;
+  if (first.id !== second.id) return first.id < second.id ? -1 : 1;
   return 0;
 }
 

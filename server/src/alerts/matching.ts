@@ -6,7 +6,7 @@ import type { Applicant } from '../applications/repository';
 import { createJobIndex, type JobIndex } from '../search/jobIndex';
 import type { SavedSearch } from './savedSearches';
 
-const ANY_DATE = { from: '0000-01-01', to: '9999-12-31' };
+const [EARLIEST, LATEST] = ['0000-01-01', '9999-12-31'];
 const NAMED_IN_NOTICE = 3;
 const ITEMS_PER_TURN = 100;
 
@@ -24,7 +24,9 @@ function findAll(
   searches: SavedSearch[],
   now: Date,
 ): { jobIds: string[]; truncated: boolean } {
-  const findings = searches.map((search) => index.search({ ...search, ...ANY_DATE }, now));
+  const findings = searches.map((search) =>
+    index.search({ from: EARLIEST, to: LATEST, ...search }, now),
+  );
   const hits = findings
     .flatMap((found) => found.hits)
     .sort((first, second) => first.distanceKm - second.distanceKm);

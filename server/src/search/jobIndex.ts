@@ -2,10 +2,11 @@ import type { JobPosting } from '@hitohi/core/entities/job';
 import type { Point } from '@hitohi/core/rules/geo';
 import { objectToPosting } from '@hitohi/core/rules/posting';
 import type { JobSearch } from '@hitohi/core/rules/search';
+import RBush from 'rbush';
 import { boxAt } from './box';
+import { Cell, cellCentreOf } from './cell';
 import { type Findings, type Listing, toListing } from './listing';
 import { findNearest } from './nearest';
-import { Spot, SpotTree } from './spot';
 
 /** The open postings, in memory. A search gives what core's `searchJobs` gives. */
 export interface JobIndex {
@@ -20,32 +21,33 @@ export interface JobIndex {
 }
 
 export function createJobIndex(): JobIndex {
-  const tree = new SpotTree();
-  const byId = new Map<string, { listing: Listing; spot: Spot }>();
+  const tree = new RBush<Cell>();
+  const byId = new Map<string, { listing: Listing; cell: Cell }>();
 
-  function spotAt(place: Point): Spot {
-    const [known] = tree.search(boxAt(place));
+  function cellAt(place: Point): Cell {
+    const centre = cellCentreOf(place);
+    const [known] = tree.search(boxAt(centre));
     if (known) return known;
-    const spot = new Spot(place.lat, place.lng);
-    tree.insert(spot);
-    return spot;
+    const cell = new Cell(centre);
+    tree.insert(cell);
+    return cell;
   }
 
   function remove(id: string): void {
     const held = byId.get(id);
     if (!held) return;
     byId.delete(id);
-    held.spot.remove(held.listing);
-    if (held.spot.listings.length === 0) tree.remove(held.spot);
+    held.cell.remove(held.listing);
+    if (held.cell.listings.length === 0) tree.remove(held.cell);
   }
 
   return {
     put(job, now) {
       remove(job.id);
       if (objectToPosting(job, now)) return;
-      const [listing, spot] = [toListing(job), spotAt(job)];
-      spot.add(listing);
-      byId.set(job.id, { listing, spot });
+      const [listing, cell] = [toListing(job), cellAt(job)];
+      cell.add(listing);
+      byId.set(job.id, { listing, cell });
     },
     remove,
     sweep(now) {
@@ -55,7 +57,7 @@ export function createJobIndex(): JobIndex {
       tree.clear();
       byId.clear();
     },
-    placeOf: (id) => byId.get(id)?.spot,
+    placeOf: (id) => byId.get(id)?.listing,
     search: (search, now) => findNearest(tree, search, now),
   };
 }

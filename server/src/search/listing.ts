@@ -11,7 +11,7 @@ import { isWithin } from '@hitohi/core/time/dates';
 import { memoize } from 'es-toolkit';
 import * as v from 'valibot';
 
-type Compared = 'id' | 'workDate' | 'startTime' | 'category' | 'hourlyWage';
+type Compared = 'id' | 'lat' | 'lng' | 'workDate' | 'startTime' | 'category' | 'hourlyWage';
 
 /** An open posting, with all that a search needs of it worked out beforehand. */
 export interface Listing extends Pick<JobSummary, Compared> {
@@ -41,6 +41,8 @@ export function toListing(job: JobPosting): Listing {
   const summary = JSON.stringify(v.parse(JobSummary, job));
   return {
     id: job.id,
+    lat: job.lat,
+    lng: job.lng,
     workDate: shared(job.workDate),
     startTime: shared(job.startTime),
     category: shared(job.category),

@@ -18,8 +18,9 @@ interface SearchParts {
 export function serveSearch(router: WorkerRouter, { index, clock, isHealthy }: SearchParts): void {
   router.serve(workerApi.searchJobs, ({ input, reply }) => {
     const now = clock();
-    const from = input.from ?? japanDate(now);
-    const search = { ...input, from, to: input.to ?? defaultDates(from).to };
+    const { from = japanDate(now), to = defaultDates(from).to, ...rest } = input;
+    // With the spread first, V8 gives each search a shape of its own, and all that reads it slows.
+    const search = { from, to, ...rest };
     refuseInput(objectToDates(search));
     if (!isHealthy()) throw new Refusal(503, UNAVAILABLE);
 

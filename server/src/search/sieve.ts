@@ -1,19 +1,25 @@
 /**
  * A search of a city looks at thousands of postings, and its time goes on fetching each from
- * memory. So every posting has a fingerprint, a few integers stored beside its neighbours', and a
+ * memory. So every posting has a fingerprint, a few numbers stored beside its neighbours', and a
  * sieve turns most away by that alone. It never turns away a match; the rules judge the rest.
  */
 import { JOB_CATEGORIES, type JobCategory } from '@hitohi/core/enums';
+import type { Point } from '@hitohi/core/rules/geo';
 import type { JobSearch } from '@hitohi/core/rules/search';
 import { foldedWords } from '@hitohi/core/text/fold';
+import type { BBox } from 'rbush';
 import type { Listing } from './listing';
 
-const [DATE, WAGE, CATEGORY, TEXT] = [0, 1, 2, 3];
+const [DATE, LAT, LNG, WAGE, CATEGORY, TEXT] = [0, 1, 2, 3, 4, 5];
 const TEXT_INTEGERS = 13;
 export const FINGERPRINT_LENGTH = TEXT + TEXT_INTEGERS;
 
-/** Says whether the posting whose fingerprint begins at `start` may match. */
-export type Sieve = (fingerprints: number[], start: number) => boolean;
+/** A row for each posting. */
+export interface Fingerprints {
+  read: (column: number, row: number) => number;
+}
+
+type Sieve = (table: Fingerprints, row: number, box: BBox) => boolean;
 
 function dateNumber(date: string): number {
   return Number(date.replaceAll('-', ''));
@@ -39,27 +45,43 @@ function textBits(texts: string[]): number[] {
   return bits;
 }
 
-export function fingerprintOf({ workDate, hourlyWage, category, text }: Listing): number[] {
-  return [dateNumber(workDate), hourlyWage, categoryBits([category]), ...textBits([text])];
+export function fingerprintOf(listing: Listing): number[] {
+  const { workDate, lat, lng, hourlyWage, category, text } = listing;
+  return [
+    dateNumber(workDate),
+    lat,
+    lng,
+    hourlyWage,
+    categoryBits([category]),
+    ...textBits([text]),
+  ];
+}
+
+export function placeAt(table: Fingerprints, row: number): Point {
+  return { lat: table.read(LAT, row), lng: table.read(LNG, row) };
+}
+
+function isBetween(value: number, min: number, max: number): boolean {
+  return value >= min && value <= max;
 }
 
 export function sieveOf({ from, to, minWage, category, q }: JobSearch): Sieve {
   const [first, last] = [dateNumber(from), dateNumber(to)];
-  const categories = categoryBits(category.length > 0 ? category : JOB_CATEGORIES);
+  const categories = categoryBits(category);
   const wanted = textBits(foldedWords(q))
-    .map((bits, at) => ({ bits, offset: TEXT + at }))
+    .map((bits, at) => ({ bits, column: TEXT + at }))
     .filter(({ bits }) => bits !== 0);
 
-  return (fingerprints, start) => {
-    for (const { bits, offset } of wanted) {
-      if (((fingerprints[start + offset] ?? 0) & bits) !== bits) return false;
+  return (table, row, box) => {
+    for (const { bits, column } of wanted) {
+      if ((table.read(column, row) & bits) !== bits) return false;
     }
-    const date = fingerprints[start + DATE] ?? 0;
     return (
-      date >= first &&
-      date <= last &&
-      (fingerprints[start + WAGE] ?? 0) >= minWage &&
-      ((fingerprints[start + CATEGORY] ?? 0) & categories) !== 0
+      isBetween(table.read(LAT, row), box.minY, box.maxY) &&
+      isBetween(table.read(LNG, row), box.minX, box.maxX) &&
+      (categories === 0 || (table.read(CATEGORY, row) & categories) !== 0) &&
+      isBetween(table.read(DATE, row), first, last) &&
+      (minWage === 0 || table.read(WAGE, row) >= minWage)
     );
   };
 }
