@@ -10,7 +10,7 @@ import { useLanguage } from '../../i18n/language';
 export function Legend(): ReactElement {
   const language = useLanguage();
   return (
-    <Row aria-hidden wrap justify="between">
+    <Row aria-hidden wrap gap="md" justify="center">
       {DAY_MARKS.map((mark) => (
         <Row key={mark} gap="xs">
           <DayDot mark={mark} />

@@ -4,7 +4,7 @@ import { formatDate } from '@hitohi/core/wording/format';
 import { STEP_LABELS } from '@hitohi/core/wording/labels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ViewStyle } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -14,8 +14,13 @@ import type { JobNowProps, ReportingProps } from './props';
 
 const TAPS = ['arrived', 'break_start', 'break_end'] as const;
 
-/** Wider for a longer label, since equal thirds would break "Started break" in two. */
-const roomFor = (label: string): ViewStyle => ({ flex: label.length + 2 });
+/** Holds the longest word. With large text the row wraps, so that no word has to. */
+const LEAST_WIDTH = 72;
+
+/** Wider for a longer label, since equal thirds would put "Started break" on two lines. */
+function roomFor(label: string, fontScale: number): ViewStyle {
+  return { flex: label.length + 6, minWidth: LEAST_WIDTH * fontScale };
+}
 
 /** Says when the next button that is waiting for the clock can be tapped. */
 function NextOpening({ application, now }: JobNowProps): ReactElement | null {
@@ -39,6 +44,7 @@ function NextOpening({ application, now }: JobNowProps): ReactElement | null {
 export function StepButtons({ application, now, onReport }: ReportingProps): ReactElement {
   const { t } = useTranslation('myJob');
   const language = useLanguage();
+  const { fontScale } = useWindowDimensions();
   const { add } = useReportQueue();
   if (application.report) {
     return (
@@ -57,9 +63,9 @@ export function StepButtons({ application, now, onReport }: ReportingProps): Rea
   return (
     <>
       <NextOpening application={application} now={now} />
-      <Row align="stretch">
+      <Row wrap align="stretch">
         {TAPS.map((step) => (
-          <Row key={step} align="stretch" style={roomFor(STEP_LABELS[step][language])}>
+          <Row key={step} align="stretch" style={roomFor(STEP_LABELS[step][language], fontScale)}>
             <Button
               grow
               kind={step === main ? 'primary' : 'secondary'}
