@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { permissionFor, promptFor } from './permissions';
 import { Push, PUSH_STREAM_PATH } from './protocol';
 import { changeSettings, readSettings } from './settings';
-import { addToShade } from './system/shade';
+import { addToShade, clearShade } from './system/shade';
 
 const TOKEN_KEY = 'stand-in.push-token';
 
@@ -50,5 +50,6 @@ export function createPushGateway(): PushGateway {
       return () => void listeners.delete(listener);
     },
     onTap: taps.subscribe,
+    dismissAll: clearShade,
   };
 }

@@ -20,6 +20,8 @@ export interface PushGateway {
   onMessage: Subscribe<PushMessage>;
   /** A tap on a push. One that came before anyone listened, as on a cold start, is kept. */
   onTap: Subscribe<PushData>;
+  /** Takes all that the app has shown out of the notification centre. */
+  dismissAll: () => void;
 }
 
 export interface Reminder {

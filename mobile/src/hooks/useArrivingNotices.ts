@@ -13,7 +13,7 @@ import { useWorker } from './useWorker';
 /** Lists and announces each new notice once, whether the socket, a push or both bring it. */
 export function useArrivingNotices(): void {
   const { push } = useDevice();
-  const { queries } = useAppData();
+  const { queries, session } = useAppData();
   const { mutedNotices } = useWorker();
   const open = useOpenNotice();
   const announced = useRef(new Set<string>());
@@ -41,6 +41,14 @@ export function useArrivingNotices(): void {
   });
   useEffect(() => push.onMessage((message) => onPush(message)), [push]);
 
-  // A banner must not outlast the sign-in of the worker it was for.
-  useEffect(() => clearToasts, []);
+  // Whoever signs in next must not find this worker's notices on the phone.
+  useEffect(
+    () =>
+      session.store.subscribe(({ account }) => {
+        if (account) return;
+        clearToasts();
+        push.dismissAll();
+      }),
+    [session, push],
+  );
 }

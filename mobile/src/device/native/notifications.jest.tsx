@@ -46,6 +46,11 @@ describe('push', () => {
     },
   );
 
+  it('empties the notification centre when asked', () => {
+    createPushGateway().dismissAll();
+    expect(system.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+  });
+
   it('gives no token, and does not ask again, once refused', async () => {
     system.getPermissionsAsync.mockResolvedValue(REFUSED);
     const push = createPushGateway();

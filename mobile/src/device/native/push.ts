@@ -60,5 +60,6 @@ export function createPushGateway(): PushGateway {
       return () => subscription.remove();
     },
     onTap: watchTaps(PushData),
+    dismissAll: () => void Notifications.dismissAllNotificationsAsync(),
   };
 }
