@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { MonthGrid } from '../../components/MonthGrid';
 import { Screen } from '../../components/Screen';
-import { EmptyState, ErrorState, LoadingState } from '../../components/States';
+import { EmptyState, NotLoaded } from '../../components/States';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useNow } from '../../hooks/useNow';
 import type { TabProps } from '../../navigation/params';
@@ -40,7 +40,7 @@ export function CalendarScreen({ navigation }: TabProps<'Calendar'>): ReactEleme
         onSelect={showDay}
       />
       <Legend />
-      {!data && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+      {!data && <NotLoaded error={error} onRetry={refetch} />}
       {hasJobs && <DayJobs day={day} applications={jobsOn(day)} now={now} onOpen={openJob} />}
       {hasJobs === false && (
         <EmptyState icon="calendar-outline" message={t('emptyMonth')}>
