@@ -40,7 +40,7 @@ export type ClientMessage = v.InferOutput<typeof ClientMessage>;
 export const LiveEvent = v.variant('type', [
   v.object({ type: v.literal('ready') }),
   v.object({ type: v.literal('ping') }),
-  /** The server may have missed changes: load everything again. */
+  /** Changes were missed, or are too many to send: load everything again. */
   v.object({ type: v.literal('resync') }),
   v.object({ type: v.literal('job'), job: JobPosting }),
   v.object({ type: v.literal('job_removed'), jobId: v.string() }),

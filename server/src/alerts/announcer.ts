@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { Applicant } from '../applications/repository';
 import type { JobRow } from '../db/schema/jobPostings';
@@ -22,7 +23,13 @@ export async function announceOpenings(unit: MysqlUnit): Promise<void> {
   if (jobs.length === 0) return;
 
   const searches = await savedSearchesNear(unit.db, jobs);
-  const matches = await matchAlerts({ jobs, searches, applicants: applicants.flat() }, unit.now);
+  // An empty statement lets requests be served, and shows MySQL that the transaction is alive.
+  const breathe = (): Promise<unknown> => unit.db.execute(sql`DO 0`);
+  const matches = await matchAlerts(
+    { jobs, searches, applicants: applicants.flat() },
+    unit.now,
+    breathe,
+  );
   await notify(unit, matches.map(alertNotice));
 }
 

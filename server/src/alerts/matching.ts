@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { JobPosting } from '@hitohi/core/entities/job';
 import { MAX_RESULTS } from '@hitohi/core/rules/search';
 import { chunk, difference, groupBy, uniq } from 'es-toolkit';
@@ -8,7 +7,7 @@ import type { SavedSearch } from './savedSearches';
 
 const [EARLIEST, LATEST] = ['0000-01-01', '9999-12-31'];
 const NAMED_IN_NOTICE = 3;
-const ITEMS_PER_TURN = 100;
+const ITEMS_PER_TURN = 50;
 
 /** What one worker's alerts find between them. */
 export interface Match {
@@ -43,11 +42,12 @@ function findAll(
 export async function matchAlerts(
   given: { jobs: JobPosting[]; searches: SavedSearch[]; applicants: Applicant[] },
   now: Date,
+  betweenTurns: () => Promise<unknown>,
 ): Promise<Match[]> {
   const index = createJobIndex();
   for (const turn of chunk(given.jobs, ITEMS_PER_TURN)) {
     for (const job of turn) index.put(job, now);
-    await letOthersRun();
+    await betweenTurns();
   }
 
   const jobById = new Map(given.jobs.map((job) => [job.id, job]));
@@ -63,7 +63,7 @@ export async function matchAlerts(
         matches.push({ workerId, named, count: truncated ? MAX_RESULTS + 1 : fresh.length });
       }
     }
-    await letOthersRun();
+    await betweenTurns();
   }
   return matches;
 }

@@ -3,6 +3,7 @@ import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection';
 import { applications } from '../db/schema/applications';
 import { postponedSettlements as postponed } from '../db/schema/changes';
+import { jobPostings } from '../db/schema/jobPostings';
 import type { MysqlUnit } from '../store/mysqlStore';
 import type { Unsettled } from './unsettled';
 
@@ -46,4 +47,14 @@ export async function dueApplications({ db, now }: MysqlUnit): Promise<Unsettled
     .orderBy(applications.dueAt)
     .limit(ROWS_AT_A_TIME);
   return due.map(({ id }) => ({ kind: 'application', id }));
+}
+
+/** Throws at once, where settlement would wait, if an application or its posting is locked. */
+export async function failIfLocked(db: Database, applicationId: string): Promise<void> {
+  await db
+    .select({ status: jobPostings.status })
+    .from(applications)
+    .innerJoin(jobPostings, eq(jobPostings.id, applications.jobId))
+    .where(eq(applications.id, applicationId))
+    .for('update', { noWait: true });
 }

@@ -17,6 +17,7 @@ import { insertJob, jobFields } from '../db/__fixtures__/rows';
 import type { Database } from '../db/connection';
 import { changeLog } from '../db/schema/changes';
 import { jobPostings } from '../db/schema/jobPostings';
+import { notices } from '../db/schema/notices';
 import { listen } from '../live/__fixtures__/client';
 import { pruneLog } from './changeLog';
 
@@ -84,12 +85,16 @@ describe('nothing is missed', () => {
 
   it('by two servers while eight writers commit out of order', async () => {
     const servers = [server, await startSecond()];
-    const clients = await Promise.all(servers.map(({ url }) => listen(url, aoi.token, place)));
+    const clients = await Promise.all(servers.map(({ url }) => listen(url, aoi.token)));
+    const queuedAt = server.clock.now().toISOString();
+    const alreadyDelivered = { workerId: aoi.worker.id, title: '', body: '', queuedAt };
     const written: string[] = [];
     const write = async (writer: number) => {
       for (const round of range(40)) {
         await server.db.transaction(async (open) => {
-          written.push((await publish(open)).id);
+          const id = `${writer}-${round}`;
+          written.push(id);
+          await open.insert(notices).values({ id, type: 'pay_update', ...alreadyDelivered });
           await open.execute(sql`DO SLEEP(${((writer * round) % 7) / 100})`);
         });
       }
@@ -97,13 +102,8 @@ describe('nothing is missed', () => {
     await Promise.all(range(8).map(write));
 
     for (const { heard } of clients) {
-      await expect
-        .poll(() =>
-          heard('job')
-            .map(({ job }) => job.id)
-            .sort(),
-        )
-        .toEqual(written.sort());
+      const idsHeard = () => heard('notice').map(({ notice }) => notice.id);
+      await expect.poll(() => idsHeard().sort()).toEqual(written.sort());
       expect(heard('resync')).toEqual([]);
     }
     expect(servers.flatMap(({ logs }) => logs).join()).not.toContain('failed');
@@ -124,7 +124,7 @@ describe('nothing is missed', () => {
 describe('a server that loses MySQL', () => {
   it.each(['cut', 'freeze'] as const)('gives 503 after a %s, then catches up', async (fault) => {
     const { proxy, distant } = await startBehindProxy();
-    const client = await listen(distant.url, aoi.token, place);
+    await searchOn(distant);
     proxy[fault]();
     await expect.poll(healthOf(distant)).toBe(503);
     await expect(searchOn(distant)).rejects.toMatchObject({ status: 503 });
@@ -132,8 +132,17 @@ describe('a server that loses MySQL', () => {
     const { id } = await publish();
     proxy.restore();
     await expect.poll(healthOf(distant), { timeout: 30_000 }).toBe(200);
-    await expect.poll(() => client.heard('job')).toMatchObject([{ job: { id } }]);
+    await expect.poll(idsOn(distant)).toEqual([id]);
     await expectIndexToEqualTable(distant);
+  });
+
+  it('tells its sockets what they missed in a short break', async () => {
+    const { proxy, distant } = await startBehindProxy();
+    const { heard } = await listen(distant.url, aoi.token, place);
+    proxy.cut();
+    const { id } = await publish();
+    proxy.restore();
+    await expect.poll(() => heard('job')).toMatchObject([{ job: { id } }]);
   });
 
   it('reloads if the log was pruned meanwhile, and misses no sign-out', async () => {
@@ -193,7 +202,9 @@ it('keeps recent entries when it prunes', async () => {
   expect(await pruneLog(server.db, 3600)).toBe(false);
 });
 
-it('answers searches part-way through taking in a large import', async () => {
+it('answers searches part-way through a large import, and has those nearby load again', async () => {
+  const nearby = await listen(server.url, aoi.token, place);
+  const elsewhere = await listen(server.url, aoi.token, { ...place, lng: 140 });
   const jobs = range(4000).map((at) => jobFields({ workDate, ...place, title: `Lot ${at % 40}.` }));
   await server.db.transaction(async (open) => {
     for (const batch of chunk(jobs, 1000)) await open.insert(jobPostings).values(batch);
@@ -204,4 +215,8 @@ it('answers searches part-way through taking in a large import', async () => {
     counts.add((await aoi.call(workerApi.searchJobs, { ...place, q: '39.' })).jobs.length);
   await expect.poll(countsSeen, { interval: 1, timeout: 40_000 }).toContain(100);
   expect([...counts].some((count) => count > 0 && count < 100)).toBe(true);
+
+  await expect.poll(() => nearby.heard('resync').length).toBeGreaterThan(0);
+  expect(nearby.heard('job').length).toBeLessThan(100);
+  expect(elsewhere.heard('resync')).toEqual([]);
 });

@@ -47,17 +47,19 @@ export function createChangeFeed({ databaseUrl, clock, index, hub, log }: FeedPa
   const subscribers = new Set<Subscriber>();
   const tail = createTail({ store, index, hub, subscribers, log });
   let loops: Loop[] = [];
+  let failures = 0;
   let advancedAt = -Infinity;
   let caughtUpAt = performance.now();
 
   async function follow(): Promise<boolean> {
     try {
       const hasMore = await tail.advance();
+      failures = 0;
       advancedAt = performance.now();
       if (!hasMore) caughtUpAt = advancedAt;
       return hasMore;
     } catch (error) {
-      advancedAt = -Infinity;
+      failures += 1;
       throw error;
     }
   }
@@ -91,7 +93,9 @@ export function createChangeFeed({ databaseUrl, clock, index, hub, log }: FeedPa
       await Promise.all(loops.map((loop) => loop.stop()));
       await db.$client.end();
     },
-    isHealthy: () => tail.position() !== null && secondsSince(advancedAt) < STALE_AFTER_SECONDS,
+    // One failure may be one dropped connection, which is no reason to refuse a search.
+    isHealthy: () =>
+      failures < 2 && tail.position() !== null && secondsSince(advancedAt) < STALE_AFTER_SECONDS,
     lagSeconds: () => secondsSince(caughtUpAt),
     subscribe(subscriber) {
       subscribers.add(subscriber);

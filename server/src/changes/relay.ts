@@ -1,4 +1,6 @@
+import type { LiveEvent } from '@hitohi/core/contract/live';
 import { Notice } from '@hitohi/core/entities/notice';
+import type { Point } from '@hitohi/core/rules/geo';
 import { uniq } from 'es-toolkit';
 import * as v from 'valibot';
 import { findApplications } from '../applications/service';
@@ -10,6 +12,9 @@ import type { Unit } from '../store/store';
 import { toWorker } from '../workers/view';
 import { type Change, type ChangeKind, idsOf } from './change';
 import { isSoundElseReport, readAroundNonsense } from './nonsense';
+
+/** Sending a whole import to everyone nearby would cost far more than their searching again. */
+const MOST_POSTINGS_SENT = 40;
 
 interface Relay {
   unit: Unit;
@@ -44,17 +49,25 @@ async function relayJobs(relay: Relay, changes: Change[]): Promise<void> {
   const { rows, gone } = await readChanged(relay, changes, 'job', async (ids) =>
     (await unit.jobs.findMany(ids)).filter((job) => isSoundElseReport(job, log)).map(toJobPosting),
   );
+  const isBulk = rows.length + gone.length > MOST_POSTINGS_SENT;
+  const untold: Point[] = [];
+  function tell(jobId: string, places: Point[], event: LiveEvent): void {
+    hub.tellWatchers(jobId, isBulk ? [] : places, event);
+    if (isBulk) untold.push(...places);
+  }
+
   for (const job of rows) {
     const before = index.placeOf(job.id);
     const hasMoved = before && (before.lat !== job.lat || before.lng !== job.lng);
     index.put(job, unit.now);
-    hub.tellWatchers(job.id, hasMoved ? [before, job] : [job], { type: 'job', job });
+    tell(job.id, hasMoved ? [before, job] : [job], { type: 'job', job });
   }
   for (const jobId of idsOf(gone, 'job')) {
     const before = index.placeOf(jobId);
     index.remove(jobId);
-    hub.tellWatchers(jobId, before ? [before] : [], { type: 'job_removed', jobId });
+    tell(jobId, before ? [before] : [], { type: 'job_removed', jobId });
   }
+  if (isBulk) hub.resyncNear(untold);
 }
 
 async function relayToOwners(relay: Relay, changes: Change[]): Promise<void> {

@@ -114,16 +114,19 @@ describe('what another tool wrote is settled once', () => {
 
 describe('a row that cannot be settled is reported, holds up no other, and follows later:', () => {
   it('one that another tool keeps locked', async () => {
-    const [blocked, free] = [await hire(), await hire()];
+    const blocked = await hire();
+    const [fellow, free] = [await hire(blocked.jobId), await hire()];
     await database.db.transaction(async (open) => {
       await open.select().from(jobPostings).where(eq(jobPostings.id, blocked.jobId)).for('update');
       const feed = await startFeed();
       await expect.poll(toldTo(free.workerId)).toEqual(['hired']);
       await expect.poll(feed.logged).toMatch(new RegExp(`${blocked.id}.*ER_LOCK_WAIT_TIMEOUT`));
+      expect(feed.logged()).toMatch(new RegExp(`${fellow.id}.*ER_LOCK_`));
       expect(feed.isHealthy()).toBe(true);
     });
     await expectAllSettled();
-    expect(await toldTo(blocked.workerId)()).toEqual(['hired']);
+    for (const { workerId } of [blocked, fellow])
+      expect(await toldTo(workerId)()).toEqual(['hired']);
   });
 
   it('one with broken JSON', async () => {

@@ -7,7 +7,7 @@ import type { Log } from '../log';
 import { settleApplication, settleJob, settlePayRequest } from '../settlement/service';
 import type { MysqlStore } from '../store/mysqlStore';
 import type { Unit } from '../store/store';
-import { dueApplications, forgetPostponed, postpone, rowsToRetry } from './backlog';
+import { dueApplications, failIfLocked, forgetPostponed, postpone, rowsToRetry } from './backlog';
 import { BATCH_SIZE, entriesAfter, markSettled, readMark } from './changeLog';
 import { type Unsettled, unsettledAmong } from './unsettled';
 
@@ -27,15 +27,20 @@ async function settleOrFail(unit: Unit, id: string): Promise<void> {
 const SETTLE = { job: settleJob, application: settleOrFail, pay_request: settlePayRequest };
 
 async function settleEach({ store, log, stopping }: Settling, rows: Unsettled[]): Promise<boolean> {
+  const { db } = store.read();
+  let hasFailed = false;
   for (const row of rows) {
     if (stopping.aborted) break;
     try {
+      // A posting that another tool holds would otherwise cost a wait for each of its applicants.
+      if (hasFailed && row.kind === 'application') await failIfLocked(db, row.id);
       await store.write(async (unit) => {
         await SETTLE[row.kind](unit, row.id);
         await forgetPostponed(unit.db, row);
       });
     } catch (error) {
-      const isFirstTry = await postpone(store.read().db, row);
+      hasFailed = true;
+      const isFirstTry = await postpone(db, row);
       if (isFirstTry) log.warn({ ...row, err: error }, 'settlement postponed');
     }
   }

@@ -28,7 +28,9 @@ const READY = frameOf({ type: 'ready' });
 /** Speaks the protocol of `/live` on one socket: a hello, then any number of watches. */
 export function converse(socket: WebSocket, parts: LiveParts): void {
   const { hub, authenticate, isHealthy, limits = SOCKET_LIMITS } = parts;
-  const { send, onText } = guardLine(socket, limits);
+  const { send, resyncSoon, onText } = guardLine(socket, limits, () => {
+    if (!isHealthy()) turnAway();
+  });
   let hasSaidHello = false;
   let listener: Listener | null = null;
   /** Kept, since a client may send it while its token is still being looked up. */
@@ -54,7 +56,7 @@ export function converse(socket: WebSocket, parts: LiveParts): void {
     hasSaidHello = true;
     clearTimeout(helloDeadline);
     ifSignedIn(token, ({ workerId }) => {
-      listener = { workerId, send, recheck: () => ifSignedIn(token) };
+      listener = { workerId, send, resyncSoon, recheck: () => ifSignedIn(token) };
       hub.join(listener);
       if (watch) hub.watch(listener, watch);
       send(READY);

@@ -10,6 +10,8 @@ export interface Listener {
   send: (frame: Buffer) => void;
   /** Closes the socket if its session has ended. */
   recheck: () => void;
+  /** Tells the client to load everything again, once however often it is called meanwhile. */
+  resyncSoon: () => void;
 }
 
 /** This server's listeners, and who of them hears what. What they watch is only ever in memory. */
@@ -22,6 +24,8 @@ export interface LiveHub {
   /** Tells those who watch the job, or an area that holds one of the places, once each. */
   tellWatchers: (jobId: string, places: Point[], event: LiveEvent) => void;
   tellWorker: (workerId: string, event: LiveEvent) => void;
+  /** For more postings than are worth sending: those who watch near any of them load anew. */
+  resyncNear: (places: Point[]) => void;
   /** Changes were missed, a sign-out perhaps among them: everyone is checked and loads anew. */
   resync: () => void;
   recheck: (workerId: string) => void;
@@ -87,9 +91,15 @@ export function createLiveHub(): LiveHub {
     tellWatchers: (jobId, places, event) =>
       tell(new Set(byJob.of(jobId).concat(...places.map(watchersOf))), event),
     tellWorker: (workerId, event) => tell(byWorker.of(workerId), event),
+    resyncNear(places) {
+      const changed = new RBush<BBox>().load(places.map(boxAt));
+      for (const area of areas.all()) if (changed.collides(area)) area.listener.resyncSoon();
+    },
     resync() {
-      for (const listener of views.keys()) listener.recheck();
-      tell(views.keys(), { type: 'resync' });
+      for (const listener of views.keys()) {
+        listener.recheck();
+        listener.resyncSoon();
+      }
     },
     recheck(workerId) {
       for (const listener of byWorker.of(workerId)) listener.recheck();

@@ -4,18 +4,21 @@ import { frameOf } from './hub';
 import type { SocketLimits } from './limits';
 
 const PING = frameOf({ type: 'ping' });
+const RESYNC = frameOf({ type: 'resync' });
 const AS_TEXT = { binary: false };
 
 interface Line {
   send: (frame: Buffer) => void;
+  resyncSoon: () => void;
   /** A binary frame gives null. */
   onText: (receive: (text: string | null) => void) => void;
 }
 
 /** Keeps a socket alive, and drops it if it is gone, never reads or sends too much. */
-export function guardLine(socket: WebSocket, limits: SocketLimits): Line {
+export function guardLine(socket: WebSocket, limits: SocketLimits, onHeartbeat: () => void): Line {
   let hasAnswered = true;
   let received = 0;
+  let resync: NodeJS.Timeout | undefined;
 
   function send(frame: Buffer): void {
     if (socket.bufferedAmount > limits.unreadBytes) socket.terminate();
@@ -29,8 +32,12 @@ export function guardLine(socket: WebSocket, limits: SocketLimits): Line {
     // Every client answers the protocol's ping by itself, but an app can only see a message.
     socket.ping();
     send(PING);
+    onHeartbeat();
   }, limits.heartbeatMs);
-  socket.on('close', () => clearInterval(heartbeat));
+  socket.on('close', () => {
+    clearInterval(heartbeat);
+    clearTimeout(resync);
+  });
   socket.on('pong', () => (hasAnswered = true));
 
   for (const frame of ['message', 'ping', 'pong']) {
@@ -45,6 +52,12 @@ export function guardLine(socket: WebSocket, limits: SocketLimits): Line {
 
   return {
     send,
+    resyncSoon() {
+      resync ??= setTimeout(() => {
+        resync = undefined;
+        send(RESYNC);
+      }, Math.random() * limits.resyncSpreadMs);
+    },
     onText(receive) {
       socket.addEventListener('message', ({ data }) => {
         if (socket.readyState === socket.OPEN) receive(typeof data === 'string' ? data : null);

@@ -145,6 +145,14 @@ describe('a socket is dropped when it', () => {
   });
 });
 
+it('sends its clients elsewhere at the heartbeat once it has no news to give', async () => {
+  let isHealthy = true;
+  const { url } = await serve({ heartbeatMs: 400 }, { isHealthy: () => isHealthy });
+  const client = await listen(url, TOKEN);
+  isHealthy = false;
+  expect((await client.closed).code).toBe(CLOSE_UNAVAILABLE);
+});
+
 it('stops with sockets open, a silent one included', async () => {
   const { app, url, hub } = await serve();
   const [awake, silent] = [await listen(url, TOKEN), await listen(url, TOKEN)];
