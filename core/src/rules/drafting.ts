@@ -6,7 +6,7 @@ import { isRealDate, plusDays } from '../time/dates';
 import { japanInstant } from '../time/japan';
 import { objection, type Objection } from './objection';
 import { objectToPublishing, type PublishingFacts } from './publishing';
-import { shiftSpan } from './shift';
+import { type Schedule, shiftSpan } from './shift';
 
 /** A new posting, or edits to one. */
 export type Draft =
@@ -33,6 +33,24 @@ const STORED_NONSENSE = objection(
   '先にこの値を修正してください。',
 );
 
+type TypedSchedule = Pick<PostingInput, keyof Schedule>;
+
+/** Stored hours can only say more than nothing and less than a day, unlike `09:00`–`34:00`. */
+export function hasPossibleHours({ startTime: start, endTime: end }: TypedSchedule): boolean {
+  const crossesMidnight = end.time < start.time;
+  return end.time !== start.time && (!end.nextDay || crossesMidnight !== start.nextDay);
+}
+
+/** A shift belongs to the date on which it starts, so `25:00` on the 8th is 01:00 on the 9th. */
+export function scheduleOf({ workDate, startTime: start, endTime: end }: TypedSchedule): Schedule {
+  const movesOn = start.nextDay && isRealDate(workDate);
+  return {
+    workDate: movesOn ? plusDays(workDate, 1) : workDate,
+    startTime: start.time,
+    endTime: end.time,
+  };
+}
+
 export function closesAtStart(job: PostingFields): boolean {
   return isSameMinute(job.applyDeadline, shiftSpan(job).start);
 }
@@ -56,22 +74,17 @@ function objectToHours(typed: PostingInput, edits: PostingEdits): Objection | nu
   }
   // Without its date, each import of the same `25:00` would move the job on by a day.
   if (start.nextDay && !edits.workDate) return { ...DATE_NEEDED, field: 'startTime' };
-  const crossesMidnight = end.time < start.time;
-  const contradicts = end.nextDay && crossesMidnight === start.nextDay;
-  return contradicts || end.time === start.time ? { ...IMPOSSIBLE_HOURS, field: 'endTime' } : null;
+  return hasPossibleHours(typed) ? null : { ...IMPOSSIBLE_HOURS, field: 'endTime' };
 }
 
-/** A shift belongs to the date on which it starts, so `25:00` on the 8th is 01:00 on the 9th. */
 function resolve(typed: PostingInput, before: PostingFields | null): PostingFields {
-  const { startTime: start, endTime: end } = typed;
-  const movesOn = start.nextDay && isRealDate(typed.workDate);
-  const workDate = movesOn ? plusDays(typed.workDate, 1) : typed.workDate;
-  const startsAt = japanInstant(workDate, start.time);
+  const schedule = scheduleOf(typed);
+  const startsAt = shiftSpan(schedule).start;
   const deadline = typed.applyDeadline ?? (isValid(startsAt) ? startsAt.toISOString() : '');
   // Another tool may have stored seconds, which neither a form nor a spreadsheet shows.
   const isAsBefore = before && isSameMinute(deadline, before.applyDeadline);
   const applyDeadline = isAsBefore ? before.applyDeadline : deadline;
-  return { ...typed, workDate, startTime: start.time, endTime: end.time, applyDeadline };
+  return { ...typed, ...schedule, applyDeadline };
 }
 
 export function judgeDraft({ before, edits }: Draft, facts: PublishingFacts, now: Date): Verdict {

@@ -1,0 +1,54 @@
+import { isRealDate } from '@hitohi/core/time/dates';
+import { formatDate } from '@hitohi/core/wording/format';
+import { CalendarDays, X } from 'lucide-react';
+import { type ReactElement, useRef } from 'react';
+import { useLanguage } from '../i18n/language';
+import { wording } from '../i18n/wording';
+
+const useWords = wording('dateFilter', {
+  choose: { en: 'Show one date', ja: '日付で絞り込む' },
+  clear: { en: 'Show every date', ja: '日付の絞り込みを解除' },
+});
+
+const BUTTON =
+  'flex min-w-9 items-center justify-center gap-1.5 rounded-control px-2.5 hover:text-accent pointer-coarse:min-w-11';
+
+interface DateFilterProps {
+  /** Empty for every date. */
+  value: string;
+  onChange: (date: string) => void;
+}
+
+/** A small button that opens the browser's own calendar. */
+export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
+  const t = useWords();
+  const language = useLanguage();
+  const input = useRef<HTMLInputElement>(null);
+  return (
+    <span className="control relative flex shrink-0 p-0">
+      <button
+        type="button"
+        title={t('choose')}
+        className={BUTTON}
+        onClick={() => input.current?.showPicker()}
+      >
+        <CalendarDays className="size-4" />
+        {isRealDate(value) && formatDate(value, language)}
+      </button>
+      {value && (
+        <button type="button" title={t('clear')} className={BUTTON} onClick={() => onChange('')}>
+          <X className="size-4" />
+        </button>
+      )}
+      <input
+        ref={input}
+        type="date"
+        tabIndex={-1}
+        aria-hidden
+        value={value}
+        onChange={({ target }) => onChange(target.value)}
+        className="pointer-events-none absolute inset-0 w-full opacity-0"
+      />
+    </span>
+  );
+}

@@ -1,0 +1,31 @@
+import { APPLICATION_STATUSES } from '@hitohi/core/enums';
+import type { ReactElement } from 'react';
+import { DateFilter } from '../../components/DateFilter';
+import { Page } from '../../components/Page';
+import { SearchBox } from '../../components/SearchBox';
+import { Tabs } from '../../components/Tabs';
+import { useFilter } from '../../hooks/useFilter';
+import { Queue } from './Queue';
+import { useWords } from './wording';
+
+export function ApplicationsPage(): ReactElement {
+  const t = useWords();
+  const [q, setQ] = useFilter('q');
+  const [date, setDate] = useFilter('date');
+  const filters = (
+    <>
+      <SearchBox label={t('search')} value={q} onChange={setQ} />
+      <DateFilter value={date} onChange={setDate} />
+    </>
+  );
+  const tabs = APPLICATION_STATUSES.map((status) => ({
+    name: status,
+    label: t(status),
+    content: <Queue status={status} q={q} date={date} />,
+  }));
+  return (
+    <Page title={t('title')} subtitle={t('subtitle')} actions={filters}>
+      <Tabs filter="status" tabs={tabs} />
+    </Page>
+  );
+}

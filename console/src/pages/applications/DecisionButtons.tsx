@@ -1,0 +1,47 @@
+import type { Candidate } from '@hitohi/core/contract/console/applications';
+import { objectToCancellingHire } from '@hitohi/core/rules/hiring';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { SelectionBar } from '../../components/Table';
+import type { Selection } from '../../hooks/useSelection';
+import type { Decisions } from './useDecisions';
+import { useWords } from './wording';
+
+export function CancelHireButton({
+  row,
+  decide,
+}: {
+  row: Candidate;
+  decide: Decisions;
+}): ReactNode {
+  const t = useWords();
+  if (objectToCancellingHire(row)) return null;
+  return (
+    <Button look="dangerLink" onClick={() => decide.cancelHire(row)}>
+      {t('cancelHire')}
+    </Button>
+  );
+}
+
+interface DecisionBarProps {
+  selection: Selection<Candidate>;
+  decide: Decisions;
+  note?: string;
+}
+
+export function DecisionBar({
+  selection: { selectable, selected },
+  decide,
+  note,
+}: DecisionBarProps): ReactNode {
+  const t = useWords();
+  if (selectable.length === 0) return null;
+  return (
+    <SelectionBar count={selected.length} note={note}>
+      <Button onClick={() => decide.reject(selected)}>{t('reject')}</Button>
+      <Button look="primary" busy={decide.isBusy} onClick={() => decide.hire(selected)}>
+        {t('hire')}
+      </Button>
+    </SelectionBar>
+  );
+}

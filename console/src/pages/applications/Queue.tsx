@@ -1,0 +1,101 @@
+import { consoleApi } from '@hitohi/core/contract/console';
+import type { Candidate } from '@hitohi/core/contract/console/applications';
+import type { ApplicationStatus } from '@hitohi/core/enums';
+import { slotsLeft } from '@hitohi/core/rules/posting';
+import type { ReactElement } from 'react';
+import { Link } from 'react-router';
+import { Button } from '../../components/Button';
+import { Paged } from '../../components/States';
+import { type Column, Table, TwoLines } from '../../components/Table';
+import { usePages } from '../../data/usePages';
+import { useSelection } from '../../hooks/useSelection';
+import { useCommonWords } from '../../i18n/common';
+import { useLanguage } from '../../i18n/language';
+import { CancelHireButton, DecisionBar } from './DecisionButtons';
+import { SlotsFilled, wordShift } from './postingSummary';
+import { useCandidateColumns } from './useCandidateColumns';
+import { type Decisions, nameCandidate, useDecisions } from './useDecisions';
+import { useWords } from './wording';
+
+function RowButtons({ row, decide }: { row: Candidate; decide: Decisions }): ReactElement {
+  const t = useWords();
+  if (row.status !== 'pending') return <CancelHireButton row={row} decide={decide} />;
+  return (
+    <fieldset disabled={decide.isBusy} className="flex justify-end gap-4">
+      <Button look="dangerLink" onClick={() => decide.reject([row])}>
+        {t('reject')}
+      </Button>
+      {slotsLeft(row.job) === 0 ? (
+        <Button look="dangerLink" onClick={() => decide.rejectRest(row.job)}>
+          {t('rejectRest')}
+        </Button>
+      ) : (
+        // The second click of a double click would land on the row that moves up.
+        <Button
+          look="link"
+          disabled={row.obstacle !== null}
+          onClick={({ detail }) => detail < 2 && decide.hireOne(row)}
+        >
+          {t('hire')}
+        </Button>
+      )}
+    </fieldset>
+  );
+}
+
+interface QueueProps {
+  status: ApplicationStatus;
+  q: string;
+  date: string;
+}
+
+export function Queue({ status, q, date }: QueueProps): ReactElement {
+  const t = useWords();
+  const common = useCommonWords();
+  const language = useLanguage();
+  const pages = usePages(consoleApi.listApplications, { status, q, date });
+  const isPending = status === 'pending';
+  const selection = useSelection((isPending && pages.data) || [], nameCandidate);
+  const decide = useDecisions();
+  const whenEmpty = isPending ? 'nobodyWaits' : 'noneAhead';
+
+  const columns: Column<Candidate>[] = [
+    {
+      heading: common('job'),
+      wraps: true,
+      cell: ({ job }) => (
+        <TwoLines
+          caption={
+            <span className="sm:whitespace-nowrap">
+              {wordShift(job, language)} · <SlotsFilled job={job} />
+            </span>
+          }
+        >
+          <Link to={`/postings/${encodeURIComponent(job.id)}`} className="link">
+            {job.title}
+          </Link>{' '}
+          <span className="inline-block text-caption text-muted">{job.siteName}</span>
+        </TwoLines>
+      ),
+    },
+    ...useCandidateColumns(),
+    { align: 'end', cell: (row) => <RowButtons row={row} decide={decide} /> },
+  ];
+
+  return (
+    <>
+      <Paged pages={pages} empty={t(q || date ? 'noMatch' : whenEmpty)}>
+        {(rows) => (
+          <Table
+            label={t(status)}
+            columns={columns}
+            rows={rows}
+            selection={isPending ? selection : undefined}
+          />
+        )}
+      </Paged>
+      <DecisionBar selection={selection} decide={decide} />
+      {decide.dialogs}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Candidate } from '@hitohi/core/contract/console/applications';
+import { STANDING_LABELS } from '@hitohi/core/wording/labels';
+import type { ReactElement, ReactNode } from 'react';
+import { Badge, StatusBadge } from '../../components/Badge';
+import type { Column } from '../../components/Table';
+import { WorkerLink } from '../../components/WorkerLinks';
+import { useCommonWords } from '../../i18n/common';
+import { useWords } from './wording';
+
+/** Their badge says it all. Any other obstacle is spelled out as well. */
+const PLAIN_OBSTACLES = ['suspended', 'under_18_at_night', 'shift_ended'] as const;
+
+function Standing({ row: { status, reportState, obstacle } }: { row: Candidate }): ReactElement {
+  const t = useWords();
+  if (obstacle?.code === 'job_full') return <StatusBadge label={STANDING_LABELS.standby} />;
+  if (status === 'hired' && reportState === 'completed')
+    return <StatusBadge label={STANDING_LABELS.completed} />;
+  return (
+    <Badge tone={STANDING_LABELS[status === 'pending' ? 'applied' : status].tone}>
+      {t(status)}
+    </Badge>
+  );
+}
+
+function Obstacle({ row: { obstacle, worker } }: { row: Candidate }): ReactNode {
+  const t = useWords();
+  if (!obstacle || obstacle.code === 'job_full') return null;
+  const plain = PLAIN_OBSTACLES.find((code) => code === obstacle.code);
+  if (plain) return <Badge tone="red">{t(plain)}</Badge>;
+  const named = {
+    overlap: t('overlap'),
+    over_hours_cap: t('over_hours_cap', { hours: worker.hoursCap ?? 0 }),
+  }[obstacle.code];
+  return (
+    <>
+      <Badge tone="red">{named ?? t('cannotHire')}</Badge>
+      <span className="col-span-full w-0 min-w-full text-caption whitespace-normal text-muted">
+        {obstacle.message}
+      </span>
+    </>
+  );
+}
+
+/** Who applied, their record, their message and where they stand. `noteOf` adds to the last. */
+export function useCandidateColumns(
+  noteOf?: (row: Candidate) => string | undefined,
+): Column<Candidate>[] {
+  const t = useWords();
+  const common = useCommonWords();
+  return [
+    {
+      heading: common('worker'),
+      wraps: true,
+      cell: ({ worker }) => <WorkerLink worker={worker} />,
+    },
+    {
+      heading: t('shiftsDone'),
+      cell: ({ record: { shiftsDone, noShows } }) => (
+        <>
+          {shiftsDone}
+          {noShows > 0 && (
+            <span className="block text-caption text-danger">
+              {t('noShows', { count: noShows })}
+            </span>
+          )}
+        </>
+      ),
+    },
+    { heading: t('message'), wraps: true, cell: ({ message }) => message },
+    {
+      heading: common('status'),
+      cell: (row) => (
+        <span className="grid grid-cols-[auto_1fr] items-center justify-items-start gap-1">
+          <Standing row={row} />
+          <Obstacle row={row} />
+          <span className="text-caption text-muted empty:hidden">{noteOf?.(row)}</span>
+        </span>
+      ),
+    },
+  ];
+}

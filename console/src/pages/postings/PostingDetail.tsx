@@ -1,0 +1,84 @@
+import { consoleApi } from '@hitohi/core/contract/console';
+import type { Posting, PostingFile } from '@hitohi/core/contract/console/postings';
+import { formatYen } from '@hitohi/core/wording/format';
+import { JOB_STATUS_LABELS } from '@hitohi/core/wording/labels';
+import { camelCase } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { nameField } from '../../components/audit/fieldWording';
+import { History } from '../../components/audit/History';
+import { Badge, StatusBadge } from '../../components/Badge';
+import { Banner } from '../../components/Banner';
+import { DetailHeading } from '../../components/ListDetail';
+import { Loaded } from '../../components/States';
+import { Tabs } from '../../components/Tabs';
+import { useRead } from '../../data/useRead';
+import { useCommonWords } from '../../i18n/common';
+import { useFieldLabels } from '../../i18n/fields';
+import { useLanguage } from '../../i18n/language';
+import { wordShift } from '../applications/postingSummary';
+import { PostingActions } from './PostingActions';
+import { ApplicantsTab } from './tabs/ApplicantsTab';
+import { DetailsTab } from './tabs/DetailsTab';
+import { TermsTab } from './tabs/TermsTab';
+import { useWords } from './wording';
+
+function Warnings({ posting }: { posting: Posting }): ReactElement {
+  const t = useWords();
+  const language = useLanguage();
+  const { nonsense, slotsFilled, slotsTotal, status, cancelReason: reason } = posting;
+  return (
+    <>
+      {nonsense && (
+        <Banner tone="red">
+          {t('nonsenseBody', { field: nameField(camelCase(nonsense), language) })}
+        </Banner>
+      )}
+      {slotsFilled > slotsTotal && (
+        <Banner tone="red">{t('overHiredBody', { slotsFilled, slotsTotal })}</Banner>
+      )}
+      {status === 'cancelled' && reason && (
+        <Banner tone="slate">{t('cancelledBecause', { reason })}</Banner>
+      )}
+    </>
+  );
+}
+
+function OpenFile({ file }: { file: PostingFile }): ReactElement {
+  const t = useWords();
+  const common = useCommonWords();
+  const labelOf = useFieldLabels();
+  const language = useLanguage();
+  const { posting, hires } = file;
+  const wage = t('perHour', { wage: formatYen(posting.hourlyWage) });
+  const behind = hires.filter(({ unacknowledged }) => unacknowledged.length > 0).length;
+  const termsLabel = (
+    <>
+      {t('terms')}
+      {behind > 0 && <Badge tone="orange">{behind}</Badge>}
+    </>
+  );
+  return (
+    <>
+      <DetailHeading
+        title={posting.title}
+        badges={<StatusBadge label={JOB_STATUS_LABELS[posting.status]} />}
+        caption={`${wordShift(posting, language)} · ${wage} · ${posting.siteName}`}
+        actions={<PostingActions posting={posting} />}
+      />
+      <Warnings posting={posting} />
+      <Tabs
+        tabs={[
+          { name: 'applicants', label: t('applicants'), content: <ApplicantsTab {...file} /> },
+          { name: 'details', label: labelOf('preWorkDetails'), content: <DetailsTab {...file} /> },
+          { name: 'terms', label: termsLabel, content: <TermsTab {...file} /> },
+          { name: 'history', label: common('history'), content: <History recordId={posting.id} /> },
+        ]}
+      />
+    </>
+  );
+}
+
+export function PostingDetail({ id }: { id: string }): ReactElement {
+  const query = useRead(consoleApi.getPosting, { id });
+  return <Loaded query={query}>{(file) => <OpenFile file={file} />}</Loaded>;
+}

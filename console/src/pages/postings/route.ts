@@ -1,0 +1,1 @@
+export { PostingsPage as Component } from './PostingsPage';

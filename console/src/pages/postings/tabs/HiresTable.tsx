@@ -1,0 +1,31 @@
+import type { Hire } from '@hitohi/core/contract/console/postings';
+import type { ReactElement } from 'react';
+import { type Column, Table } from '../../../components/Table';
+import { PhoneLink, WorkerLink } from '../../../components/WorkerLinks';
+import { useCommonWords } from '../../../i18n/common';
+import { useFieldLabels } from '../../../i18n/fields';
+
+interface HiresTableProps {
+  label: string;
+  hires: Hire[];
+  about: Column<Hire>;
+}
+
+/** Hired workers, one thing about each, and the number on which to chase it. */
+export function HiresTable({ label, hires, about }: HiresTableProps): ReactElement {
+  const common = useCommonWords();
+  const labelOf = useFieldLabels();
+  const columns: Column<Hire>[] = [
+    {
+      heading: common('worker'),
+      wraps: true,
+      cell: ({ worker }) => <WorkerLink worker={worker} />,
+    },
+    about,
+    {
+      heading: labelOf('phone'),
+      cell: ({ worker: { phone } }) => phone && <PhoneLink phone={phone} />,
+    },
+  ];
+  return <Table label={label} columns={columns} rows={hires} />;
+}
