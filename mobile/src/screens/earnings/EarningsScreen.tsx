@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Stack } from '../../components/Layout';
 import { MonthStepper } from '../../components/MonthStepper';
 import { Screen } from '../../components/Screen';
-import { EmptyState, ErrorState, FailureBanner, LoadingState } from '../../components/States';
+import { EmptyState, FailureBanner, NotLoaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useApplicationsCovering } from '../../hooks/useApplications';
 import { useLiveEvents } from '../../hooks/useLive';
@@ -38,7 +38,7 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactEl
   return (
     <Screen onRefresh={() => Promise.all([refetch(), advances.refetch()])}>
       <MonthStepper month={shown} latest={today} onMonthChange={setShown} />
-      {!earnings && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+      {!earnings && <NotLoaded error={error} onRetry={refetch} />}
       {earnings?.shifts.length === 0 && (
         <EmptyState icon="bar-chart-outline" message={t('empty')} />
       )}

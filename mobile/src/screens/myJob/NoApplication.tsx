@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
-import { EmptyState, ErrorState, LoadingState } from '../../components/States';
+import { EmptyState, NotLoaded } from '../../components/States';
 import type { Loading } from '../../hooks/useApplications';
 import { PostingLink } from './PostingLink';
 
@@ -13,11 +13,10 @@ interface Props {
 /** In place of a screen whose application is still loading, failed to load, or does not exist. */
 export function NoApplication({ jobId, loading: { data, error, refetch } }: Props): ReactElement {
   const { t } = useTranslation('myJob');
-  const waiting = error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
   return (
     <Screen>
       {data === undefined ? (
-        waiting
+        <NotLoaded error={error} onRetry={refetch} />
       ) : (
         <EmptyState icon="briefcase-outline" message={t('notApplied')}>
           <PostingLink jobId={jobId} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
-import { EmptyState, ErrorState, FailureBanner, LoadingState } from '../../components/States';
+import { EmptyState, FailureBanner, NotLoaded } from '../../components/States';
 import { useOnline } from '../../hooks/useOnline';
 import { useWeeklyPay } from '../../hooks/useWeeklyPay';
 import { LimitCard } from './LimitCard';
@@ -18,7 +18,7 @@ export function WeeklyPayScreen(): ReactElement {
     return (
       <Screen>
         {!online && <EmptyState icon="cloud-offline-outline" message={t('needsConnection')} />}
-        {online && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+        {online && <NotLoaded error={error} onRetry={refetch} />}
       </Screen>
     );
   }
