@@ -61,7 +61,7 @@ export async function prepareDatabase(options: Which): Promise<void> {
     await migrate(urlOf(name));
     await writeSampleData(db, new Date());
   } catch (error) {
-    if (!errorCodeOf(error)?.startsWith('ER_')) throw error;
+    if (error instanceof StartupProblem) throw error;
     throw new StartupProblem(
       `${name} could not be brought up to date (${String(withoutParameters(error))}): begin it again with \`npm run dev -- --reset\`.`,
     );

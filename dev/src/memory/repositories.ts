@@ -2,6 +2,7 @@ import { isWithin } from '@hitohi/core/time/dates';
 import { japanDate } from '@hitohi/core/time/japan';
 import type { ApplicationRecord } from '@hitohi/server/applications/record';
 import type { ApplicationFilter } from '@hitohi/server/applications/repository';
+import { ifSound } from '@hitohi/server/jobs/soundness';
 import { found } from '@hitohi/server/refusal';
 import type { Repositories } from '@hitohi/server/store/store';
 import { sortBy } from 'es-toolkit';
@@ -38,7 +39,7 @@ export function listApplications(tables: Tables, filter: ApplicationFilter): App
         report: tables.all('reports').find(isOwn) ?? null,
       };
     })
-    .filter(({ job }) => isWithin(job.workDate, { from, to }))
+    .filter(({ job }) => ifSound(job) && isWithin(job.workDate, { from, to }))
     .filter(({ report }) => (report?.submittedAt ?? '') >= reportedSince);
   return sortBy(records, [({ job }) => job.workDate + job.startTime, 'createdAt', 'id']);
 }

@@ -57,9 +57,12 @@ test.each([
   await expectSomethingToTry(tables, japanInstant(date, time));
 });
 
-test('a kept database has as much to try, days and weeks later', async () => {
+test('a kept database has as much to try, days and weeks later, even with nonsense in it', async () => {
   const tables = new Tables();
   await catchUp(tables, FRIDAY_NOON);
+  const { jobId } = tables.all('applications').find(({ dueAt }) => dueAt !== null);
+  tables.update('jobs', jobId, { startTime: '99:00' });
+
   for (const later of [japanInstant('2027-01-12', '09:00'), japanInstant('2027-02-22', '20:00')]) {
     await catchUp(tables, later);
     await expectSomethingToTry(tables, later);

@@ -1,4 +1,6 @@
 import { ROLES } from '@hitohi/core/contract/console/coordinators';
+import { LANGUAGES } from '@hitohi/core/enums';
+import { siteKey } from '@hitohi/core/rules/sites';
 import type { Database } from '@hitohi/server/db/connection';
 import { applications } from '@hitohi/server/db/schema/applications';
 import { coordinators } from '@hitohi/server/db/schema/coordinators';
@@ -6,12 +8,15 @@ import { jobPostings } from '@hitohi/server/db/schema/jobPostings';
 import { notices } from '@hitohi/server/db/schema/notices';
 import { payRequests } from '@hitohi/server/db/schema/payRequests';
 import { reportSteps, reportVersions, workReports } from '@hitohi/server/db/schema/reports';
+import { sites } from '@hitohi/server/db/schema/sites';
 import { workers } from '@hitohi/server/db/schema/workers';
 import { eq } from 'drizzle-orm';
 import { chunk, partition } from 'es-toolkit';
 import { Tables } from '../memory/tables';
-import { SAMPLE_STAFF } from './accounts';
+import { SAMPLE_STAFF, SAMPLE_WORKERS } from './accounts';
 import { catchUp } from './catchUp';
+import { inTurn } from './dice';
+import { siteColumns, SITES } from './sites';
 
 /** Each comes after the tables that it refers to. */
 const WRITTEN = [
@@ -33,6 +38,14 @@ async function addStaff(db: Database): Promise<void> {
   await db.insert(coordinators).ignore().values(staff);
 }
 
+async function addSites(db: Database): Promise<void> {
+  const rows = [...SITES.tokyo, ...SITES.elsewhere].map((site, index) => {
+    const columns = siteColumns(site, inTurn(LANGUAGES, index));
+    return { ...columns, id: `sample-site-${index}`, nameKey: siteKey(columns.siteName) };
+  });
+  await db.insert(sites).ignore().values(rows);
+}
+
 /** Catches up in memory and writes back what differs, which saves some ten thousand queries. */
 export function writeSampleData(pool: Database, now: Date): Promise<void> {
   return pool.transaction(async (db) => {
@@ -41,7 +54,8 @@ export function writeSampleData(pool: Database, now: Date): Promise<void> {
     const before = tables.snapshot();
     await catchUp(tables, now);
 
-    await addStaff(db);
+    const isFirstStart = !before.find('workers', SAMPLE_WORKERS.main.id);
+    if (isFirstStart) await Promise.all([addStaff(db), addSites(db)]);
     for (const [name, table] of WRITTEN) {
       const changed = tables.changedSince(before, name);
       const [added, updated] = partition(changed, ({ id }) => !before.find(name, id));

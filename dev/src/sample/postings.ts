@@ -36,10 +36,11 @@ export interface Work {
   role: Role;
 }
 
-/** A role, by its English title, at the most central site of its kind. */
-export function workTitled(title: string): Work {
+/** A role, by its English title, at the regular site that `key` falls on. */
+export function workTitled(title: string, key = title): Work {
   const all = SITES.tokyo.flatMap((site) => ROLES[site.kind].map((role) => ({ site, role })));
-  return found(all.find(({ role }) => role.title.en === title));
+  const titled = all.filter(({ role }) => role.title.en === title);
+  return found(titled[roll(key, titled.length)]);
 }
 
 export function scheduleOn(workDate: string, hours: string): Schedule {

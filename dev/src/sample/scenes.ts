@@ -26,7 +26,8 @@ function around(now: Date, from: number, to: number): Schedule {
 
 /** `when` is a schedule, or a number of days from today at the role's usual hours. */
 function jobFor(stage: Stage, worker: WorkerRow, title: string, when: Schedule | number): Draft {
-  const work = workTitled(title);
+  // Shifts that follow one another within minutes are at one site.
+  const work = workTitled(title, typeof when === 'number' ? `${worker.id} ${when}` : worker.id);
   const schedule =
     typeof when === 'number'
       ? scheduleOn(plusDays(japanDate(stage.now), when), work.role.hours[0])
@@ -111,7 +112,8 @@ async function bookStudent(stage: Stage): Promise<void> {
   const from = japanDate(stage.now);
   if (listApplications(stage.tables, { workerId: STUDENT.id, from }).length > 0) return;
   for (const days of [1, 2, 4]) {
-    await book(stage, STUDENT, jobFor(stage, STUDENT, 'Trade fair reception', days));
+    const job = jobFor(stage, STUDENT, 'Trade fair reception', days);
+    await book(stage, STUDENT, { ...job, slotsTotal: 1 });
   }
 }
 

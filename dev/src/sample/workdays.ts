@@ -3,6 +3,7 @@ import type { StepKind } from '@hitohi/core/enums';
 import { meetingInstant, shiftSpan } from '@hitohi/core/rules/shift';
 import type { Phrase } from '@hitohi/core/wording/phrase';
 import type { ApplicationRow } from '@hitohi/server/db/schema/applications';
+import { ifSound } from '@hitohi/server/jobs/soundness';
 import { found } from '@hitohi/server/refusal';
 import { recordStep, submitReport } from '@hitohi/server/reports/service';
 import { settleApplication } from '@hitohi/server/settlement/service';
@@ -113,7 +114,8 @@ export async function workTheDays(stage: Stage): Promise<void> {
   const { tables, now } = stage;
   const acted = tables
     .all('applications')
-    .filter(({ jobId, workerId }) => isSampleId(jobId) && isSampleId(workerId));
+    .filter(({ jobId, workerId }) => isSampleId(jobId) && isSampleId(workerId))
+    .filter(({ jobId }) => ifSound(tables.find('jobs', jobId)));
 
   for (const row of acted) {
     const yourTurnEnds = addHours(row.shiftStart ?? now, YOUR_TURN_HOURS);
