@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/Layout';
+import { ListCell } from '../../components/ListCell';
 import { FailureBanner, LoadingState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useApplications } from '../../hooks/useApplications';
@@ -72,6 +73,7 @@ export function ResultList({
           <ResultRow job={item} applications={applications} onOpen={onOpen} />
         </View>
       )}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <>
           <LocationNote />
