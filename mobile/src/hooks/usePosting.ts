@@ -2,10 +2,11 @@ import type { CallFailure } from '@hitohi/core/client/failure';
 import { workerApi } from '@hitohi/core/contract/worker';
 import type { Application } from '@hitohi/core/entities/application';
 import type { JobPosting } from '@hitohi/core/entities/job';
-import { isLive, objectToApplying } from '@hitohi/core/rules/apply';
+import { objectToApplying } from '@hitohi/core/rules/apply';
 import type { Objection } from '@hitohi/core/rules/objection';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { latestPerJob } from '../data/applications';
 import { keepOpened, readOpened } from '../data/postings';
 import { patchQueries, routeQuery } from '../data/queries';
 import { useAccount } from './useAccount';
@@ -27,14 +28,6 @@ interface Loading {
   posting: Posting | null;
   error: CallFailure | null;
   reload: () => Promise<unknown>;
-}
-
-function latestTo(jobId: string, applications: readonly Application[]): Application | undefined {
-  const own = applications.filter((application) => application.jobId === jobId);
-  return (
-    own.find(isLive) ??
-    own.sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1))[0]
-  );
 }
 
 /** One posting, kept live while it is open, and readable offline afterwards. */
@@ -69,7 +62,8 @@ export function usePosting(jobId: string): Loading {
   const posted = data?.job;
   useEffect(() => posted && keepOpened(cache, posted), [cache, posted]);
 
-  const application = latestTo(jobId, bookings) ?? data?.application ?? null;
+  const [held] = latestPerJob(bookings.filter((booking) => booking.jobId === jobId));
+  const application = held ?? data?.application ?? null;
   // A hired worker's own copy has the wage that they were promised.
   const job = application?.status === 'hired' ? application.job : (posted ?? application?.job);
   const posting =

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Screen } from '../../components/Screen';
-import { EmptyState, ErrorState, FailureBanner, LoadingState } from '../../components/States';
+import { EmptyState, FailureBanner, NotLoaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useAlerts, useChangeAlerts } from '../../hooks/useAlerts';
 import type { ScreenProps } from '../../navigation/params';
@@ -16,10 +16,13 @@ export function JobAlertsScreen({ navigation }: ScreenProps<'JobAlerts'>): React
   const { data: alerts, error, refetch } = useAlerts();
   const deletion = useChangeAlerts(workerApi.deleteAlert);
   const [deletingId, setDeletingId] = useState<string | null>(null);
-  if (!alerts)
+  if (!alerts) {
     return (
-      <Screen>{error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}</Screen>
+      <Screen>
+        <NotLoaded error={error} onRetry={refetch} />
+      </Screen>
     );
+  }
 
   const stopAsking = (): void => setDeletingId(null);
   const isFull = alerts.length >= MAX_JOB_ALERTS;

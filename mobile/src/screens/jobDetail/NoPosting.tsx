@@ -2,7 +2,7 @@ import type { CallFailure } from '@hitohi/core/client/failure';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
-import { EmptyState, ErrorState, LoadingState } from '../../components/States';
+import { EmptyState, NotLoaded } from '../../components/States';
 import { useOnline } from '../../hooks/useOnline';
 
 interface Props {
@@ -15,7 +15,7 @@ function Reason({ error, onRetry }: Props): ReactElement {
   const online = useOnline();
   if (error?.status === 404) return <EmptyState icon="briefcase-outline" message={t('removed')} />;
   if (!online) return <EmptyState icon="cloud-offline-outline" message={t('notSaved')} />;
-  return error ? <ErrorState error={error} onRetry={onRetry} /> : <LoadingState />;
+  return <NotLoaded error={error} onRetry={onRetry} />;
 }
 
 export function NoPosting(props: Props): ReactElement {
