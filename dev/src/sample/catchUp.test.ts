@@ -9,6 +9,7 @@ import { TOKYO_STATION } from '@hitohi/dev-phone/protocol';
 import { findApplications, withdrawApplication } from '@hitohi/server/applications/service';
 import { getWeeklyPay } from '@hitohi/server/pay/service';
 import { expect, test } from 'vitest';
+import { listApplications } from '../memory/repositories';
 import { transact } from '../memory/store';
 import { Tables } from '../memory/tables';
 import { SAMPLE_WORKERS } from './accounts';
@@ -42,9 +43,9 @@ async function expectSomethingToTry(tables: Tables, now: Date) {
   expect(jobs.length - inEnglish.length).toBeGreaterThan(30);
 
   expect(tables.all('notices').filter(({ queuedAt }) => queuedAt === null)).toEqual([]);
-  expect(tables.all('applications').filter(({ dueAt }) => dueAt && new Date(dueAt) <= now)).toEqual(
-    [],
-  );
+  expect(
+    listApplications(tables, {}).filter(({ dueAt }) => dueAt && new Date(dueAt) <= now),
+  ).toEqual([]);
 }
 
 test.each([
