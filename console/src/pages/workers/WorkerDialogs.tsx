@@ -1,10 +1,10 @@
 import { consoleApi } from '@hitohi/core/contract/console';
 import { type RegisteredWorker, Registration } from '@hitohi/core/contract/console/workers';
 import { objectToRegistration } from '@hitohi/core/rules/registration';
-import { pickBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useNavigate } from 'react-router';
 import * as v from 'valibot';
+import { changedFrom, checkingOnly } from '../../components/form/edits';
 import { FormDialog } from '../../components/form/FormDialog';
 import { useCheckedForm } from '../../components/form/useCheckedForm';
 import { useRecordAddress } from '../../components/ListDetail';
@@ -55,12 +55,11 @@ export function EditDialog({ worker, onClose }: EditDialogProps): ReactElement {
   const toast = useToast();
   const edit = useWrite(consoleApi.editWorker);
   const [initial] = useState(asTyped(worker));
-  // Only what changed is checked and sent, so a value that another tool wrote blocks no edit.
   const changedIn = (typed: TypedRegistration): Partial<TypedRegistration> =>
-    pickBy(typed, (value, name) => value !== initial[name]);
+    changedFrom(initial, typed);
   const form = useCheckedForm({
     initial,
-    schema: v.pipe(v.any(), v.transform(changedIn), v.any(), v.partial(Registration)),
+    schema: checkingOnly(changedIn, v.partial(Registration)),
     object: (edits) => objectToRegistration({ ...worker, ...edits }, worker, new Date()),
     submit: async (typed) => {
       await edit({ id: worker.id, ...changedIn(typed) });
