@@ -21,12 +21,12 @@ const { id, jobId, workerId, status, shiftStart, createdAt } = applications;
 
 const startsFrom = (date: string): SQL => gte(shiftStart, japanInstant(date).toISOString());
 
-function startsWithin({ from, to }: DateRange): SQL | undefined {
+export function startsWithin({ from, to }: DateRange): SQL | undefined {
   return and(startsFrom(from), lt(shiftStart, japanInstant(plusDays(to, 1)).toISOString()));
 }
 
 /** Subqueries, since with a join the server may leave the queue's index for a scan of the postings. */
-const SEARCHED = [
+export const SEARCHED = [
   sql`(select concat_ws(${'\n'}, ${jobPostings.title}, ${jobPostings.siteName})
     from ${jobPostings} where ${jobPostings.id} = ${jobId})`,
   sql`(select concat_ws(${'\n'}, ${workers.displayName}, ${workers.registrationNumber})

@@ -53,7 +53,7 @@ async function decide(
   );
 }
 
-async function lockRecord(unit: ConsoleUnit, id: string): Promise<ApplicationRecord> {
+export async function lockRecord(unit: ConsoleUnit, id: string): Promise<ApplicationRecord> {
   const record = await lockApplication(unit, id);
   // It is also left out when its posting holds nonsense, which deserves a better answer than 404.
   if (!record) await lockSoundJob(unit, found(await unit.applications.findRow(id)).jobId);

@@ -27,7 +27,7 @@ export async function listPostings(
   return { items: items.map((job) => toPostingRow(job, waiting)), next };
 }
 
-function unacknowledgedBy(record: ApplicationRecord, language: Language): TermChange[] {
+export function unacknowledgedBy(record: ApplicationRecord, language: Language): TermChange[] {
   const [job, seen] = [jobAsOwed(record), record.acknowledgedTerms];
   const isBehind = seen && ifSound(job) && awaitsAcknowledgement({ ...record, job });
   return isBehind ? wordChanges(seen, job, language) : [];
