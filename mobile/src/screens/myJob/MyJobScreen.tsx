@@ -4,9 +4,11 @@ import { standingOf } from '@hitohi/core/rules/standing';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { timelineOf } from '../../data/timeline';
 import { useApplicationTo } from '../../hooks/useApplications';
 import { useNow } from '../../hooks/useNow';
 import { useReadJobNotices } from '../../hooks/useReadJobNotices';
+import { useReportQueue } from '../../hooks/useReportQueue';
 import { useLanguage } from '../../i18n/language';
 import type { ScreenProps } from '../../navigation/params';
 import { Decision } from './Decision';
@@ -26,6 +28,7 @@ export function MyJobScreen({ navigation, route }: ScreenProps<'MyJob'>): ReactE
   const language = useLanguage();
   const now = useNow();
   const loading = useApplicationTo(jobId);
+  const { items } = useReportQueue();
   useReadJobNotices(jobId);
 
   const application = loading.data;
@@ -37,7 +40,7 @@ export function MyJobScreen({ navigation, route }: ScreenProps<'MyJob'>): ReactE
     <StepButtons application={application} now={now} onReport={openReport} />
   );
   // After the first tap the timeline leads, so that each tap can be seen to land without scrolling.
-  const hasBegun = application.steps.length > 0 || application.report !== null;
+  const hasBegun = timelineOf(application, items).length > 0;
   const preWork = isHired && <PreWork application={application} />;
 
   return (
