@@ -85,6 +85,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   await mountConsole(app, {
     store,
     codes,
+    databaseUrl,
     publicUrl: settings.publicUrl,
     webRoot: parts.consoleFolder,
     hasSmsGateway: codes.hasSms,

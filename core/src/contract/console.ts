@@ -6,6 +6,7 @@ import { overviewRoutes } from './console/overview';
 import { payRoutes } from './console/pay';
 import { postingRoutes } from './console/postings';
 import { settingsRoutes } from './console/settings';
+import { sheetRoutes } from './console/sheets';
 import { siteRoutes } from './console/sites';
 import { workerRoutes } from './console/workers';
 
@@ -22,6 +23,7 @@ export const consoleApi = {
   ...workerRoutes,
   ...coordinatorRoutes,
   ...settingsRoutes,
+  ...sheetRoutes,
   ...auditRoutes,
 };
 

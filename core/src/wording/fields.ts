@@ -45,6 +45,9 @@ export const FIELD_LABELS = {
   name: { en: 'Name', ja: '名前' },
   role: { en: 'Role', ja: '権限' },
   minimumWage: { en: 'Minimum hourly wage', ja: '最低時給' },
+  rowsAdded: { en: 'Rows added', ja: '追加した行数' },
+  rowsChanged: { en: 'Rows changed', ja: '変更した行数' },
+  rowsExported: { en: 'Rows', ja: '行数' },
 } satisfies Record<string, Phrase>;
 
 export const LANGUAGE_LABELS: Record<Language, Phrase> = {

@@ -11,10 +11,13 @@ import { serveFeatures } from './features';
 import { serveLive } from './live/routes';
 import { createStreams, type Streams } from './live/streams';
 import { createConsoleRouter } from './router';
+import { serveSheets } from './sheets/routes';
 import { serveWebApp } from './webApp';
 
 export interface ConsoleParts {
   store: MysqlStore;
+  /** For work on other threads, which cannot share the store's connections. */
+  databaseUrl: string;
   publicUrl: string;
   /** The folder of the built web app. */
   webRoot: string;
@@ -57,6 +60,7 @@ export async function mountConsole(app: FastifyInstance, parts: ConsoleParts): P
     serveAccess(router, store, parts.codes);
     serveLive(router, startStreams(scope, parts));
     serveFeatures(router, parts.hasSmsGateway);
+    serveSheets(scope, router, parts);
     await serveWebApp(scope, parts.webRoot);
   });
 }

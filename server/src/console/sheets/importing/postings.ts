@@ -1,0 +1,115 @@
+import {
+  PostingEdits,
+  type PostingFields,
+  PostingInput,
+} from '@hitohi/core/contract/console/postingFields';
+import type { Objection } from '@hitohi/core/rules/objection';
+import { siteKey } from '@hitohi/core/rules/sites';
+import { readTime } from '@hitohi/core/text/typed';
+import { plusDays } from '@hitohi/core/time/dates';
+import { formatDate, formatHours } from '@hitohi/core/wording/format';
+import { compact, groupBy, omit, uniq } from 'es-toolkit';
+import { type PlannedPosting, planPostings } from '../../postings/plan';
+import { findByCodes } from '../../postings/repository';
+import { writePostings } from '../../postings/write';
+import type { ConsoleUnit } from '../../unit';
+import { readDateCell, readTimeCell } from '../cells/dates';
+import { withoutApostrophe } from '../files/apostrophe';
+import { isSavedFormOf } from '../files/shiftJis';
+import { idIn } from '../postingCodes';
+import { findPostings, listCodes, listPostingsOn } from '../repository';
+import type { Importer, Match } from './importer';
+import { codeIn, distrustCodes } from './keys';
+import { withSite } from './postingSite';
+import { readSiteNames } from './sites';
+import type { Cells } from './table';
+
+type PostingMatch = Match & { stored: PostingFields | undefined };
+type Start = Pick<PostingFields, 'workDate' | 'startTime'>;
+
+async function readCodeMatches(
+  { db }: ConsoleUnit,
+  rows: Cells[],
+): Promise<(cells: Cells) => PostingMatch | Objection> {
+  const codes = uniq(rows.flatMap(({ code = '' }) => [withoutApostrophe(code), codeIn(code)]));
+  const byCode = new Map((await findByCodes(db, codes)).map((job) => [job.code, job]));
+  const byId = new Map(
+    (await findPostings(db, compact(codes.map(idIn)))).map((job) => [job.id, job]),
+  );
+  const distrust = distrustCodes(await listCodes(db), codes);
+
+  return (cells) => {
+    const damage = distrust(cells.code);
+    if (damage) return { ...damage, field: 'code' };
+    const code = codeIn(cells.code);
+    const coded = byCode.get(withoutApostrophe(cells.code ?? '')) ?? byCode.get(code);
+    const uncoded = coded ? undefined : byId.get(idIn(code) ?? '');
+    const stored = coded ?? uncoded;
+    const identity = stored ? `id ${stored.id}` : `code ${code}`;
+    return { identity, stored, cells: uncoded ? omit(cells, ['code']) : cells };
+  };
+}
+
+function startIn({ workDate = '', startTime = '' }: Cells): Start | null {
+  const [date, time] = [
+    readDateCell(withoutApostrophe(workDate)),
+    readTimeCell(withoutApostrophe(startTime)),
+  ];
+  const start = typeof time === 'string' && readTime(time);
+  if (typeof date !== 'string' || !start) return null;
+  return { workDate: plusDays(date, Number(start.nextDay)), startTime: start.time };
+}
+
+/** A row with no code stands for the posting with its title, site and start, if there is one. */
+async function readShiftMatches(
+  { db }: ConsoleUnit,
+  rows: Cells[],
+): Promise<(cells: Cells) => PostingMatch> {
+  const keyOf = ({ workDate, startTime }: Partial<Start>): string => `${workDate} ${startTime}`;
+  const dates = uniq(rows.flatMap((cells) => startIn(cells)?.workDate ?? []));
+  const byStart = groupBy(await listPostingsOn(db, dates), keyOf);
+
+  return (cells) => {
+    const start = keyOf(startIn(cells) ?? cells);
+    const [title, site] = [
+      withoutApostrophe(cells.title ?? ''),
+      withoutApostrophe(cells.siteName ?? ''),
+    ];
+    const alike = (byStart[start] ?? [])
+      .filter((job) => isSavedFormOf(job.title, title))
+      .filter(
+        ({ siteName }) => isSavedFormOf(siteName, site) || siteKey(siteName) === siteKey(site),
+      );
+    const stored = alike.find(({ status }) => status !== 'cancelled') ?? alike[0];
+    const identity = stored ? `id ${stored.id}` : `shift ${start} ${siteKey(site)} ${title}`;
+    return { identity, stored, cells: omit(cells, ['code']) };
+  };
+}
+
+export const postingImporter: Importer<PostingInput, PlannedPosting> = {
+  schemas: { whole: PostingInput, edits: PostingEdits },
+  async readMatches(unit, rows) {
+    const matchCode = await readCodeMatches(
+      unit,
+      rows.filter(({ code }) => code),
+    );
+    const matchShift = await readShiftMatches(
+      unit,
+      rows.filter(({ code }) => !code),
+    );
+    const siteNamed = await readSiteNames(unit);
+    return (given) => {
+      const match = given.code ? matchCode(given) : matchShift(given);
+      if ('message' in match) return match;
+      const cells = withSite(match.cells, match.stored, siteNamed);
+      return 'message' in cells ? cells : { ...match, cells };
+    };
+  },
+  plan: planPostings,
+  write: writePostings,
+  // With its year, so that a date which was read otherwise than meant shows in the preview.
+  describe: (job, language) => ({
+    name: job.title,
+    detail: `${formatDate(job.workDate, language, 'full')} ${formatHours(job, language)} · ${job.siteName}`,
+  }),
+};
