@@ -13,7 +13,8 @@ import { Paged } from '../States';
 import { nameField, wordValue } from './fieldWording';
 import { ACTION_LABELS, SUBJECT_LABELS } from './labels';
 
-function Change({ change, isNew }: { change: FieldChange; isNew: boolean }): ReactElement {
+/** One term and its description, for a `dl`. */
+export function Change({ change, isNew }: { change: FieldChange; isNew: boolean }): ReactElement {
   const language = useLanguage();
   const { field, from, to } = change;
   return (

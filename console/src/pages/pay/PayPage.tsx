@@ -1,6 +1,7 @@
 import { PAY_STATUSES } from '@hitohi/core/enums';
 import type { ReactElement } from 'react';
 import { Page } from '../../components/Page';
+import { PayExports } from '../../components/sheets/PayExports';
 import { Tabs } from '../../components/Tabs';
 import { PayQueue } from './PayQueue';
 import { useWords } from './wording';
@@ -13,7 +14,7 @@ export function PayPage(): ReactElement {
     content: <PayQueue status={status} />,
   }));
   return (
-    <Page title={t('title')} subtitle={t('subtitle')}>
+    <Page title={t('title')} subtitle={t('subtitle')} actions={<PayExports />}>
       <Tabs filter="status" tabs={tabs} />
     </Page>
   );

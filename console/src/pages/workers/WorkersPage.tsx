@@ -8,6 +8,7 @@ import { ListCard, ListCards, ListDetail } from '../../components/ListDetail';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { Select } from '../../components/Select';
+import { SheetButtons } from '../../components/sheets/SheetButtons';
 import { Paged } from '../../components/States';
 import { usePages } from '../../data/usePages';
 import { useChoiceFilter, useFilter } from '../../hooks/useFilter';
@@ -53,9 +54,12 @@ export function WorkersPage(): ReactElement {
     </Paged>
   );
   const actions = (
-    <Button look="primary" icon={Plus} onClick={() => setRegistering(true)}>
-      {t('register')}
-    </Button>
+    <>
+      <SheetButtons kind="workers" />
+      <Button look="primary" icon={Plus} onClick={() => setRegistering(true)}>
+        {t('register')}
+      </Button>
+    </>
   );
 
   return (
