@@ -62,19 +62,20 @@ export function Queue({ status, q, date }: QueueProps): ReactElement {
   const columns: Column<Candidate>[] = [
     {
       heading: common('job'),
-      wraps: true,
       cell: ({ job }) => (
         <TwoLines
           caption={
-            <span className="sm:whitespace-nowrap">
+            <>
               {wordShift(job, language)} · <SlotsFilled job={job} />
-            </span>
+            </>
           }
         >
-          <Link to={`/postings/${encodeURIComponent(job.id)}`} className="link">
-            {job.title}
-          </Link>{' '}
-          <span className="inline-block text-caption text-muted">{job.siteName}</span>
+          <span className="block text-muted sm:w-80 sm:truncate">
+            <Link to={`/postings/${encodeURIComponent(job.id)}`} className="link -outline-offset-2">
+              {job.title}
+            </Link>{' '}
+            <span className="text-caption">{job.siteName}</span>
+          </span>
         </TwoLines>
       ),
     },

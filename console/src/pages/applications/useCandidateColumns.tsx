@@ -7,7 +7,7 @@ import { WorkerLink } from '../../components/WorkerLinks';
 import { useCommonWords } from '../../i18n/common';
 import { useWords } from './wording';
 
-/** Their badge says it all. Any other obstacle is spelled out as well. */
+/** Their badge says it all, while a clash needs the other job spelled out. */
 const PLAIN_OBSTACLES = ['suspended', 'under_18_at_night', 'shift_ended'] as const;
 
 function Standing({ row: { status, reportState, obstacle } }: { row: Candidate }): ReactElement {
@@ -27,13 +27,12 @@ function Obstacle({ row: { obstacle, worker } }: { row: Candidate }): ReactNode 
   if (!obstacle || obstacle.code === 'job_full') return null;
   const plain = PLAIN_OBSTACLES.find((code) => code === obstacle.code);
   if (plain) return <Badge tone="red">{t(plain)}</Badge>;
-  const named = {
-    overlap: t('overlap'),
-    over_hours_cap: t('over_hours_cap', { hours: worker.hoursCap ?? 0 }),
-  }[obstacle.code];
+  if (obstacle.code === 'over_hours_cap' && worker.hoursCap !== null) {
+    return <Badge tone="red">{t('over_hours_cap', { hours: worker.hoursCap })}</Badge>;
+  }
   return (
     <>
-      <Badge tone="red">{named ?? t('cannotHire')}</Badge>
+      <Badge tone="red">{t(obstacle.code === 'overlap' ? 'overlap' : 'cannotHire')}</Badge>
       <span className="col-span-full w-0 min-w-full text-caption whitespace-normal text-muted">
         {obstacle.message}
       </span>

@@ -18,6 +18,9 @@ function Headline({ job }: { job: PostingRow }): ReactNode {
   if (job.nonsense) return <Badge tone="red">{t('nonsense')}</Badge>;
   if (job.slotsFilled > job.slotsTotal) return <Badge tone="red">{t('overHired')}</Badge>;
   if (job.waiting > 0) return <Badge tone="sky">{t('waiting', { count: job.waiting })}</Badge>;
+  // Its usual blue would look like a posting with people waiting.
+  if (job.status === 'full')
+    return <StatusBadge label={{ ...JOB_STATUS_LABELS.full, tone: 'slate' }} />;
   return job.status !== 'open' && <StatusBadge label={JOB_STATUS_LABELS[job.status]} />;
 }
 

@@ -17,6 +17,7 @@ import { useRead } from '../../data/useRead';
 import { useWrite } from '../../data/useWrite';
 import { useCommonWords } from '../../i18n/common';
 import { useFieldLabels } from '../../i18n/fields';
+import { Repinning } from './Repinning';
 import { EditSiteDialog } from './SiteDialogs';
 import { SiteMap } from './SiteMap';
 import { useWords } from './wording';
@@ -92,6 +93,7 @@ export function SiteDetail({ id }: { id: string }): ReactElement {
             caption={site.address}
             actions={<SiteActions site={site} />}
           />
+          <Repinning id={id} />
           <Tabs
             tabs={[
               { name: 'details', label: t('details'), content: <SiteFacts site={site} /> },

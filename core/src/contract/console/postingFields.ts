@@ -3,6 +3,7 @@ import { JOB_CATEGORIES } from '../../enums';
 import { readTime } from '../../text/typed';
 import { isRealDate, plusDays } from '../../time/dates';
 import { japanInstant } from '../../time/japan';
+import { REQUIRED, say } from '../check';
 import * as field from '../fields';
 import { SiteFields } from './sites';
 
@@ -27,24 +28,32 @@ const zeroUpTo = (max: number): field.Field<number | string | null | undefined, 
     v.transform((amount) => amount ?? 0),
   );
 
+/** A blank field needs filling in, not a lesson in its format. */
+function filled<Typed, Clean>(schema: field.Field<Typed, Clean>): field.Field<Typed, Clean> {
+  return v.pipe(
+    v.custom<Typed>((typed) => typed !== '', say(REQUIRED)),
+    schema,
+  );
+}
+
 /** A posting as a coordinator types it, in the form or in a spreadsheet. */
 export const PostingInput = v.object({
   code: field.orNull(v.pipe(v.string(), v.normalize('NFKC'), field.requiredText(64))),
   title: field.requiredText(255),
   category: v.picklist(JOB_CATEGORIES),
-  workDate: field.date,
-  startTime: field.rosterTime,
-  endTime: field.rosterTime,
+  workDate: filled(field.date),
+  startTime: filled(field.rosterTime),
+  endTime: filled(field.rosterTime),
   breakMinutes: v.optional(zeroUpTo(1440), 0),
   meetingTime: field.orNull(field.time),
-  hourlyWage: field.between(1, 100_000, field.integer),
+  hourlyWage: filled(field.between(1, 100_000, field.integer)),
   travelAllowance: v.optional(zeroUpTo(100_000), 0),
   ...SiteFields.entries,
   dressCode: v.optional(field.text(500), ''),
   bring: v.optional(field.text(500), ''),
   description: v.optional(field.text(5000), ''),
   preWorkDetails: field.orNull(field.text(5000)),
-  slotsTotal: field.between(1, 1000, field.integer),
+  slotsTotal: filled(field.between(1, 1000, field.integer)),
   /** Null takes applications until the shift starts. */
   applyDeadline: field.orNull(deadline),
 });

@@ -9,6 +9,7 @@ import * as field from '../fields';
 import type { Route } from '../route';
 import { filterFields } from '../search';
 import { pageFields, pageOf } from './paging';
+import { WorkerName } from './workers';
 
 const MAX_LINK_LENGTH = 4000;
 
@@ -75,6 +76,8 @@ export const Site = v.object({
 });
 export type Site = v.InferOutput<typeof Site>;
 
+const Repinning = v.object({ count: v.number(), told: v.array(WorkerName) });
+
 export const siteRoutes = {
   /** By name. */
   listSites: {
@@ -105,6 +108,21 @@ export const siteRoutes = {
     access: 'coordinator',
     input: v.object({ id: field.id, ...v.partial(SiteForm).entries }),
     output: Site,
+  },
+  previewRepinning: {
+    method: 'GET',
+    path: '/console/api/sites/:id/repinning',
+    access: 'coordinator',
+    input: v.object({ id: field.id }),
+    output: Repinning,
+  },
+  /** Gives the site's address and position to the upcoming postings that bear its name. */
+  repinPostings: {
+    method: 'POST',
+    path: '/console/api/sites/:id/repin',
+    access: 'coordinator',
+    input: v.object({ id: field.id }),
+    output: Repinning,
   },
   removeSite: {
     method: 'POST',

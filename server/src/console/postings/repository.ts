@@ -1,9 +1,10 @@
 import type { ConsoleApi } from '@hitohi/core/contract/console';
 import type { Page } from '@hitohi/core/contract/console/paging';
 import { SEARCHED_PAST_DAYS } from '@hitohi/core/contract/console/postings';
+import type { SiteFields } from '@hitohi/core/contract/console/sites';
 import type { Input } from '@hitohi/core/contract/route';
 import { plusDays } from '@hitohi/core/time/dates';
-import { and, count, eq, gte, inArray, lt, type SQL } from 'drizzle-orm';
+import { and, count, eq, gte, inArray, lt, ne, or, type SQL } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Database } from '../../db/connection';
 import { applications } from '../../db/schema/applications';
@@ -73,4 +74,18 @@ export function lockPostings(db: Database, ids: string[]): Promise<JobRow[]> {
   return inBatches(ids.toSorted(), (batch) =>
     db.select().from(jobPostings).where(inArray(id, batch)).orderBy(id).for('update'),
   );
+}
+
+/** The standing postings, from a date on, that bear a site's name but not its address and pin. */
+export function listPinnedElsewhere(
+  db: Database,
+  site: SiteFields,
+  from: string,
+): Promise<{ id: string }[]> {
+  const { address, lat, lng } = jobPostings;
+  const differs = or(ne(address, site.address), ne(lat, site.lat), ne(lng, site.lng));
+  return db
+    .select({ id })
+    .from(jobPostings, { forceIndex: 'job_postings_start' })
+    .where(and(gte(workDate, from), eq(siteName, site.siteName), ne(status, 'cancelled'), differs));
 }
