@@ -5,9 +5,11 @@ import { coordinatorRoutes } from './console/coordinators';
 import { overviewRoutes } from './console/overview';
 import { payRoutes } from './console/pay';
 import { postingRoutes } from './console/postings';
+import { reportRoutes } from './console/reports';
 import { settingsRoutes } from './console/settings';
 import { sheetRoutes } from './console/sheets';
 import { siteRoutes } from './console/sites';
+import { todayRoutes } from './console/today';
 import { workerRoutes } from './console/workers';
 
 export const CONSOLE_PATH = '/console';
@@ -16,9 +18,11 @@ export const CONSOLE_PATH = '/console';
 export const consoleApi = {
   ...accessRoutes,
   ...overviewRoutes,
+  ...todayRoutes,
   ...postingRoutes,
   ...siteRoutes,
   ...applicationRoutes,
+  ...reportRoutes,
   ...payRoutes,
   ...workerRoutes,
   ...coordinatorRoutes,

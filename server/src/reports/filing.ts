@@ -1,10 +1,14 @@
-import type { Step } from '@hitohi/core/entities/report';
+import type { Step, WorkedTimes } from '@hitohi/core/entities/report';
+import { sameTimes } from '@hitohi/core/rules/report';
 import { arrivalOf, tappedBreaks } from '@hitohi/core/rules/steps';
 import type { ApplicationRecord } from '../applications/record';
 import type { ReportRow, ReportVersionRow } from '../db/schema/reports';
 import type { Unit } from '../store/store';
 
-type Version = Omit<ReportVersionRow, 'id' | 'reportId' | 'receivedAt'>;
+export interface Version extends Omit<ReportVersionRow, 'id' | 'reportId' | 'receivedAt'> {
+  /** Now, if left out. */
+  receivedAt?: string;
+}
 
 /** The columns of a report that repeat the taps, for an agency's tools to read. */
 export function tapColumns(
@@ -19,9 +23,40 @@ export function tapColumns(
   };
 }
 
-export async function keepVersion(unit: Unit, reportId: string, version: Version): Promise<void> {
+export function wasHired({ status, agreedTerms }: ApplicationRecord): boolean {
+  return status === 'hired' || status === 'cancelled_by_agency' || agreedTerms !== null;
+}
+
+export function timesOf({ actualStart, actualEnd, breakMinutes }: WorkedTimes): WorkedTimes {
+  return { actualStart, actualEnd, breakMinutes };
+}
+
+/** What another tool has put in a report, if no version holds it yet. */
+export function unkeptVersionOf(report: ReportRow, now: Date): Required<Version> | null {
+  if (report.keptTimes && sameTimes(report.keptTimes, report)) return null;
+  return {
+    ...timesOf(report),
+    author: 'tool',
+    coordinatorId: null,
+    comment: report.comment,
+    sentAt: null,
+    receivedAt: report.keptTimes ? now.toISOString() : report.submittedAt,
+  };
+}
+
+async function insertVersion(unit: Unit, reportId: string, version: Version): Promise<void> {
   const receivedAt = unit.now.toISOString();
-  await unit.reports.insertVersion({ ...version, id: unit.newId(), reportId, receivedAt });
+  await unit.reports.insertVersion({ receivedAt, ...version, id: unit.newId(), reportId });
+}
+
+/** Adds a version to a report as it stood, after any that another tool wrote. */
+export async function keepVersion(unit: Unit, report: ReportRow, version: Version): Promise<void> {
+  const unkept = unkeptVersionOf(report, unit.now);
+  if (unkept) {
+    await insertVersion(unit, report.id, unkept);
+    await unit.reports.update(report.id, { keptTimes: timesOf(report) });
+  }
+  await insertVersion(unit, report.id, version);
 }
 
 /** Writes a locked application's report, or corrects the one that it has, and keeps the version. */
@@ -31,8 +66,13 @@ export async function fileReport(
   version: Version,
   finishedAt: string | null,
 ): Promise<ReportRow> {
-  const { coordinatorId, sentAt, ...reported } = version;
-  const columns = { ...reported, ...tapColumns(steps, reported.actualEnd) };
+  const times = timesOf(version);
+  const columns = {
+    ...times,
+    ...tapColumns(steps, times.actualEnd),
+    comment: version.author === 'worker' ? version.comment : null,
+    keptTimes: times,
+  };
   const report: ReportRow = earlier
     ? { ...earlier, ...columns }
     : {
@@ -48,6 +88,6 @@ export async function fileReport(
         amendmentReason: null,
       };
   await (earlier ? unit.reports.update(report.id, columns) : unit.reports.insert(report));
-  await keepVersion(unit, report.id, version);
+  await keepVersion(unit, earlier ?? report, version);
   return report;
 }

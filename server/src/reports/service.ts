@@ -9,22 +9,19 @@ import { toApplication } from '../applications/view';
 import { ownedBy, refuseConflict, refuseInput } from '../refusal';
 import { changeApplication } from '../settlement/service';
 import type { Unit } from '../store/store';
-import { fileReport, tapColumns } from './filing';
+import { fileReport, tapColumns, wasHired } from './filing';
 import { toWorkReport } from './view';
 
 /**
  * The day as the phone knew it at a tap, which may reach us much later. A hire that was cancelled
  * meanwhile still counts: worked hours are kept for a coordinator to review, never thrown away.
  */
-function dayAtTap(
-  { status, agreedTerms, report, steps, job }: ApplicationRecord,
-  at: string,
-): WorkDay {
-  const wasHired = status === 'cancelled_by_agency' || agreedTerms !== null;
+function dayAtTap(record: ApplicationRecord, at: string): WorkDay {
+  const { status, report, steps, job } = record;
   const hadFinished = report !== null && at > (report.finishedAt ?? report.submittedAt);
   return {
     job,
-    status: wasHired ? 'hired' : status,
+    status: wasHired(record) ? 'hired' : status,
     reportState: hadFinished ? 'completed' : 'none',
     steps: steps.filter((step) => step.at <= at),
   };
@@ -75,7 +72,8 @@ export async function submitReport(
     refuseConflict(objectToFinishing(dayAtTap(record, tappedAt), judgedAt(tappedAt, unit.now)));
     refuseConflict(objectToCorrecting(report && toWorkReport(report)));
     refuseInput(objectToTimes(record.job, reported, unit.now));
-    report = await fileReport(unit, record, { ...reported, coordinatorId: null }, at);
+    const version = { ...reported, author: 'worker', coordinatorId: null } as const;
+    report = await fileReport(unit, record, version, at);
   }
   const settled = await changeApplication(unit, { ...record, report });
   return { application: toApplication(settled, unit.now), report: toWorkReport(report) };

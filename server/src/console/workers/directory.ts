@@ -12,7 +12,8 @@ import { compact } from '@hitohi/core/text/typed';
 import { Mutex, sortBy } from 'es-toolkit';
 import { readMark } from '../../changes/changeLog';
 import type { Database } from '../../db/connection';
-import { listChangedAfter, listSearchable, type SearchableWorker } from './repository';
+import { listChangedAfter } from '../changed';
+import { listSearchable, type SearchableWorker } from './repository';
 
 /** Gives a page of ids, by registration number. */
 export type Directory = (
@@ -48,7 +49,7 @@ export function createDirectory(): Directory {
 
   async function catchUp(db: Database): Promise<void> {
     const stamped = await readMark(db, 'stamped');
-    const changed = readUpTo === null ? null : await listChangedAfter(db, readUpTo);
+    const changed = readUpTo === null ? null : await listChangedAfter(db, 'worker', readUpTo);
     if (changed?.length !== 0) {
       const stale = new Set(changed);
       const kept = changed ? entries.filter(({ worker }) => !stale.has(worker.id)) : [];

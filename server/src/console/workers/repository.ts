@@ -3,24 +3,10 @@ import type { Page } from '@hitohi/core/contract/console/paging';
 import type { TrackRecord } from '@hitohi/core/contract/console/workers';
 import type { Input } from '@hitohi/core/contract/route';
 import type { UniqueField } from '@hitohi/core/rules/registration';
-import {
-  and,
-  count,
-  eq,
-  gt,
-  inArray,
-  isNotNull,
-  isNull,
-  min,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, count, eq, gt, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { chunk, pick } from 'es-toolkit';
-import { readMark } from '../../changes/changeLog';
 import type { Database } from '../../db/connection';
 import { applications } from '../../db/schema/applications';
-import { changeLog } from '../../db/schema/changes';
 import { type WorkerRow, workers } from '../../db/schema/workers';
 import { readPage } from '../paging';
 
@@ -44,17 +30,6 @@ export function listSearchable(db: Database, ids?: string[]): Promise<Searchable
     .select(pick(workers, SEARCHABLE))
     .from(workers)
     .where(ids && inArray(workers.id, ids));
-}
-
-/** The workers changed after a place in the change log, or null if it no longer reaches back there. */
-export async function listChangedAfter(db: Database, seq: number): Promise<string[] | null> {
-  const changes = await db
-    .selectDistinct({ id: changeLog.rowId })
-    .from(changeLog)
-    .where(and(eq(changeLog.kind, 'worker'), or(gt(changeLog.seq, seq), isNull(changeLog.seq))));
-  const [log] = await db.select({ first: min(changeLog.seq) }).from(changeLog);
-  const first = log?.first ?? (await readMark(db, 'stamped')) + 1;
-  return first <= seq + 1 ? changes.map(({ id }) => id) : null;
 }
 
 export async function findHolder(

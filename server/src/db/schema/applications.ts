@@ -51,6 +51,12 @@ export const applications = mysqlTable(
       table.noShowAt,
     ),
     index('applications_status_start').on(table.status, table.shiftStart),
+    index('applications_unreported').on(
+      table.status,
+      table.reportState,
+      table.noShowAt,
+      table.shiftStart,
+    ),
     index('applications_due').on(table.dueAt),
   ],
 );

@@ -1,6 +1,8 @@
+import { REPORT_AUTHORS } from '@hitohi/core/contract/console/reports';
+import type { WorkedTimes } from '@hitohi/core/entities/report';
 import { STEP_KINDS } from '@hitohi/core/enums';
 import { index, int, mysqlEnum, mysqlTable, unique, varchar } from 'drizzle-orm/mysql-core';
-import { ID, instant, UTC_NOW } from '../columns';
+import { ID, instant, jsonText, UTC_NOW } from '../columns';
 import { applications } from './applications';
 
 /** Append-only. `at` and `sentAt` are by the phone's clock, and `receivedAt` by the server's. */
@@ -38,6 +40,8 @@ export const workReports = mysqlTable(
     submittedAt: instant().notNull().default(UTC_NOW),
     /** When the worker first submitted it, by the phone's clock. */
     finishedAt: instant(),
+    /** The reported times that were last kept as a version. Any others are another tool's. */
+    keptTimes: jsonText().$type<WorkedTimes>(),
 
     // An approved time that is null is as reported.
     approvedAt: instant(),
@@ -55,7 +59,7 @@ export const reportVersions = mysqlTable('report_versions', {
   reportId: varchar(ID)
     .notNull()
     .references(() => workReports.id, { onDelete: 'cascade' }),
-  /** Null when the worker wrote it. */
+  author: mysqlEnum(REPORT_AUTHORS).notNull(),
   coordinatorId: varchar(ID),
   actualStart: instant().notNull(),
   actualEnd: instant().notNull(),

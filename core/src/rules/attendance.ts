@@ -1,0 +1,142 @@
+/** What a coordinator knows of a hired worker on the day, and how soon it needs them. */
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { max } from 'date-fns/max';
+import type { Application } from '../entities/application';
+import { objection, type Objection } from './objection';
+import { meetingInstant, shiftSpan } from './shift';
+import { arrivalOf, arrivalOpensAt, stateByTaps } from './steps';
+import { awaitsAcknowledgement } from './terms';
+
+/** In the board's order. Silence is never absence, since a basement has no signal. */
+export const ATTENDANCE_STATES = [
+  'no_report',
+  'no_show',
+  'running_late',
+  'report_pending',
+  'unconfirmed',
+  'confirmed',
+  'on_break',
+  'arrived',
+  'finished',
+] as const;
+export type AttendanceState = (typeof ATTENDANCE_STATES)[number];
+
+export interface Attendance {
+  state: AttendanceState;
+  /** The tap behind `arrived` or `on_break`. */
+  since: string | null;
+  /** How overdue for `no_report` while the shift runs, and how late for `running_late`. */
+  minutes: number | null;
+  needsAttention: boolean;
+}
+
+/** All that is known of a hire, whatever the time is. */
+export interface Signs {
+  dueAt: Date;
+  endsAt: Date;
+  isConfirmed: boolean;
+  /** The last that they said of being late, and until when it explains their silence. */
+  delay: { minutes: number; until: Date } | null;
+  arrivedAt: string | null;
+  onBreakSince: string | null;
+  hasReported: boolean;
+  isNoShow: boolean;
+  hasUnseenChange: boolean;
+}
+
+type Hire = Pick<Application, 'status' | 'reportState' | 'job' | 'acknowledgedTerms' | 'steps'>;
+
+export function signsOf(hire: Hire, isNoShow: boolean): Signs {
+  const { job, steps } = hire;
+  const dueAt = max([meetingInstant(job), arrivalOpensAt(job)]);
+  const late = steps.filter(({ step }) => step === 'running_late').at(-1);
+  const lastBreak = steps.filter(({ step }) => step === 'break_start').at(-1);
+  return {
+    dueAt,
+    endsAt: shiftSpan(job).end,
+    isConfirmed: steps.some(({ step }) => step === 'coming'),
+    delay: late?.minutes
+      ? { minutes: late.minutes, until: addMinutes(max([dueAt, late.at]), late.minutes) }
+      : null,
+    arrivedAt: arrivalOf(steps),
+    onBreakSince: lastBreak && stateByTaps(steps) === 'on_break' ? lastBreak.at : null,
+    hasReported: hire.reportState === 'completed',
+    isNoShow,
+    hasUnseenChange: awaitsAcknowledgement(hire),
+  };
+}
+
+export function hasShownUp(signs: Signs): boolean {
+  return signs.hasReported || signs.arrivedAt !== null;
+}
+
+const hasEnded = (signs: Signs, now: Date): boolean => now.getTime() > signs.endsAt.getTime();
+
+function stateAt(signs: Signs, now: Date): AttendanceState {
+  if (signs.hasReported) return 'finished';
+  if (signs.arrivedAt) {
+    if (hasEnded(signs, now)) return 'report_pending';
+    return signs.onBreakSince ? 'on_break' : 'arrived';
+  }
+  if (signs.isNoShow) return 'no_show';
+  if (hasEnded(signs, now) || now >= (signs.delay?.until ?? signs.dueAt)) return 'no_report';
+  if (signs.delay) return 'running_late';
+  return signs.isConfirmed ? 'confirmed' : 'unconfirmed';
+}
+
+/** A no-show matters while someone could step in, and again if the worker says that they came. */
+function needsAttention(state: AttendanceState, signs: Signs, now: Date): boolean {
+  if (state === 'no_show') return !hasEnded(signs, now);
+  const isAwaited = state === 'no_report' || state === 'running_late' || state === 'report_pending';
+  return isAwaited || signs.isNoShow || signs.hasUnseenChange;
+}
+
+function minutesOf(state: AttendanceState, signs: Signs, now: Date): number | null {
+  if (state === 'running_late') return signs.delay?.minutes ?? null;
+  const isOverdue = state === 'no_report' && !hasEnded(signs, now);
+  return isOverdue ? differenceInMinutes(now, signs.dueAt) : null;
+}
+
+export function attendanceAt(signs: Signs, now: Date): Attendance {
+  const state = stateAt(signs, now);
+  const isOnSite = state === 'arrived' || state === 'on_break';
+  return {
+    state,
+    since: isOnSite ? (signs.onBreakSince ?? signs.arrivedAt) : null,
+    minutes: minutesOf(state, signs, now),
+    needsAttention: needsAttention(state, signs, now),
+  };
+}
+
+/** The lowest comes first on the board. */
+export function rankOf(attendance: Attendance): number {
+  const rank = ATTENDANCE_STATES.indexOf(attendance.state);
+  return attendance.needsAttention ? rank : rank + ATTENDANCE_STATES.length;
+}
+
+const HAS_SHOWN_UP = objection(
+  'has_shown_up',
+  'This worker has reported that they came.',
+  'このスタッフからは出勤の報告が届いています。',
+);
+const NOT_YET_DUE = objection(
+  'too_early',
+  'This worker is not due on site yet.',
+  'まだ集合時刻になっていません。',
+);
+const TOO_LATE_TO_REPLACE = objection(
+  'shift_ended',
+  'The shift has ended, so nobody can step in.',
+  '勤務時間が終了しているため、交代できません。',
+);
+
+export function objectToNoShow(signs: Signs, now: Date): Objection | null {
+  if (hasShownUp(signs)) return HAS_SHOWN_UP;
+  return now < signs.dueAt ? NOT_YET_DUE : null;
+}
+
+export function objectToReplacing(signs: Signs, now: Date): Objection | null {
+  if (hasShownUp(signs)) return HAS_SHOWN_UP;
+  return hasEnded(signs, now) ? TOO_LATE_TO_REPLACE : null;
+}

@@ -1,0 +1,58 @@
+import type { ConsoleApi } from '@hitohi/core/contract/console';
+import type { Page } from '@hitohi/core/contract/console/paging';
+import type { ReportVersion, Timesheet } from '@hitohi/core/contract/console/reports';
+import type { Input, Output } from '@hitohi/core/contract/route';
+import { eq, inArray } from 'drizzle-orm';
+import { keyBy, sortBy } from 'es-toolkit';
+import type { ApplicationRecord } from '../../applications/record';
+import { readRecords } from '../../applications/repository';
+import { applications } from '../../db/schema/applications';
+import { found } from '../../refusal';
+import { unkeptVersionOf, wasHired } from '../../reports/filing';
+import type { ConsoleUnit } from '../unit';
+import { listVersions, pageOfReported, pageOfUnreported } from './repository';
+import { toTimesheet } from './view';
+
+type TimesheetFile = Output<ConsoleApi['getTimesheet']>;
+
+export async function listTimesheets(
+  unit: ConsoleUnit,
+  filter: Input<ConsoleApi['listTimesheets']>,
+): Promise<Page<Timesheet>> {
+  const readIds = filter.group === 'unreported' ? pageOfUnreported : pageOfReported;
+  const page = await readIds(unit.db, filter, unit.now);
+  const ids = page.items.map(({ id }) => id);
+  const records = await readRecords(unit.db, inArray(applications.id, ids));
+  const workers = await unit.workers.findMany(records.map(({ workerId }) => workerId));
+  const workerById = keyBy(workers, ({ id }) => id);
+  const reportIds = records.flatMap(({ report }) => report?.id ?? []);
+  const versions = await listVersions(unit.db, reportIds);
+
+  const items = sortBy(records, [({ id }) => ids.indexOf(id)]).map((record) => {
+    const own = versions.filter(({ reportId }) => reportId === record.report?.id);
+    return toTimesheet(record, found(workerById[record.workerId]), own);
+  });
+  return { ...page, items };
+}
+
+/** Someone who only applied has no timesheet. */
+export async function readFile(
+  unit: ConsoleUnit,
+  application: ApplicationRecord,
+): Promise<TimesheetFile> {
+  const record = found(application.report || wasHired(application) ? application : null);
+  const { report } = record;
+  const worker = found(await unit.workers.find(record.workerId));
+  const kept = report ? await listVersions(unit.db, [report.id]) : [];
+  const unkept = report && unkeptVersionOf(report, unit.now);
+  const versions: ReportVersion[] = unkept ? [...kept, { ...unkept, coordinatorName: null }] : kept;
+  return { timesheet: toTimesheet(record, worker, kept), versions };
+}
+
+export async function getTimesheet(
+  unit: ConsoleUnit,
+  { id }: Input<ConsoleApi['getTimesheet']>,
+): Promise<TimesheetFile> {
+  const [record] = await readRecords(unit.db, eq(applications.id, id));
+  return readFile(unit, found(record));
+}

@@ -1,0 +1,93 @@
+import type { ConsoleApi } from '@hitohi/core/contract/console';
+import { type Page, PAGE_SIZE } from '@hitohi/core/contract/console/paging';
+import type { BoardGroup, BoardRow, DayFigures } from '@hitohi/core/contract/console/today';
+import type { Input } from '@hitohi/core/contract/route';
+import {
+  type Attendance,
+  attendanceAt,
+  hasShownUp,
+  objectToNoShow,
+  objectToReplacing,
+  rankOf,
+} from '@hitohi/core/rules/attendance';
+import { trueTimeOf } from '@hitohi/core/rules/phoneClock';
+import { japanDate } from '@hitohi/core/time/japan';
+import { keyBy, sortBy, uniq } from 'es-toolkit';
+import { found } from '../../refusal';
+import { unacknowledgedBy } from '../postings/reading';
+import { countWaiting } from '../postings/repository';
+import type { ConsoleUnit } from '../unit';
+import { countUnfilled, listHireIds } from './repository';
+import type { Roll } from './roll';
+import { toSigns } from './view';
+
+async function readRows(unit: ConsoleUnit, ids: string[]): Promise<BoardRow[]> {
+  const records = sortBy(await unit.applications.list({ ids }), [({ id }) => ids.indexOf(id)]);
+  const workers = await unit.workers.findMany(records.map(({ workerId }) => workerId));
+  const workerById = keyBy(workers, ({ id }) => id);
+  const waiting = await countWaiting(unit.db, uniq(records.map(({ jobId }) => jobId)));
+
+  return records.map((record) => {
+    const signs = toSigns(record);
+    return {
+      id: record.id,
+      worker: found(workerById[record.workerId]),
+      job: record.job,
+      attendance: attendanceAt(signs, unit.now),
+      unacknowledged: unacknowledgedBy(record, unit.language),
+      wrongClock: record.steps.some((tap) => trueTimeOf(tap) !== null),
+      noShow: signs.isNoShow,
+      canFlagNoShow: !signs.isNoShow && !objectToNoShow(signs, unit.now),
+      standby: objectToReplacing(signs, unit.now) ? 0 : (waiting.get(record.jobId) ?? 0),
+      awaitsApproval: record.report?.approvedAt === null,
+    };
+  });
+}
+
+function belongsTo(group: BoardGroup, { state, needsAttention }: Attendance): boolean {
+  return group === 'everyone' || group === state || (group === 'attention' && needsAttention);
+}
+
+/** `after` is the rank and place of the last row of the page before. */
+export async function listBoard(
+  unit: ConsoleUnit,
+  { date: given, group, q, after = '' }: Input<ConsoleApi['listBoard']>,
+  roll: Roll,
+): Promise<Page<BoardRow>> {
+  const date = given ?? japanDate(unit.now);
+  const matches = q ? new Set(await listHireIds(unit.db, date, { q })) : null;
+  const [, lastRank = -1, lastPlace = ''] = /^(\d+) (.*)$/s.exec(after) ?? [];
+
+  const ahead = (await roll(unit, date))
+    .flatMap(({ id, place, signs }) => {
+      const attendance = attendanceAt(signs, unit.now);
+      const isWanted = belongsTo(group, attendance) && (matches?.has(id) ?? true);
+      return isWanted ? { id, place, rank: rankOf(attendance) } : [];
+    })
+    .filter(({ rank, place }) => (rank === +lastRank ? place > lastPlace : rank > +lastRank))
+    .sort((first, second) => first.rank - second.rank);
+
+  const last = ahead.length > PAGE_SIZE ? ahead[PAGE_SIZE - 1] : undefined;
+  const ids = ahead.slice(0, PAGE_SIZE).map(({ id }) => id);
+  return { items: await readRows(unit, ids), next: last ? `${last.rank} ${last.place}` : null };
+}
+
+export async function getDayFigures(
+  unit: ConsoleUnit,
+  input: Input<ConsoleApi['getDayFigures']>,
+  roll: Roll,
+): Promise<DayFigures> {
+  const today = japanDate(unit.now);
+  const date = input.date ?? today;
+  const hires = (await roll(unit, date)).map(({ signs }) => signs);
+  const states = hires.map((signs) => attendanceAt(signs, unit.now).state);
+  return {
+    date,
+    isToday: date === today,
+    hired: hires.length,
+    arrived: hires.filter(hasShownUp).length,
+    runningLate: states.filter((state) => state === 'running_late').length,
+    noReport: states.filter((state) => state === 'no_report').length,
+    unfilled: await countUnfilled(unit.db, date),
+  };
+}

@@ -1,0 +1,57 @@
+import type { ConsoleApi } from '@hitohi/core/contract/console';
+import type { Input } from '@hitohi/core/contract/route';
+import { objectToNoShow, objectToReplacing } from '@hitohi/core/rules/attendance';
+import { objectToCancellingHire } from '@hitohi/core/rules/hiring';
+import type { ApplicationRecord } from '../../applications/record';
+import { found, refuseConflict } from '../../refusal';
+import { changeApplication } from '../../settlement/service';
+import { cancelHire, hire, lockRecord } from '../applications/service';
+import { audit, type Deed } from '../audit/service';
+import type { ConsoleUnit } from '../unit';
+import { toSigns } from './view';
+
+/** What is done about a shift shows in the history of its application, and of its worker. */
+export async function auditShift(
+  unit: ConsoleUnit,
+  { id, workerId, job }: ApplicationRecord,
+  deed: Omit<Deed, 'subjectId' | 'parentId' | 'label'>,
+): Promise<void> {
+  const { displayName } = found(await unit.workers.find(workerId));
+  const label = `${displayName} · ${job.title}`;
+  await audit(unit, { ...deed, subjectId: id, parentId: workerId, label });
+}
+
+export async function flagNoShow(unit: ConsoleUnit, id: string): Promise<void> {
+  const record = await lockRecord(unit, id);
+  if (record.noShowAt !== null) return;
+  refuseConflict(objectToNoShow(toSigns(record), unit.now) ?? objectToCancellingHire(record));
+  await changeApplication(unit, record, { noShowAt: unit.now.toISOString() });
+  await auditShift(unit, record, { action: 'no_show_flagged', subject: 'application' });
+}
+
+/** Settles a locked application, with no no-show on it. */
+export async function clearNoShow(unit: ConsoleUnit, locked: ApplicationRecord): Promise<void> {
+  await changeApplication(unit, locked, { noShowAt: null });
+  if (locked.noShowAt === null) return;
+  await auditShift(unit, locked, { action: 'no_show_undone', subject: 'application' });
+}
+
+/** Also after the hire is cancelled, since the flag stays on the worker's record. */
+export async function undoNoShow(unit: ConsoleUnit, id: string): Promise<void> {
+  await clearNoShow(unit, await lockRecord(unit, id));
+}
+
+export async function replaceHire(
+  unit: ConsoleUnit,
+  { id, standbyId }: Input<ConsoleApi['replaceHire']>,
+): Promise<void> {
+  const record = await lockRecord(unit, id);
+  refuseConflict(objectToReplacing(toSigns(record), unit.now));
+
+  await unit.applications.lock(record.jobId);
+  const [standby] = await unit.applications.list({ ids: [standbyId], jobId: record.jobId });
+  const { displayName } = found(await unit.workers.find(found(standby).workerId));
+  const reason = { en: `Replaced by ${displayName}`, ja: `${displayName}さんと交代` };
+  await cancelHire(unit, id, reason[unit.language]);
+  await hire(unit, standbyId);
+}

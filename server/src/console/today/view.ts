@@ -1,0 +1,14 @@
+import { type Signs, signsOf } from '@hitohi/core/rules/attendance';
+import { atTrueTimes } from '@hitohi/core/rules/phoneClock';
+import type { ApplicationRecord } from '../../applications/record';
+import { jobAsOwed, toWorkDay } from '../../applications/view';
+
+export function toSigns(record: ApplicationRecord): Signs {
+  const hire = {
+    ...toWorkDay(record),
+    job: jobAsOwed(record),
+    steps: atTrueTimes(record.steps),
+    acknowledgedTerms: record.acknowledgedTerms,
+  };
+  return signsOf(hire, record.noShowAt !== null);
+}
