@@ -8,16 +8,17 @@ export interface Selection<Row> {
   select: (rows: Row[]) => void;
 }
 
-/** A row that a live refresh takes out of `selectable` leaves the selection too. */
+/** A row leaves the selection when a live refresh takes it out of `selectable`, or changes its key. */
 export function useSelection<Row extends { id: string }>(
   selectable: Row[],
   nameOf: (row: Row) => string,
+  keyOf: (row: Row) => string = (row) => row.id,
 ): Selection<Row> {
-  const [ids, setIds] = useState<ReadonlySet<string>>(new Set());
+  const [keys, setKeys] = useState<ReadonlySet<string>>(new Set());
   return {
     selectable,
-    selected: selectable.filter((row) => ids.has(row.id)),
+    selected: selectable.filter((row) => keys.has(keyOf(row))),
     nameOf,
-    select: (rows) => setIds(new Set(rows.map((row) => row.id))),
+    select: (rows) => setKeys(new Set(rows.map(keyOf))),
   };
 }

@@ -55,7 +55,12 @@ export function WorkerJobs({ id }: { id: string }): ReactElement {
       heading: common('status'),
       cell: (row) =>
         row.noShow ? (
-          <Badge tone="red">{t('noShow')}</Badge>
+          <Link
+            to={`/reports/${encodeURIComponent(row.id)}`}
+            className="rounded-badge *:hover:underline"
+          >
+            <Badge tone="red">{t('noShow')}</Badge>
+          </Link>
         ) : (
           <StatusBadge label={STANDING_LABELS[standingOf(row, readAt)]} />
         ),

@@ -206,6 +206,7 @@ CREATE TABLE `report_steps` (
 CREATE TABLE `report_versions` (
 	`id` varchar(36) NOT NULL,
 	`report_id` varchar(36) NOT NULL,
+	`author` enum('worker','coordinator','tool') NOT NULL,
 	`coordinator_id` varchar(36),
 	`actual_start` datetime(3) NOT NULL,
 	`actual_end` datetime(3) NOT NULL,
@@ -228,6 +229,7 @@ CREATE TABLE `work_reports` (
 	`comment` varchar(500),
 	`submitted_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
 	`finished_at` datetime(3),
+	`kept_times` mediumtext,
 	`approved_at` datetime(3),
 	`approved_start` datetime(3),
 	`approved_end` datetime(3),
@@ -321,6 +323,7 @@ CREATE INDEX `applications_job` ON `applications` (`job_id`,`worker_id`);--> sta
 CREATE INDEX `applications_queue` ON `applications` (`status`,`shift_start`,`job_id`);--> statement-breakpoint
 CREATE INDEX `applications_record` ON `applications` (`worker_id`,`status`,`report_state`,`shift_start`,`no_show_at`);--> statement-breakpoint
 CREATE INDEX `applications_status_start` ON `applications` (`status`,`shift_start`);--> statement-breakpoint
+CREATE INDEX `applications_unreported` ON `applications` (`status`,`report_state`,`no_show_at`,`shift_start`);--> statement-breakpoint
 CREATE INDEX `applications_due` ON `applications` (`due_at`);--> statement-breakpoint
 CREATE INDEX `audit_log_subject` ON `audit_log` (`subject`,`id`);--> statement-breakpoint
 CREATE INDEX `audit_log_record` ON `audit_log` (`subject_id`);--> statement-breakpoint

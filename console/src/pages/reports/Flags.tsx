@@ -1,0 +1,43 @@
+import type { Timesheet } from '@hitohi/core/contract/console/reports';
+import { workedMinutes } from '@hitohi/core/rules/report';
+import type { ReportFlag } from '@hitohi/core/rules/review';
+import { scheduledMinutes } from '@hitohi/core/rules/shift';
+import type { ToneName } from '@hitohi/core/theme';
+import { formatDuration } from '@hitohi/core/wording/format';
+import { compact } from 'es-toolkit';
+import type { ReactElement, ReactNode } from 'react';
+import { Badge } from '../../components/Badge';
+import { useLanguage } from '../../i18n/language';
+import { useWords } from './wording';
+
+export function BadgeRow({ children }: { children: ReactNode }): ReactElement {
+  return <span className="flex flex-wrap gap-1 max-sm:in-[td]:justify-end">{children}</span>;
+}
+
+/** A report's flags, and whatever else is unusual about its shift. */
+export function Flags({ sheet }: { sheet: Timesheet }): ReactNode {
+  const t = useWords();
+  const language = useLanguage();
+  const { job, report, flags } = sheet;
+  const badge = (tone: ToneName, text: string): ReactElement => (
+    <Badge key={text} tone={tone}>
+      {text}
+    </Badge>
+  );
+  function flagBadge(flag: ReportFlag): ReactElement | null {
+    if (flag !== 'extra_time') return badge(flag === 'cancelled_hire' ? 'red' : 'orange', t(flag));
+    if (!report) return null;
+    const time = formatDuration(workedMinutes(report) - scheduledMinutes(job), language);
+    return badge('orange', t(flag, { time }));
+  }
+
+  const badges = compact([
+    job.nonsense && badge('red', t('brokenPosting')),
+    sheet.noShow && badge('red', t('flaggedNoShow')),
+    !report && sheet.status !== 'hired' && flagBadge('cancelled_hire'),
+    ...flags.map(flagBadge),
+    sheet.corrected && badge('sky', t('corrected')),
+    report?.approval?.reason && badge('sky', t('amended')),
+  ]);
+  return badges.length > 0 && <BadgeRow>{badges}</BadgeRow>;
+}
