@@ -8,6 +8,7 @@ import { ListDetail } from '../../components/ListDetail';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { Select } from '../../components/Select';
+import { SheetButtons } from '../../components/sheets/SheetButtons';
 import { useChoiceFilter, useFilter } from '../../hooks/useFilter';
 import { useLanguage } from '../../i18n/language';
 import { CreateDialog } from './editing/PostingDialogs';
@@ -35,9 +36,12 @@ export function PostingsPage(): ReactElement {
     </>
   );
   const actions = (
-    <Button look="primary" icon={Plus} onClick={() => setCreating(true)}>
-      {t('create')}
-    </Button>
+    <>
+      <SheetButtons kind="postings" />
+      <Button look="primary" icon={Plus} onClick={() => setCreating(true)}>
+        {t('create')}
+      </Button>
+    </>
   );
 
   return (

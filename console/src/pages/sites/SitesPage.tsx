@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ListCard, ListCards, ListDetail, useRecordAddress } from '../../components/ListDetail';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
+import { SheetButtons } from '../../components/sheets/SheetButtons';
 import { Paged } from '../../components/States';
 import { usePages } from '../../data/usePages';
 import { useFilter } from '../../hooks/useFilter';
@@ -34,9 +35,12 @@ export function SitesPage(): ReactElement {
     </Paged>
   );
   const actions = (
-    <Button look="primary" icon={Plus} onClick={() => setAdding(true)}>
-      {t('add')}
-    </Button>
+    <>
+      <SheetButtons kind="sites" />
+      <Button look="primary" icon={Plus} onClick={() => setAdding(true)}>
+        {t('add')}
+      </Button>
+    </>
   );
 
   return (
