@@ -14,7 +14,7 @@ const CONSTANT = '(?:true|false|#[\\w#/!?]+)$';
 // Text that already has apostrophes in front gets one more, so that taking one off is always right.
 export const RUN_BY_EXCEL = new RegExp(`^'*\\s*${STARTS_A_FORMULA}`);
 export const ALTERED_BY_EXCEL = new RegExp(
-  `${RUN_BY_EXCEL.source}|^'*(?:${NUMBER_DATE_OR_TIME}|${CONSTANT})`,
+  `${RUN_BY_EXCEL.source}|^'*(?!')(?:${NUMBER_DATE_OR_TIME}|${CONSTANT})`,
   'i',
 );
 

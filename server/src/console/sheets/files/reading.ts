@@ -11,6 +11,7 @@ import Papa from 'papaparse';
 import readXlsxFile, { type Sheet as Worksheet } from 'read-excel-file/universal';
 import { asExcelShows } from './excelCells';
 import { withLineFeeds } from './lineEnds';
+import { withShownValues } from './shownValues';
 
 export interface Line {
   /** As Excel numbers it: empty rows count, and a cell of several lines is one row. */
@@ -37,6 +38,7 @@ export class Unreadable extends Error {
 /** The headings are on one of a sheet's first lines. Those above them are titles. */
 export const HEADING_REACH = 30;
 const LAST_EXCEL_ROW = 1_048_576;
+const LONGEST_EXCEL_CELL = 32_767;
 const SIGNATURES = { xlsx: '504b0304', xlsOrLocked: 'd0cf11e0' };
 
 const OLD_OR_LOCKED = objection(
@@ -54,9 +56,17 @@ const STRAY_QUOTE = objection(
   'A cell in this row begins with a quotation mark (") and does not end with one.',
   'この行に、引用符（"）で始まり、引用符で終わっていないセルがあります。',
 );
+const RUNAWAY_CELL = objection(
+  'cell_too_long',
+  'A cell in this row is longer than Excel allows.',
+  'この行に、Excelの上限を超える長さのセルがあります。',
+);
 
 function addLine(lines: Line[], number: number, given: string[]): void {
   const cells = given.map((cell) => cell.trim());
+  if (cells.some(({ length }) => length > LONGEST_EXCEL_CELL)) {
+    throw new Unreadable(RUNAWAY_CELL, number);
+  }
   if (cells.some(Boolean)) lines.push({ number, cells });
   if (lines.length > MAX_SHEET_ROWS + HEADING_REACH || number > LAST_EXCEL_ROW) {
     throw new Unreadable(TOO_MANY_ROWS);
@@ -94,7 +104,7 @@ function unpackedSize(bytes: Uint8Array): number {
 async function openWorkbook(bytes: Uint8Array): Promise<Worksheet[]> {
   const tooLarge = objectToUnpackedSize(unpackedSize(bytes));
   if (tooLarge) throw new Unreadable(tooLarge);
-  return readXlsxFile(bytes);
+  return readXlsxFile(withShownValues(bytes));
 }
 
 async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {

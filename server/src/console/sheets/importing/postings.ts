@@ -15,7 +15,7 @@ import { writePostings } from '../../postings/write';
 import type { ConsoleUnit } from '../../unit';
 import { readDateCell, readTimeCell } from '../cells/dates';
 import { withoutApostrophe } from '../files/apostrophe';
-import { isSavedFormOf } from '../files/shiftJis';
+import { isFragile, isSavedFormOf } from '../files/shiftJis';
 import { idIn } from '../postingCodes';
 import { findPostings, listCodes, listPostingsOn } from '../repository';
 import type { Importer, Match } from './importer';
@@ -60,29 +60,35 @@ function startIn({ workDate = '', startTime = '' }: Cells): Start | null {
   return { workDate: plusDays(date, Number(start.nextDay)), startTime: start.time };
 }
 
+const startKey = ({ workDate, startTime }: Partial<Start>): string => `${workDate} ${startTime}`;
+const shiftKey = (start: string, site: string, title: string): string =>
+  `${start} ${siteKey(site)} ${title}`;
+
 /** A row with no code stands for the posting with its title, site and start, if there is one. */
 async function readShiftMatches(
   { db }: ConsoleUnit,
   rows: Cells[],
 ): Promise<(cells: Cells) => PostingMatch> {
-  const keyOf = ({ workDate, startTime }: Partial<Start>): string => `${workDate} ${startTime}`;
   const dates = uniq(rows.flatMap((cells) => startIn(cells)?.workDate ?? []));
-  const byStart = groupBy(await listPostingsOn(db, dates), keyOf);
+  const jobs = await listPostingsOn(db, dates);
+  const byShift = groupBy(jobs, (job) => shiftKey(startKey(job), job.siteName, job.title));
+  const fragileByStart = groupBy(
+    jobs.filter((job) => isFragile(job.siteName + job.title)),
+    startKey,
+  );
 
   return (cells) => {
-    const start = keyOf(startIn(cells) ?? cells);
-    const [title, site] = [
-      withoutApostrophe(cells.title ?? ''),
-      withoutApostrophe(cells.siteName ?? ''),
-    ];
-    const alike = (byStart[start] ?? [])
-      .filter((job) => isSavedFormOf(job.title, title))
-      .filter(
-        ({ siteName }) => isSavedFormOf(siteName, site) || siteKey(siteName) === siteKey(site),
+    const start = startKey(startIn(cells) ?? cells);
+    const title = withoutApostrophe(cells.title ?? '');
+    const site = withoutApostrophe(cells.siteName ?? '');
+    const shift = shiftKey(start, site, title);
+    const alike =
+      byShift[shift] ??
+      fragileByStart[start]?.filter(
+        (job) => isSavedFormOf(job.title, title) && isSavedFormOf(job.siteName, site),
       );
-    const stored = alike.find(({ status }) => status !== 'cancelled') ?? alike[0];
-    const identity = stored ? `id ${stored.id}` : `shift ${start} ${siteKey(site)} ${title}`;
-    return { identity, stored, cells: omit(cells, ['code']) };
+    const stored = alike?.find(({ status }) => status !== 'cancelled') ?? alike?.[0];
+    return { identity: stored ? `id ${stored.id}` : shift, stored, cells: omit(cells, ['code']) };
   };
 }
 

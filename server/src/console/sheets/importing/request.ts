@@ -3,15 +3,12 @@ import { check, type Checked, type FieldErrors } from '@hitohi/core/contract/che
 import type { SheetField } from '@hitohi/core/contract/console/sheetFields';
 import type { Language } from '@hitohi/core/enums';
 import { objection, type Objection } from '@hitohi/core/rules/objection';
-import { formatCount } from '@hitohi/core/wording/format';
 import type { Value } from '../cells/kinds';
 import { COLUMN_KINDS, type Values } from '../columns';
 import { withoutApostrophe } from '../files/apostrophe';
 import { withLineFeeds } from '../files/lineEnds';
 import type { Match, SaveRequest, Schemas } from './importer';
 
-/** Excel's own limit. It keeps a runaway cell from the readers. */
-const MAX_CELL_LENGTH = 32_767;
 const EXCEL_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|SPILL|CALC|DIV\/0)!|#{3,})$/;
 
 const FAILED_FORMULA = objection(
@@ -19,17 +16,11 @@ const FAILED_FORMULA = objection(
   'This is an error that Excel shows in place of a value. Correct the cell.',
   '値の代わりにExcelのエラーが入っています。セルを修正してください。',
 );
-const TOO_LONG = objection(
-  'cell_too_long',
-  `This cell holds more than ${formatCount(MAX_CELL_LENGTH)} characters.`,
-  `セルの内容が${formatCount(MAX_CELL_LENGTH)}文字を超えています。`,
-);
 
 /** Undefined leaves the field out: as it is on a known record, and at its default on a new one. */
 function readCell(field: SheetField, { cells, stored }: Match): Value | Objection | undefined {
   const given = cells[field];
   if (given === undefined || (given === '' && !stored)) return undefined;
-  if (given.length > MAX_CELL_LENGTH) return TOO_LONG;
 
   const { read, compare } = COLUMN_KINDS[field];
   const cell = withoutApostrophe(given);

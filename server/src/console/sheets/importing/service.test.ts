@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { omit } from 'es-toolkit';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
@@ -157,6 +157,26 @@ describe('files as people save them', () => {
     [zipSync({ 'notes.txt': new Uint8Array(9) }), /not an Excel workbook/],
   ])('refuses an unreadable file (%#) with its cause', async (file, cause) => {
     expect(await importing('postings', file)).toEqual(saying(cause));
+  });
+
+  it('reads a workbook’s padded numbers and failed formulas as Excel shows them', async () => {
+    const padded = (value, format) => ({ value, type: Number, format });
+    const file = await writeXlsxFile([
+      ['登録番号', '氏名', '電話番号', '週払い'],
+      [padded(123, '000000'), 'A', padded(9000000001, '000\\-0000\\-0000'), true],
+      [padded(12345, '"W-"0000'), 'B', 9000000002, 0],
+    ]).toBuffer();
+    await importing('workers', file);
+    expect(await allWorkers()).toMatchObject([
+      { registrationNumber: '000123', phone: '+819000000001', weeklyPayEligible: true },
+      { registrationNumber: 'W-12345', phone: '+819000000002' },
+    ]);
+
+    const [parts, sheet] = [unzipSync(file), 'xl/worksheets/sheet1.xml'];
+    parts[sheet] = strToU8(strFromU8(parts[sheet]).replace('t="b"><v>1', 't="e"><v>#N/A'));
+    expect(await importing('workers', zipSync(parts))).toMatchObject(
+      saying(/^2 週払い: This is an error/),
+    );
   });
 
   it('refuses what is past a limit', async () => {
