@@ -1,11 +1,11 @@
 import type { Call } from '@hitohi/core/client/call';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { restoreSession, type Session } from './account/session';
 import { createApi } from './api';
 import type { DataParts } from './parts';
 import { openPreferences, type Preferences } from './preferences';
 import { createQueries } from './queries';
-import { restoreSession, type Session } from './session';
 import { openShelf, type Shelf } from './storage';
 
 interface Connectivity {

@@ -1,7 +1,7 @@
 import type { LiveEvent } from '@hitohi/core/contract/live';
 import type { Area } from '@hitohi/core/rules/geo';
 import { useEffect, useEffectEvent } from 'react';
-import { useAccount } from './useAccount';
+import { useAccount } from './account/useAccount';
 
 export function useLiveEvents(listener: (event: LiveEvent) => void): void {
   const { live } = useAccount();

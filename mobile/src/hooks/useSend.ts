@@ -3,8 +3,8 @@ import type { Output, RawInput, Route } from '@hitohi/core/contract/route';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { createSender } from '../data/api';
+import { useSession } from './account/useSession';
 import { useAppData } from './useAppData';
-import { useSession } from './useSession';
 
 export type Sending<R extends Route> = UseMutationResult<Output<R>, CallFailure, RawInput<R>>;
 

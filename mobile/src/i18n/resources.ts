@@ -1,12 +1,47 @@
 import type { Language } from '@hitohi/core/enums';
 import type { Phrase } from '@hitohi/core/wording/phrase';
 import type { ResourceLanguage } from 'i18next';
-import { accountNamespaces } from './account/namespaces';
-import { common } from './common';
-import { findNamespaces } from './find/namespaces';
-import { workNamespaces } from './work/namespaces';
+import { applyConfirm } from './texts/applyConfirm';
+import { calendar } from './texts/calendar';
+import { calendarFeed } from './texts/calendarFeed';
+import { common } from './texts/common';
+import { earnings } from './texts/earnings';
+import { filters } from './texts/filters';
+import { jobAlerts } from './texts/jobAlerts';
+import { jobDetail } from './texts/jobDetail';
+import { location } from './texts/location';
+import { myJob } from './texts/myJob';
+import { myPage } from './texts/myPage';
+import { notifications } from './texts/notifications';
+import { places } from './texts/places';
+import { search } from './texts/search';
+import { signIn } from './texts/signIn';
+import { tabs } from './texts/tabs';
+import { weeklyPay } from './texts/weeklyPay';
+import { withdrawal } from './texts/withdrawal';
+import { workReport } from './texts/workReport';
 
-const NAMESPACES = { common, ...accountNamespaces, ...findNamespaces, ...workNamespaces };
+const NAMESPACES = {
+  applyConfirm,
+  calendar,
+  calendarFeed,
+  common,
+  earnings,
+  filters,
+  jobAlerts,
+  jobDetail,
+  location,
+  myJob,
+  myPage,
+  notifications,
+  places,
+  search,
+  signIn,
+  tabs,
+  weeklyPay,
+  withdrawal,
+  workReport,
+};
 
 type English<Phrases> = {
   [Key in keyof Phrases]: Phrases[Key] extends { en: infer Text } ? Text : never;

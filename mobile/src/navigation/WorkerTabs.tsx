@@ -1,20 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CrashBoundary } from '../components/CrashBoundary';
+import { useShiftReminders } from '../hooks/applications/useShiftReminders';
+import { useArrivingNotices } from '../hooks/notices/useArrivingNotices';
+import { useNoticeLanguage, usePushRegistration } from '../hooks/notices/useNoticeDelivery';
+import { useUnreadCount } from '../hooks/notices/useNotices';
+import { useNotificationTaps } from '../hooks/notices/useNotificationTaps';
 import { useAgency } from '../hooks/useAgency';
-import { useArrivingNotices } from '../hooks/useArrivingNotices';
-import { useNoticeLanguage, usePushRegistration } from '../hooks/useNoticeDelivery';
-import { useUnreadCount } from '../hooks/useNotices';
-import { useNotificationTaps } from '../hooks/useNotificationTaps';
-import { useShiftReminders } from '../hooks/useShiftReminders';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { MyPageScreen } from '../screens/myPage/MyPageScreen';
 import { MarkAllRead } from '../screens/notifications/MarkAllRead';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
-import { Tabs } from './navigators';
 import { PageHeader } from './PageHeader';
+import type { TabParams } from './params';
 import { TAB_ICONS, TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
 
 const LARGEST_BADGE = 99;
 

@@ -1,20 +1,31 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { FindStackParams, FindTabParams } from './findParams';
-import type { WorkStackParams, WorkTabParams } from './workParams';
 
-export type TabParams = FindTabParams &
-  WorkTabParams & { Notifications: undefined; MyPage: undefined };
+export type TabParams = {
+  Search: undefined;
+  Calendar: undefined;
+  Notifications: undefined;
+  MyPage: undefined;
+};
 
-export type StackParams = FindStackParams &
-  WorkStackParams & {
-    SignIn: undefined;
-    Tabs: NavigatorScreenParams<TabParams> | undefined;
-    NotificationSettings: undefined;
-    CalendarFeed: undefined;
-    Credits: undefined;
-  };
+export type StackParams = {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  JobDetail: { jobId: string };
+  ApplyConfirm: { jobId: string };
+  MyJob: { jobId: string };
+  WorkReport: { jobId: string };
+  /** `thenSearch` centres the map on the home area once it is saved. */
+  HomeArea: { thenSearch: true } | undefined;
+  JobAlerts: undefined;
+  NewAlert: undefined;
+  WeeklyPay: undefined;
+  Earnings: undefined;
+  NotificationSettings: undefined;
+  CalendarFeed: undefined;
+  Credits: undefined;
+};
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 

@@ -1,7 +1,7 @@
 import { at } from '@hitohi/core/__fixtures__/examples';
 import { type ManualTimers, manualTimers } from '@hitohi/core/__fixtures__/timers';
 import { WebSocket } from 'ws';
-import type { Account } from '../account';
+import type { Account } from '../account/account';
 import { type AppData, openAppData } from '../appData';
 import type { KeyValueStorage } from '../storage';
 import { type ScriptedServer, startScriptedServer } from './scriptedServer';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { usePosting } from '../../hooks/usePosting';
+import { usePosting } from '../../hooks/search/usePosting';
 import type { ScreenProps } from '../../navigation/params';
 import { NoPosting } from '../jobDetail/NoPosting';
 import { ApplicationForm } from './ApplicationForm';

@@ -7,7 +7,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type CheckedForm, useCheckedForm } from '../../components/form/useCheckedForm';
 import { showToast } from '../../components/Toasts';
-import { useDraft } from '../../hooks/useDraft';
+import { useDraft } from '../../hooks/forms/useDraft';
 import { useSend } from '../../hooks/useSend';
 
 /** On this form it means that an earlier try got through, though its reply was lost. */

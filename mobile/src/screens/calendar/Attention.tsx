@@ -5,9 +5,9 @@ import { formatDate } from '@hitohi/core/wording/format';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { latestPerJob } from '../../data/applications';
-import { useApplications } from '../../hooks/useApplications';
-import { useReportQueue } from '../../hooks/useReportQueue';
+import { latestPerJob } from '../../data/applications/applications';
+import { useApplications } from '../../hooks/applications/useApplications';
+import { useReportQueue } from '../../hooks/reports/useReportQueue';
 import { useLanguage } from '../../i18n/language';
 
 const TONES = { refused: 'red', reportPending: 'orange', termsChanged: 'sky' } as const;

@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { MonthGrid } from '../../components/MonthGrid';
 import { Screen } from '../../components/Screen';
 import { EmptyState, NotLoaded } from '../../components/States';
-import { useCalendar } from '../../hooks/useCalendar';
+import { useCalendar } from '../../hooks/applications/useCalendar';
 import { useNow } from '../../hooks/useNow';
 import type { TabProps } from '../../navigation/params';
 import { Attention } from './Attention';

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useWorker } from '../../hooks/useWorker';
+import { useWorker } from '../../hooks/account/useWorker';
 import { useLanguage } from '../../i18n/language';
 
 interface Props {

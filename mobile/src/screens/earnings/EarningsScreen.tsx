@@ -10,7 +10,7 @@ import { MonthStepper } from '../../components/MonthStepper';
 import { Screen } from '../../components/Screen';
 import { EmptyState, FailureBanner, NotLoaded } from '../../components/States';
 import { Text } from '../../components/Text';
-import { useApplicationsCovering } from '../../hooks/useApplications';
+import { useApplicationsCovering } from '../../hooks/applications/useApplications';
 import { useLiveEvents } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';

@@ -14,8 +14,8 @@ import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Layout';
 import { RowWords } from '../../components/RowWords';
+import { useChoose, useHome } from '../../hooks/search/useSearchChoices';
 import { useAppData } from '../../hooks/useAppData';
-import { useChoose, useHome } from '../../hooks/useSearchChoices';
 import { useLanguage } from '../../i18n/language';
 import type { Navigation } from '../../navigation/params';
 

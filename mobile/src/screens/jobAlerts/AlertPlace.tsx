@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import type { NamedPoint } from '../../data/searchChoices';
+import type { NamedPoint } from '../../data/search/searchChoices';
 import { PlaceFinder } from '../places/PlaceFinder';
 
 interface Props {

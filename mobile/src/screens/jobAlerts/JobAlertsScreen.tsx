@@ -7,7 +7,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Screen } from '../../components/Screen';
 import { EmptyState, FailureBanner, NotLoaded } from '../../components/States';
 import { Text } from '../../components/Text';
-import { useAlerts, useChangeAlerts } from '../../hooks/useAlerts';
+import { useAlerts, useChangeAlerts } from '../../hooks/search/useAlerts';
 import type { ScreenProps } from '../../navigation/params';
 import { AlertCard } from './AlertCard';
 

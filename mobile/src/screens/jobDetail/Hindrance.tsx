@@ -2,8 +2,8 @@ import { JOB_CANCELLED } from '@hitohi/core/rules/posting';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import type { Posting } from '../../hooks/search/usePosting';
 import { useOnline } from '../../hooks/useOnline';
-import type { Posting } from '../../hooks/usePosting';
 import { useLanguage } from '../../i18n/language';
 
 /** Why the button under it is disabled. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { usePosting } from '../../hooks/usePosting';
+import { usePosting } from '../../hooks/search/usePosting';
 import type { ScreenProps } from '../../navigation/params';
 import { JobActions } from './JobActions';
 import { JobHeadline } from './JobHeadline';

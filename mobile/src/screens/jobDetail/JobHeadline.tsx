@@ -9,8 +9,8 @@ import { Badge } from '../../components/Badge';
 import { FigureCard } from '../../components/Figure';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import type { Posting } from '../../hooks/search/usePosting';
 import { useNow } from '../../hooks/useNow';
-import type { Posting } from '../../hooks/usePosting';
 import { useLanguage } from '../../i18n/language';
 import { isNearlyFull } from '../search/slots';
 

@@ -9,7 +9,7 @@ import { Card } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
 import { TermRows } from '../../components/TermRows';
 import { useDevice } from '../../device/context';
-import { useCentre } from '../../hooks/useSearchChoices';
+import { useCentre } from '../../hooks/search/useSearchChoices';
 import { useLanguage } from '../../i18n/language';
 import { useScheme } from '../../theme';
 

@@ -7,7 +7,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FailureBanner } from '../../components/States';
-import { useWithdrawal } from '../../hooks/useWithdrawal';
+import { useWithdrawal } from '../../hooks/applications/useWithdrawal';
 import type { JobNowProps } from './props';
 
 const EXPLAINED = ['applied', 'standby', 'rejected', 'withdrawn', 'cancelled_by_agency'] as const;

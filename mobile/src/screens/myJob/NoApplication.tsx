@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { EmptyState, NotLoaded } from '../../components/States';
-import type { Loading } from '../../hooks/useApplications';
+import type { Loading } from '../../hooks/applications/useApplications';
 import { PostingLink } from './PostingLink';
 
 interface Props {

@@ -3,7 +3,7 @@ import { STEP_LABELS } from '@hitohi/core/wording/labels';
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
-import { useReportQueue } from '../../hooks/useReportQueue';
+import { useReportQueue } from '../../hooks/reports/useReportQueue';
 import { useLanguage } from '../../i18n/language';
 import { LateSheet } from './LateSheet';
 import type { JobNowProps } from './props';

@@ -8,7 +8,7 @@ import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useReportQueue } from '../../hooks/useReportQueue';
+import { useReportQueue } from '../../hooks/reports/useReportQueue';
 import { useLanguage } from '../../i18n/language';
 import type { JobNowProps, ReportingProps } from './props';
 

@@ -9,7 +9,7 @@ import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import type { TimelineEvent } from '../../data/timeline';
+import type { TimelineEvent } from '../../data/reports/timeline';
 import { useLanguage } from '../../i18n/language';
 
 const LOOKS = {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Menu, MenuRow } from '../../components/Menu';
 import { Screen } from '../../components/Screen';
-import { useWorker } from '../../hooks/useWorker';
+import { useWorker } from '../../hooks/account/useWorker';
 import type { TabProps } from '../../navigation/params';
 import { PushHint } from '../notifications/PushHint';
 import { AgencyRow } from './AgencyRow';

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useReportQueue } from '../../hooks/useReportQueue';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
+import { useReportQueue } from '../../hooks/reports/useReportQueue';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation('myPage');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { showProblem } from '../../components/Toasts';
-import { useReadNotices } from '../../hooks/useReadNotices';
+import { useReadNotices } from '../../hooks/notices/useReadNotices';
 
 export function MarkAllRead(): ReactElement {
   const { t } = useTranslation('notifications');

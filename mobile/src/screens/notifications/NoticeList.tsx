@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState, FailureBanner } from '../../components/States';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
-import { useNotices } from '../../hooks/useNotices';
+import { useNotices } from '../../hooks/notices/useNotices';
+import { useOpenNotice } from '../../hooks/notices/useOpenNotice';
 import { useNow } from '../../hooks/useNow';
-import { useOpenNotice } from '../../hooks/useOpenNotice';
 import { NoticeRow } from './NoticeRow';
 
 /** Left on, a notice that arrives would be added above the top edge, out of sight. */

@@ -8,8 +8,8 @@ import { Screen } from '../../components/Screen';
 import { FailureBanner } from '../../components/States';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
+import { useUpdateWorker, useWorker } from '../../hooks/account/useWorker';
 import { usePreference } from '../../hooks/usePreference';
-import { useUpdateWorker, useWorker } from '../../hooks/useWorker';
 import { useLanguage } from '../../i18n/language';
 import { PushHint } from './PushHint';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { NotLoaded } from '../../components/States';
-import { useNotices } from '../../hooks/useNotices';
+import { useNotices } from '../../hooks/notices/useNotices';
 import { NoticeList } from './NoticeList';
 
 export function NotificationsScreen(): ReactElement {

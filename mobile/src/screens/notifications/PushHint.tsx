@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { useDevice } from '../../device/context';
-import { usePushPermission } from '../../hooks/usePushPermission';
+import { usePushPermission } from '../../hooks/notices/usePushPermission';
 
 /** Shown while the phone lets no notification through. A tap goes to where that is changed. */
 export function PushHint(): ReactElement | null {

@@ -7,9 +7,9 @@ import { Screen } from '../../components/Screen';
 import { FailureBanner } from '../../components/States';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toasts';
-import type { NamedPoint } from '../../data/searchChoices';
-import { useCentre, useChoose, useHome } from '../../hooks/useSearchChoices';
-import { useUpdateWorker } from '../../hooks/useWorker';
+import type { NamedPoint } from '../../data/search/searchChoices';
+import { useUpdateWorker } from '../../hooks/account/useWorker';
+import { useCentre, useChoose, useHome } from '../../hooks/search/useSearchChoices';
 import type { ScreenProps } from '../../navigation/params';
 import { MapPicker } from './MapPicker';
 

@@ -3,7 +3,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import type { NamedPoint } from '../../data/searchChoices';
+import type { NamedPoint } from '../../data/search/searchChoices';
 import { useDevice } from '../../device/context';
 import type { MapRegion } from '../../device/map';
 import { useScheme } from '../../theme';

@@ -9,8 +9,8 @@ import { Row, Stack } from '../../components/Layout';
 import { Menu, MenuRow } from '../../components/Menu';
 import { SearchBox } from '../../components/SearchBox';
 import { Text } from '../../components/Text';
-import type { NamedPoint } from '../../data/searchChoices';
-import { useCentre } from '../../hooks/useSearchChoices';
+import type { NamedPoint } from '../../data/search/searchChoices';
+import { useCentre } from '../../hooks/search/useSearchChoices';
 import { useLanguage } from '../../i18n/language';
 
 const MOST_PLACES = 10;

@@ -2,7 +2,7 @@ import { nearestPlace } from '@hitohi/atlas/nearest';
 import { placeName } from '@hitohi/atlas/place';
 import type { Point } from '@hitohi/core/rules/geo';
 import { t } from 'i18next';
-import type { NamedPoint } from '../../data/searchChoices';
+import type { NamedPoint } from '../../data/search/searchChoices';
 import { currentLanguage } from '../../i18n/language';
 
 /** A spot picked on a map, named after what is near it and rounded to about ten metres. */

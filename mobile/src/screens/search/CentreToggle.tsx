@@ -8,8 +8,8 @@ import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { showToast } from '../../components/Toasts';
 import { useDevice } from '../../device/context';
-import { useLocate } from '../../hooks/useLocate';
-import { useCentre, useChoose, useHome } from '../../hooks/useSearchChoices';
+import { useLocate } from '../../hooks/search/useLocate';
+import { useCentre, useChoose, useHome } from '../../hooks/search/useSearchChoices';
 import type { Navigation } from '../../navigation/params';
 
 /** On a narrower phone the icons would push the radius out of view. */

@@ -5,8 +5,8 @@ import { Chip } from '../../components/Chip';
 import { Divider, Row } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
-import { NO_FILTERS } from '../../data/searchChoices';
-import { useChoice, useChoose } from '../../hooks/useSearchChoices';
+import { NO_FILTERS } from '../../data/search/searchChoices';
+import { useChoice, useChoose } from '../../hooks/search/useSearchChoices';
 import { CategoryChoice, WageChoice } from './choices';
 
 /** Each choice takes effect at once, so the closing button can say how many jobs are left. */

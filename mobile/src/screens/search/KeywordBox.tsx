@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldError } from '../../components/FieldError';
 import { Row, Stack } from '../../components/Layout';
 import { SearchBox } from '../../components/SearchBox';
-import { useChoice, useChoose } from '../../hooks/useSearchChoices';
+import { useChoice, useChoose } from '../../hooks/search/useSearchChoices';
 import { useLanguage } from '../../i18n/language';
 
 const TYPING_PAUSE_MS = 300;

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useCentre, useChoice } from '../../hooks/useSearchChoices';
+import { useCentre, useChoice } from '../../hooks/search/useSearchChoices';
 
 /** Says why a search around the position is rough, or is around the home area instead. */
 export function LocationNote(): ReactElement | null {

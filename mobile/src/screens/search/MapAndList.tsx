@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLocateOnReturn } from '../../hooks/useLocate';
-import { useCentre, useChoice } from '../../hooks/useSearchChoices';
+import { useLocateOnReturn } from '../../hooks/search/useLocate';
+import { useCentre, useChoice } from '../../hooks/search/useSearchChoices';
 import type { Navigation } from '../../navigation/params';
 import { DraggableSheet, type Stop } from './DraggableSheet';
 import { JobMap } from './JobMap';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Layout';
-import { useChoose } from '../../hooks/useSearchChoices';
+import { useChoose } from '../../hooks/search/useSearchChoices';
 import { nameSpot } from '../places/nameSpot';
 
 interface Props {

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useChoice, useChoose } from '../../hooks/useSearchChoices';
+import { useChoice, useChoose } from '../../hooks/search/useSearchChoices';
 import type { Navigation } from '../../navigation/params';
 import { OverMap } from '../places/OverMap';
 import { PlaceFinder } from '../places/PlaceFinder';

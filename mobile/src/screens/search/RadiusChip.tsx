@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { Sheet } from '../../components/Sheet';
-import { useChoice, useChoose } from '../../hooks/useSearchChoices';
+import { useChoice, useChoose } from '../../hooks/search/useSearchChoices';
 import { RadiusChoice } from './choices';
 
 export function RadiusChip(): ReactElement {

@@ -7,7 +7,7 @@ import { STANDING_LABELS } from '@hitohi/core/wording/labels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JobCard } from '../../components/JobCard';
-import type { FoundJob } from '../../hooks/useJobSearch';
+import type { FoundJob } from '../../hooks/search/useJobSearch';
 import { useLanguage } from '../../i18n/language';
 import { isNearlyFull } from './slots';
 

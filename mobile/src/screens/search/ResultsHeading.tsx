@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import type { Found } from '../../hooks/useJobSearch';
+import type { Found } from '../../hooks/search/useJobSearch';
+import { useCentre, useChoice } from '../../hooks/search/useSearchChoices';
 import { useOnline } from '../../hooks/useOnline';
-import { useCentre, useChoice } from '../../hooks/useSearchChoices';
 import { FilterChip } from './FilterChip';
 
 /** How many jobs there are, and the name of the centre that they are measured from. */

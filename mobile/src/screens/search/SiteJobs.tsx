@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/Sheet';
-import { useApplications } from '../../hooks/useApplications';
-import type { FoundJob } from '../../hooks/useJobSearch';
+import { useApplications } from '../../hooks/applications/useApplications';
+import type { FoundJob } from '../../hooks/search/useJobSearch';
 import { ResultRow } from './ResultRow';
 
 interface Props {

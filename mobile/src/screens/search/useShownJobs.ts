@@ -3,11 +3,11 @@ import type { Area } from '@hitohi/core/rules/geo';
 import { objectToPosting } from '@hitohi/core/rules/posting';
 import { japanDate } from '@hitohi/core/time/japan';
 import { useMemo } from 'react';
-import { datesFrom } from '../../data/searchChoices';
-import { useApplications } from '../../hooks/useApplications';
-import { type Found, useJobSearch } from '../../hooks/useJobSearch';
+import { datesFrom } from '../../data/search/searchChoices';
+import { useApplications } from '../../hooks/applications/useApplications';
+import { type Found, useJobSearch } from '../../hooks/search/useJobSearch';
+import { useChoice } from '../../hooks/search/useSearchChoices';
 import { useNow } from '../../hooks/useNow';
-import { useChoice } from '../../hooks/useSearchChoices';
 
 /** The jobs for the worker's choices, less those whose deadline passes while they are on screen. */
 export function useShownJobs(area: Area | null): Found {

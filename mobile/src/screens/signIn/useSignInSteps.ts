@@ -1,8 +1,8 @@
 import { workerApi } from '@hitohi/core/contract/worker';
 import { useState } from 'react';
+import { useSession } from '../../hooks/account/useSession';
 import { useAppData } from '../../hooks/useAppData';
 import { useSend } from '../../hooks/useSend';
-import { useSession } from '../../hooks/useSession';
 import { secondsUntilResend, type SentCode } from './sentCode';
 
 interface SignInSteps {

@@ -8,7 +8,7 @@ import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { useCheckedForm } from '../../components/form/useCheckedForm';
 import { showToast } from '../../components/Toasts';
-import { useDraft } from '../../hooks/useDraft';
+import { useDraft } from '../../hooks/forms/useDraft';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { useSend } from '../../hooks/useSend';

@@ -13,7 +13,7 @@ import { Chip } from '../../components/Chip';
 import type { CheckedForm } from '../../components/form/useCheckedForm';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { timesSoFar, type TypedReport } from '../../data/reportForm';
+import { timesSoFar, type TypedReport } from '../../data/reports/reportForm';
 import { useNow } from '../../hooks/useNow';
 import { WorkTotals } from '../earnings/WorkTotals';
 

@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+import { type StoreApi, useStore } from 'zustand';
+import type { Account } from '../../data/account/account';
+import {
+  type Centre,
+  centreOf,
+  createSearchChoices,
+  homeOf,
+  type NamedPoint,
+  type SearchChoices,
+} from '../../data/search/searchChoices';
+import { useAccount } from '../account/useAccount';
+import { useWorker } from '../account/useWorker';
+
+/** Held by the account, so that the next worker on this phone starts afresh. */
+const stores = new WeakMap<Account, StoreApi<SearchChoices>>();
+
+function choicesOf(account: Account): StoreApi<SearchChoices> {
+  const store = stores.get(account) ?? createSearchChoices();
+  stores.set(account, store);
+  return store;
+}
+
+export function useChoice<Name extends keyof SearchChoices>(name: Name): SearchChoices[Name] {
+  return useStore(choicesOf(useAccount()), (choices) => choices[name]);
+}
+
+export function useChoose(): StoreApi<SearchChoices>['setState'] {
+  return choicesOf(useAccount()).setState;
+}
+
+export function useHome(): NamedPoint | null {
+  const { homeLat, homeLng, homeLabel } = useWorker();
+  return useMemo(() => homeOf({ homeLat, homeLng, homeLabel }), [homeLat, homeLng, homeLabel]);
+}
+
+/** A new object each time a centre is chosen, even the same one, so that the map returns to it. */
+export function useCentre(): Centre | null {
+  const around = useChoice('around');
+  const fix = useChoice('fix');
+  const home = useHome();
+  return useMemo(() => centreOf({ around, fix }, home), [around, fix, home]);
+}

@@ -1,8 +1,0 @@
-export type WorkTabParams = { Calendar: undefined };
-
-export type WorkStackParams = {
-  MyJob: { jobId: string };
-  WorkReport: { jobId: string };
-  WeeklyPay: undefined;
-  Earnings: undefined;
-};
