@@ -30,6 +30,8 @@ export function connect(databaseUrl: string, lockWaitSeconds = LOCK_WAIT_SECONDS
       // A rule must see what was committed before its lock was granted. Under REPEATABLE READ it
       // would see the snapshot of its transaction's first read.
       'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
+      // Values are escaped with backslashes, which a server's NO_BACKSLASH_ESCAPES would undo.
+      "SET SESSION sql_mode = 'STRICT_ALL_TABLES'",
       `SET SESSION innodb_lock_wait_timeout = ${lockWaitSeconds}`,
       // A server that vanishes in mid-transaction would otherwise hold its locks for eight hours.
       `SET SESSION wait_timeout = ${2 * silenceSeconds}`,

@@ -1,7 +1,7 @@
 import type { Terms } from '@hitohi/core/entities/job';
 import { APPLICATION_STATUSES, REPORT_STATES } from '@hitohi/core/enums';
 import { index, int, mysqlEnum, mysqlTable, text, varchar } from 'drizzle-orm/mysql-core';
-import { ID, instant, jsonText, UTC_NOW } from '../columns';
+import { ID, instant, jsonText, neverBlank, UTC_NOW } from '../columns';
 import { jobPostings } from './jobPostings';
 import { workers } from './workers';
 
@@ -58,6 +58,7 @@ export const applications = mysqlTable(
       table.shiftStart,
     ),
     index('applications_due').on(table.dueAt),
+    ...neverBlank(table.status, table.reportState, table.createdAt, table.decidedAt),
   ],
 );
 

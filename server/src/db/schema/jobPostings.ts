@@ -1,6 +1,6 @@
 import { JOB_CATEGORIES, JOB_STATUSES } from '@hitohi/core/enums';
 import { date, index, int, mysqlEnum, mysqlTable, text, varchar } from 'drizzle-orm/mysql-core';
-import { AS_STRING, ID, instant, timeOfDay, UTC_NOW } from '../columns';
+import { AS_STRING, endOfShift, ID, instant, neverBlank, timeOfDay, UTC_NOW } from '../columns';
 import { siteColumns } from './sites';
 
 export const jobPostings = mysqlTable(
@@ -13,7 +13,7 @@ export const jobPostings = mysqlTable(
     category: mysqlEnum(JOB_CATEGORIES).notNull(),
     workDate: date(AS_STRING).notNull(),
     startTime: timeOfDay().notNull(),
-    endTime: timeOfDay().notNull(),
+    endTime: endOfShift().notNull(),
     breakMinutes: int().notNull(),
     meetingTime: timeOfDay(),
     hourlyWage: int().notNull(),
@@ -35,6 +35,7 @@ export const jobPostings = mysqlTable(
   (table) => [
     index('job_postings_start').on(table.workDate, table.startTime),
     index('job_postings_status_start').on(table.status, table.workDate, table.startTime),
+    ...neverBlank(table.status, table.createdAt, table.updatedAt),
   ],
 );
 

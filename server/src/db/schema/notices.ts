@@ -1,6 +1,6 @@
 import { NOTICE_TYPES } from '@hitohi/core/enums';
 import { index, mediumtext, mysqlEnum, mysqlTable, varchar } from 'drizzle-orm/mysql-core';
-import { ID, instant, UTC_NOW } from '../columns';
+import { ID, instant, neverBlank, UTC_NOW } from '../columns';
 import { workers } from './workers';
 
 export const notices = mysqlTable(
@@ -24,6 +24,7 @@ export const notices = mysqlTable(
     index('notices_unread').on(table.workerId, table.readAt),
     index('notices_job').on(table.jobId, table.type),
     index('notices_queued').on(table.queuedAt),
+    ...neverBlank(table.createdAt),
   ],
 );
 

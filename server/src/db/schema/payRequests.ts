@@ -1,6 +1,6 @@
 import { PAY_STATUSES } from '@hitohi/core/enums';
 import { date, index, int, mysqlEnum, mysqlTable, varchar } from 'drizzle-orm/mysql-core';
-import { AS_STRING, ID, instant, UTC_NOW } from '../columns';
+import { AS_STRING, ID, instant, neverBlank, UTC_NOW } from '../columns';
 import { workers } from './workers';
 
 export const payRequests = mysqlTable(
@@ -23,6 +23,7 @@ export const payRequests = mysqlTable(
     index('pay_requests_worker').on(table.workerId, table.createdAt),
     index('pay_requests_status').on(table.status, table.createdAt),
     index('pay_requests_created').on(table.createdAt),
+    ...neverBlank(table.status, table.weekStart, table.createdAt),
   ],
 );
 

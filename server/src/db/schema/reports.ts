@@ -2,7 +2,7 @@ import { REPORT_AUTHORS } from '@hitohi/core/contract/console/reports';
 import type { WorkedTimes } from '@hitohi/core/entities/report';
 import { STEP_KINDS } from '@hitohi/core/enums';
 import { index, int, mysqlEnum, mysqlTable, unique, varchar } from 'drizzle-orm/mysql-core';
-import { ID, instant, jsonText, UTC_NOW } from '../columns';
+import { ID, instant, jsonText, neverBlank, UTC_NOW } from '../columns';
 import { applications } from './applications';
 
 /** Append-only. `at` and `sentAt` are by the phone's clock, and `receivedAt` by the server's. */
@@ -50,7 +50,17 @@ export const workReports = mysqlTable(
     approvedBreakMinutes: int(),
     amendmentReason: varchar({ length: 500 }),
   },
-  (table) => [index('work_reports_review').on(table.approvedAt, table.submittedAt)],
+  (table) => [
+    index('work_reports_review').on(table.approvedAt, table.submittedAt),
+    ...neverBlank(
+      table.arrivedAt,
+      table.breakStart,
+      table.breakEnd,
+      table.actualStart,
+      table.actualEnd,
+      table.submittedAt,
+    ),
+  ],
 );
 
 /** Append-only: every set of times that a report has had. */

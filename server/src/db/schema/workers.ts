@@ -10,7 +10,7 @@ import {
   mysqlTable,
   varchar,
 } from 'drizzle-orm/mysql-core';
-import { AS_STRING, ID, instant, jsonText, UTC_NOW } from '../columns';
+import { AS_STRING, ID, instant, jsonText, neverBlank, UTC_NOW } from '../columns';
 
 export const workers = mysqlTable(
   'workers',
@@ -36,7 +36,10 @@ export const workers = mysqlTable(
     hoursCap: int(),
     createdAt: instant().notNull().default(UTC_NOW),
   },
-  (table) => [index('workers_auth_subject').on(table.authSubject)],
+  (table) => [
+    index('workers_auth_subject').on(table.authSubject),
+    ...neverBlank(table.language, table.birthDate, table.createdAt),
+  ],
 );
 
 export type WorkerRow = typeof workers.$inferSelect;
