@@ -77,11 +77,18 @@ export function stateByTaps(steps: readonly Step[]): ReportState {
   return steps.reduce<ReportState>((state, { step }) => STATE_AFTER[step] ?? state, 'none');
 }
 
+/** Until the first tap, a state that the agency recorded stands, such as an arrival that was phoned in. */
+function stateOnSite({ reportState, steps }: WorkDay): ReportState {
+  const tapped = stateByTaps(steps);
+  const isRecorded = Object.values(STATE_AFTER).includes(reportState);
+  return tapped === 'none' && isRecorded ? reportState : tapped;
+}
+
 /** `report_pending` follows from the clock, so a phone without a connection shows it too. */
 export function reportStateAt(day: WorkDay, now: Date): ReportState {
   if (day.reportState === 'completed') return 'completed';
   if (day.status === 'hired' && now > shiftSpan(day.job).end) return 'report_pending';
-  return stateByTaps(day.steps);
+  return stateOnSite(day);
 }
 
 export function arrivalOpensAt(job: Schedule): Date {
@@ -93,14 +100,14 @@ export function objectToStep(day: WorkDay, step: StepKind, at: Date): Objection 
   if (day.status !== 'hired') return NOT_HIRED;
   if (day.reportState === 'completed') return ALREADY_FINISHED;
 
-  const state = stateByTaps(day.steps);
+  const state = stateOnSite(day);
   if (step === 'break_end') return state === 'on_break' ? null : NOT_ON_BREAK;
   if (at > shiftSpan(day.job).end) return SHIFT_ENDED;
   if (step === 'break_start') {
     if (state === 'none') return NOT_ARRIVED;
     return state === 'on_break' ? ALREADY_ON_BREAK : null;
   }
-  if (state !== 'none') return ALREADY_ARRIVED;
+  if (stateByTaps(day.steps) !== 'none') return ALREADY_ARRIVED;
   if (step === 'arrived') return at < arrivalOpensAt(day.job) ? NOT_YET_ARRIVAL : null;
   return at < japanInstant(plusDays(day.job.workDate, -1)) ? NOT_YET_EVE : null;
 }

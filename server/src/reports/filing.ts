@@ -1,6 +1,7 @@
 import type { Step, WorkedTimes } from '@hitohi/core/entities/report';
 import { sameTimes } from '@hitohi/core/rules/report';
 import { arrivalOf, tappedBreaks } from '@hitohi/core/rules/steps';
+import { isNil, omitBy } from 'es-toolkit';
 import type { ApplicationRecord } from '../applications/record';
 import type { ReportRow, ReportVersionRow } from '../db/schema/reports';
 import type { Unit } from '../store/store';
@@ -10,17 +11,20 @@ export interface Version extends Omit<ReportVersionRow, 'id' | 'reportId' | 'rec
   receivedAt?: string;
 }
 
-/** The columns of a report that repeat the taps, for an agency's tools to read. */
-export function tapColumns(
-  steps: readonly Step[],
-  finishedAt: string,
-): Pick<ReportRow, 'arrivedAt' | 'breakStart' | 'breakEnd'> {
+const NO_TAPS = { arrivedAt: null, breakStart: null, breakEnd: null };
+
+/**
+ * The columns of a report that repeat the taps, for an agency's tools to read. One that has no tap
+ * is left out, since such a tool may have filled it in.
+ */
+export function tapColumns(steps: readonly Step[], finishedAt: string): Partial<ReportRow> {
   const breaks = tappedBreaks(steps, new Date(finishedAt));
-  return {
+  const tapped = {
     arrivedAt: arrivalOf(steps),
-    breakStart: breaks.at(0)?.start.toISOString() ?? null,
-    breakEnd: breaks.at(-1)?.end.toISOString() ?? null,
+    breakStart: breaks.at(0)?.start.toISOString(),
+    breakEnd: breaks.at(-1)?.end.toISOString(),
   };
+  return omitBy(tapped, isNil);
 }
 
 export function wasHired({ status, agreedTerms }: ApplicationRecord): boolean {
@@ -76,6 +80,7 @@ export async function fileReport(
   const report: ReportRow = earlier
     ? { ...earlier, ...columns }
     : {
+        ...NO_TAPS,
         ...columns,
         id: unit.newId(),
         applicationId,

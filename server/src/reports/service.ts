@@ -1,7 +1,13 @@
 import type { Input, Output } from '@hitohi/core/contract/route';
 import type { WorkerApi } from '@hitohi/core/contract/worker';
 import { objectToCorrecting, objectToTimes, sameTimes } from '@hitohi/core/rules/report';
-import { judgedAt, objectToFinishing, objectToStep, type WorkDay } from '@hitohi/core/rules/steps';
+import {
+  judgedAt,
+  objectToFinishing,
+  objectToStep,
+  stateByTaps,
+  type WorkDay,
+} from '@hitohi/core/rules/steps';
 import { sortBy } from 'es-toolkit';
 import { lockApplication } from '../applications/locking';
 import type { ApplicationRecord } from '../applications/record';
@@ -19,10 +25,12 @@ import { toWorkReport } from './view';
 function dayAtTap(record: ApplicationRecord, at: string): WorkDay {
   const { status, report, steps, job } = record;
   const hadFinished = report !== null && at > (report.finishedAt ?? report.submittedAt);
+  const isAsRecorded = report === null && stateByTaps(steps) === 'none';
+  const stateBefore = isAsRecorded ? record.reportState : 'none';
   return {
     job,
     status: wasHired(record) ? 'hired' : status,
-    reportState: hadFinished ? 'completed' : 'none',
+    reportState: hadFinished ? 'completed' : stateBefore,
     steps: steps.filter((step) => step.at <= at),
   };
 }

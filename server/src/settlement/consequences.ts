@@ -35,8 +35,9 @@ const followCancellation: Effect = (record) => {
 function newsOfStatus(record: ApplicationRecord): news.News | undefined {
   const { job } = record;
   const ending = job.status === 'cancelled' ? news.postingCancelled : undefined;
+  const isImportedHistory = record.settledStatus === null && isCompleted(record);
   const byStatus: Partial<Record<ApplicationStatus, typeof news.hired>> = {
-    hired: isCompleted(record) ? undefined : news.hired,
+    hired: isImportedHistory ? undefined : news.hired,
     rejected: ending ?? news.notSelected,
     cancelled_by_agency: ending ?? news.hireCancelled,
   };
