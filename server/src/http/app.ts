@@ -13,14 +13,15 @@ interface AppOptions {
   trustProxy?: string[];
 }
 
-/** Many clients name JSON on every call, also on one that has nothing to send. */
-function acceptEmptyJson(app: FastifyInstance): void {
-  const parse = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => parse(request, body || '{}', done),
+/** Many clients name a type on every call, also on one that has nothing to send. */
+function acceptEmptyBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  const asText = { parseAs: 'string' } as const;
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', asText, (request, body, done) =>
+    parseJson(request, body || '{}', done),
   );
+  app.addContentTypeParser<string>('*', asText, (_, body, done) => done(null, body || {}));
 }
 
 /** Node closes only the connections that are idle at a stop, and would wait for the rest forever. */
@@ -42,7 +43,7 @@ export function createApp({ log, trustProxy = [] }: AppOptions): FastifyInstance
     return503OnClosing: false,
     frameworkErrors: answerFailure,
   });
-  acceptEmptyJson(app);
+  acceptEmptyBodies(app);
   app.setErrorHandler(answerFailure);
   app.setNotFoundHandler(answerNotFound);
   app.addHook('onResponse', (request, reply, done) => {

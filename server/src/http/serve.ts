@@ -9,7 +9,7 @@ import {
 import type { Language } from '@hitohi/core/enums';
 import { objection } from '@hitohi/core/rules/objection';
 import { languageOf } from '@hitohi/core/wording/phrase';
-import { isPlainObject } from 'es-toolkit';
+import { isPlainObject, omitBy } from 'es-toolkit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import { Refusal } from '../refusal';
@@ -53,7 +53,9 @@ export function languageOfRequest(request: FastifyRequest): Language {
 function inputOf<R extends Route>(route: R, request: FastifyRequest, language: Language): Input<R> {
   const body = request.body ?? {};
   if (sendsBody(route) && !isPlainObject(body)) throw new Refusal(400, NOT_AN_OBJECT);
-  const given = Object.assign({}, sendsBody(route) ? body : request.query, request.params);
+  // A query has no way to say null, so a blank parameter is one that was left out.
+  const query = omitBy(Object.assign({}, request.query), (value) => value === '');
+  const given = Object.assign({}, sendsBody(route) ? body : query, request.params);
   const checked = check<R['input']>(route.input, given, language);
   if (!checked.ok) throw new Refusal(400, INVALID_INPUT, { fields: checked.fields });
   return checked.value;
