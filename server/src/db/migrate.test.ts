@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { createConnection } from 'mysql2/promise';
-import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { createConnection, PromiseConnection } from 'mysql2/promise';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { createEmptyDatabase } from './__fixtures__/testDatabase';
 import { migrate } from './migrate';
 
@@ -51,13 +51,27 @@ it('names DATABASE_URL when it opens no database', async () => {
   await expect(migrate(url)).rejects.toThrow(/^DATABASE_URL does not work\./);
 });
 
-// Which refusal can be staged depends on the server, whose settings a test must not change.
-const [privileges, advice] = needsSuper
-  ? ['ALL', 'log_bin_trust_function_creators']
-  : ['SELECT, INSERT, UPDATE, DELETE, CREATE, ALTER, INDEX, REFERENCES', 'TRIGGER privilege'];
+/** For a test user who cannot make another: MySQL is made to raise its refusal of any trigger. */
+async function databaseRefusingTriggers(errno: number) {
+  const { query } = PromiseConnection.prototype;
+  const refusal = `SIGNAL SQLSTATE 'HY000' SET MYSQL_ERRNO = ${errno}`;
+  const spy = vi.spyOn(PromiseConnection.prototype, 'query');
+  spy.mockImplementation(function (statement, ...rest) {
+    return query.call(this, /^CREATE TRIGGER/.test(statement) ? refusal : statement, ...rest);
+  });
+  onTestFinished(() => spy.mockRestore());
+  return openEmptyDatabase();
+}
 
-it.runIf(mayMakeUsers)('stops a user who may not create triggers before any change', async () => {
-  const { url, query } = await databaseGranting(privileges);
+// Which refusal can be staged depends on the server, whose settings a test must not change.
+const [privileges, errno, advice] = needsSuper
+  ? ['ALL', 1419, 'log_bin_trust_function_creators']
+  : ['SELECT, INSERT, UPDATE, DELETE, CREATE, ALTER, INDEX, REFERENCES', 1142, 'TRIGGER privilege'];
+
+it('stops a user who may not create triggers before any change', async () => {
+  const { url, query } = await (mayMakeUsers
+    ? databaseGranting(privileges)
+    : databaseRefusingTriggers(errno));
   await expect(migrate(url)).rejects.toThrow(advice);
   expect(await query('SHOW TABLES')).toEqual([]);
 });
