@@ -6,9 +6,11 @@ import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { startTestServer } from './__fixtures__/testServer';
 import { prune } from './background/pruning';
 import { startDatabaseProxy } from './db/__fixtures__/proxy';
+import { insertJob } from './db/__fixtures__/rows';
 import { idempotencyKeys } from './db/schema/idempotencyKeys';
 import { outbox } from './db/schema/outbox';
 import { rateLimits, signInChallenges, workerSessions } from './db/schema/signIn';
+import { expectSoundBooks } from './faults/__fixtures__/books';
 
 const METRICS_TOKEN = randomUUID();
 const server = await startTestServer({ environment: { METRICS_TOKEN } });
@@ -49,11 +51,21 @@ describe('a request that is wrong as a whole', () => {
   });
 });
 
-it('takes a call that names JSON and sends nothing', async () => {
-  const { token } = await server.signIn();
-  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
-  const answer = await app.inject({ method: 'POST', url: '/auth/sign-out', headers });
-  expect(answer.statusCode).toBe(200);
+it.each(['application/json', 'application/x-www-form-urlencoded', 'text/plain'])(
+  'takes a call that names %s and sends nothing',
+  async (type) => {
+    const { token } = await server.signIn();
+    const headers = { authorization: `Bearer ${token}`, 'content-type': type };
+    const answer = await fetch(`${server.url}/auth/sign-out`, { method: 'POST', headers });
+    expect(answer.status).toBe(200);
+  },
+);
+
+it('takes a blank query parameter as one that was left out', async () => {
+  const headers = { authorization: `Bearer ${(await server.signIn()).token}` };
+  for (const url of ['/jobs?lat=35&lng=139&radius=&from=&to=&q=', '/applications?from&to']) {
+    expect((await app.inject({ url, headers })).statusCode).toBe(200);
+  }
 });
 
 it('logs no position, token or query parameter, even when a query fails', async () => {
@@ -110,15 +122,20 @@ it.each(['cut', 'freeze'] as const)(
     };
     expect(await crowd()).toEqual([200]);
 
+    const { id } = await insertJob(db, { workDate: '2027-01-09' });
+    const apply = () => call(workerApi.applyToJob, { id, confirmed: true }, { idempotencyKey: id });
+
     proxy[fault]();
     expect((await behind.app.inject('/calendar/unknown.ics')).statusCode).toBe(503);
     await expect.poll(() => statusOf(call(workerApi.health, {}))).toBe(503);
-    expect(await crowd()).toEqual([503]);
+    expect([...(await crowd()), await statusOf(apply())]).toEqual([503, 503]);
 
     proxy.restore();
     await expect.poll(() => statusOf(call(workerApi.health, {}))).toBe(200);
     await expect.poll(() => statusOf(call(workerApi.getProfile, {}))).toBe(200);
     expect(await crowd()).toEqual([200]);
+    await apply();
+    await expectSoundBooks(db, [['applications', { job_id: id }]]);
   },
 );
 

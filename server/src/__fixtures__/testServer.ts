@@ -68,7 +68,6 @@ export interface TestServer extends RunningServer {
   mailbox: Inbox<Mail>;
   gateway: Inbox<Sms>;
   relay: Inbox<Push>;
-  /** Registers a worker and opens a session for them, with no code. */
   signIn: (fields?: Partial<NewWorker>) => Promise<SignedIn>;
   /** One more server on the same database, clock and inboxes. */
   startAnother: (options?: ServerOptions) => Promise<RunningServer>;
@@ -93,6 +92,18 @@ export function callerAt(origin: string, token?: string, language: Language = 'e
     },
     () => language,
   );
+}
+
+/** Registers a worker and opens a session for them, with no code. */
+export async function signInWorker(
+  { url, store }: Pick<RunningServer, 'url' | 'store'>,
+  fields?: Partial<NewWorker>,
+): Promise<SignedIn> {
+  const unit = store.read();
+  const { id } = await insertWorker(unit.db, fields);
+  const worker = found(await unit.workers.find(id));
+  const token = await openSession(unit, worker);
+  return { worker, token, call: callerAt(url, token) };
 }
 
 function createTestClock(start: Moment): TestClock {
@@ -152,14 +163,7 @@ export async function startTestServer(
     throw error;
   });
 
-  async function signIn(fields?: Partial<NewWorker>): Promise<SignedIn> {
-    const { id } = await insertWorker(db, fields);
-    const unit = first.store.read();
-    const worker = found(await unit.workers.find(id));
-    const token = await openSession(unit, worker);
-    return { worker, token, call: first.caller(token) };
-  }
-
+  const signIn: TestServer['signIn'] = (fields) => signInWorker(first, fields);
   const inboxes = { mailbox, gateway, relay };
   return { ...first, ...inboxes, db, databaseUrl: database.url, clock, signIn, startAnother, stop };
 }

@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { consoleApi } from '@hitohi/core/contract/console';
 import { workerApi } from '@hitohi/core/contract/worker';
 import { japanInstant } from '@hitohi/core/time/japan';
 import { and, eq, gt, isNull, lte } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '../__fixtures__/testServer';
+import { signInCoordinator } from '../console/__fixtures__/coordinator';
+import { insertJob } from '../db/__fixtures__/rows';
 import { notices } from '../db/schema/notices';
 import { outbox } from '../db/schema/outbox';
 import { signInChallenges } from '../db/schema/signIn';
+import { expectSoundBooks } from '../faults/__fixtures__/books';
 import { codeIn } from './__fixtures__/inbox';
 import { UNKNOWN_DOMAIN } from './__fixtures__/mailbox';
 import { TOKEN_FATES } from './__fixtures__/pushRelay';
@@ -190,6 +194,33 @@ describe('mail', () => {
     expect(await db.$count(outbox)).toBe(0);
   });
 });
+
+it.each(['refusing', 'silent'])(
+  'hires while every sender is %s, and tells of it later',
+  async (condition) => {
+    const inboxes = [mailbox, gateway, relay];
+    const { call: desk } = await signInCoordinator(server);
+    const { id } = await insertJob(db, { workDate: '2027-06-01' });
+    const phone = condition === 'silent' ? '+819044440003' : '+819044440004';
+    const hires = [await withPhone(), await server.signIn({ phone })];
+    const turnedAway = inboxes.map((inbox) => inbox.turnedAway() + 1);
+    for (const inbox of inboxes) inbox.setCondition(condition);
+
+    for (const { worker } of hires)
+      await desk(consoleApi.assignWorker, { id, workerId: worker.id });
+    await server.caller()(workerApi.requestCode, { identifier: phone });
+    await expect.poll(() => inboxes.map((inbox) => inbox.turnedAway())).toEqual(turnedAway);
+    for (const inbox of inboxes) inbox.setCondition('working');
+    await failedOnce(3);
+    await after({ minutes: 1 });
+
+    expect(inboxes.map(({ received }) => received.length)).toEqual([1, 1, 1]);
+    await expectSoundBooks(
+      db,
+      hires.map(() => ['applications', { job_id: id, status: 'hired' }]),
+    );
+  },
+);
 
 describe('a sign-in code', () => {
   const ask = (identifier: string) => server.caller()(workerApi.requestCode, { identifier });
