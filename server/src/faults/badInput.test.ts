@@ -1,6 +1,7 @@
 import { encodeCall } from '@hitohi/core/client/call';
 import { check } from '@hitohi/core/contract/check';
 import { consoleApi } from '@hitohi/core/contract/console';
+import { UPLOAD_TYPE } from '@hitohi/core/contract/console/sheets';
 import { CLOSE_BAD_MESSAGE, Watch } from '@hitohi/core/contract/live';
 import { RefusalBody } from '@hitohi/core/contract/refusal';
 import { sendsBody } from '@hitohi/core/contract/route';
@@ -23,7 +24,7 @@ afterAll(server.stop);
 afterEach(() => server.db.delete(agencySettings));
 
 /** Of the values that pass a field's checks. Raising these makes a slow and thorough run. */
-const DRAWS_A_FIELD = { read: 12, write: 1 };
+const DRAWS_A_FIELD = { cheap: 12, costly: 1 };
 const CLOSE_TOO_LARGE = 1009;
 
 const BAD_BODIES = [
@@ -36,6 +37,12 @@ const BAD_BODIES = [
   ['multipart/form-data', Buffer.from([0xff, 0xfe, 0])],
   ['not a type', '{}'],
 ];
+
+const UPLOAD = [UPLOAD_TYPE, 'siteName,lat,lng\nHall,35.68,139.76'];
+const isUpload = ({ path }) => path === consoleApi.importSheet.path;
+/** An upload's body is its file, so its fields travel as a read's do. */
+const asEncoded = (route) => (isUpload(route) ? { ...route, method: 'GET' } : route);
+const isCheap = ({ method, path }) => method === 'GET' && !path.includes('/exports/');
 
 const routes = [
   [workerApi, WORKER_CALLS],
@@ -50,15 +57,19 @@ async function prepare(route) {
   const input = (await route.makeInput?.({ ...signedIn, server, desk: atDesk.call })) ?? {};
   const headers = { ...atDesk.headers, Authorization: `Bearer ${signedIn.token}` };
 
-  async function send(spoiled = {}, [type, bytes] = ['application/json']) {
-    const { url, body } = encodeCall(route, { ...input, ...spoiled });
+  async function send(spoiled = {}, badBody?) {
+    const { url, body } = encodeCall(asEncoded(route), { ...input, ...spoiled });
+    const [type, bytes] =
+      badBody ?? (isUpload(route) ? UPLOAD : ['application/json', JSON.stringify(body)]);
     const response = await fetch(server.url + url, {
       method: route.method,
       headers: { ...headers, 'Content-Type': type },
-      body: bytes ?? JSON.stringify(body),
+      body: bytes,
     });
     const { status, ok } = response;
-    return { status, ok, answer: await (ok ? response.body.cancel() : response.json()) };
+    if (!ok) return { status, ok, answer: await response.json() };
+    await (route.path === consoleApi.watchChanges.path ? response.body.cancel() : response.text());
+    return { status, ok };
   }
   return { input, send };
 }
@@ -75,7 +86,7 @@ function isClear({ status, ok, answer }) {
  */
 function spoil(route, input, field: string) {
   const fitsAddress = (value) => value?.toString !== 1 && /^\P{Surrogate}{0,600}$/u.test(value);
-  const isInBody = sendsBody(route) && !route.path.includes(`:${field}`);
+  const isInBody = sendsBody(asEncoded(route)) && !route.path.includes(`:${field}`);
   const candidates = oddValuesFor(input[field]).map((value, place) => ({ value, place }));
   const [passing, refused] = partition(
     candidates.filter(({ value }) => isInBody || fitsAddress(value)),
@@ -86,7 +97,7 @@ function spoil(route, input, field: string) {
     pick(refused),
     passing[0],
     maxBy(passing, ({ value }) => JSON.stringify([value]).length),
-    ...range(DRAWS_A_FIELD[route.method === 'GET' ? 'read' : 'write']).map(() => pick(passing)),
+    ...range(DRAWS_A_FIELD[isCheap(route) ? 'cheap' : 'costly']).map(() => pick(passing)),
   ];
   return uniq(chosen.flatMap((one) => one?.place ?? []));
 }

@@ -23,7 +23,11 @@ CREATE TABLE `applications` (
 	`hired_wage` int,
 	`due_at` datetime(3),
 	`shift_start` datetime(3),
-	CONSTRAINT `applications_id` PRIMARY KEY(`id`)
+	CONSTRAINT `applications_id` PRIMARY KEY(`id`),
+	CONSTRAINT `applications_status_valid` CHECK(`applications`.`status` <> ''),
+	CONSTRAINT `applications_report_state_valid` CHECK(`applications`.`report_state` <> ''),
+	CONSTRAINT `applications_created_at_valid` CHECK(month(`applications`.`created_at`) * dayofmonth(`applications`.`created_at`) > 0),
+	CONSTRAINT `applications_decided_at_valid` CHECK(month(`applications`.`decided_at`) * dayofmonth(`applications`.`decided_at`) > 0)
 );
 --> statement-breakpoint
 CREATE TABLE `audit_log` (
@@ -151,7 +155,10 @@ CREATE TABLE `job_postings` (
 	`created_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
 	`updated_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
 	CONSTRAINT `job_postings_id` PRIMARY KEY(`id`),
-	CONSTRAINT `job_postings_code` UNIQUE(`code`)
+	CONSTRAINT `job_postings_code` UNIQUE(`code`),
+	CONSTRAINT `job_postings_status_valid` CHECK(`job_postings`.`status` <> ''),
+	CONSTRAINT `job_postings_created_at_valid` CHECK(month(`job_postings`.`created_at`) * dayofmonth(`job_postings`.`created_at`) > 0),
+	CONSTRAINT `job_postings_updated_at_valid` CHECK(month(`job_postings`.`updated_at`) * dayofmonth(`job_postings`.`updated_at`) > 0)
 );
 --> statement-breakpoint
 CREATE TABLE `notices` (
@@ -164,7 +171,8 @@ CREATE TABLE `notices` (
 	`read_at` datetime(3),
 	`created_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
 	`queued_at` datetime(3),
-	CONSTRAINT `notices_id` PRIMARY KEY(`id`)
+	CONSTRAINT `notices_id` PRIMARY KEY(`id`),
+	CONSTRAINT `notices_created_at_valid` CHECK(month(`notices`.`created_at`) * dayofmonth(`notices`.`created_at`) > 0)
 );
 --> statement-breakpoint
 CREATE TABLE `outbox` (
@@ -188,7 +196,10 @@ CREATE TABLE `pay_requests` (
 	`created_at` datetime(3) NOT NULL DEFAULT (utc_timestamp(3)),
 	`paid_at` datetime(3),
 	`settled_status` enum('requested','approved','paid','refused') NOT NULL DEFAULT 'requested',
-	CONSTRAINT `pay_requests_id` PRIMARY KEY(`id`)
+	CONSTRAINT `pay_requests_id` PRIMARY KEY(`id`),
+	CONSTRAINT `pay_requests_status_valid` CHECK(`pay_requests`.`status` <> ''),
+	CONSTRAINT `pay_requests_week_start_valid` CHECK(month(`pay_requests`.`week_start`) * dayofmonth(`pay_requests`.`week_start`) > 0),
+	CONSTRAINT `pay_requests_created_at_valid` CHECK(month(`pay_requests`.`created_at`) * dayofmonth(`pay_requests`.`created_at`) > 0)
 );
 --> statement-breakpoint
 CREATE TABLE `report_steps` (
@@ -236,7 +247,13 @@ CREATE TABLE `work_reports` (
 	`approved_break_minutes` int,
 	`amendment_reason` varchar(500),
 	CONSTRAINT `work_reports_id` PRIMARY KEY(`id`),
-	CONSTRAINT `work_reports_application` UNIQUE(`application_id`)
+	CONSTRAINT `work_reports_application` UNIQUE(`application_id`),
+	CONSTRAINT `work_reports_arrived_at_valid` CHECK(month(`work_reports`.`arrived_at`) * dayofmonth(`work_reports`.`arrived_at`) > 0),
+	CONSTRAINT `work_reports_break_start_valid` CHECK(month(`work_reports`.`break_start`) * dayofmonth(`work_reports`.`break_start`) > 0),
+	CONSTRAINT `work_reports_break_end_valid` CHECK(month(`work_reports`.`break_end`) * dayofmonth(`work_reports`.`break_end`) > 0),
+	CONSTRAINT `work_reports_actual_start_valid` CHECK(month(`work_reports`.`actual_start`) * dayofmonth(`work_reports`.`actual_start`) > 0),
+	CONSTRAINT `work_reports_actual_end_valid` CHECK(month(`work_reports`.`actual_end`) * dayofmonth(`work_reports`.`actual_end`) > 0),
+	CONSTRAINT `work_reports_submitted_at_valid` CHECK(month(`work_reports`.`submitted_at`) * dayofmonth(`work_reports`.`submitted_at`) > 0)
 );
 --> statement-breakpoint
 CREATE TABLE `rate_limits` (
@@ -304,7 +321,10 @@ CREATE TABLE `workers` (
 	CONSTRAINT `workers_registration_number` UNIQUE(`registration_number`),
 	CONSTRAINT `workers_email` UNIQUE(`email`),
 	CONSTRAINT `workers_phone` UNIQUE(`phone`),
-	CONSTRAINT `workers_push_token` UNIQUE(`push_token`)
+	CONSTRAINT `workers_push_token` UNIQUE(`push_token`),
+	CONSTRAINT `workers_language_valid` CHECK(`workers`.`language` <> ''),
+	CONSTRAINT `workers_birth_date_valid` CHECK(month(`workers`.`birth_date`) * dayofmonth(`workers`.`birth_date`) > 0),
+	CONSTRAINT `workers_created_at_valid` CHECK(month(`workers`.`created_at`) * dayofmonth(`workers`.`created_at`) > 0)
 );
 --> statement-breakpoint
 ALTER TABLE `applications` ADD CONSTRAINT `applications_worker_id_workers_id_fk` FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint

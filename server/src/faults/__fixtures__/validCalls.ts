@@ -11,6 +11,7 @@ import { signInCoordinator } from '../../console/__fixtures__/coordinator';
 import {
   insertApplication,
   insertJob,
+  insertWorker,
   jobFields,
   type NewJob,
   TOKYO_STATION,
@@ -28,7 +29,7 @@ export interface Stage extends SignedIn {
 type ValidCalls<Api extends Record<string, Route>> = {
   [Name in keyof Api]?: (stage: Stage) => RawInput<Api[Name]> | Promise<RawInput<Api[Name]>>;
 };
-type Make = (stage: Stage) => Promise<{ id: string }>;
+type Make<More = unknown> = (stage: Stage) => Promise<{ id: string } & More>;
 
 const TOMORROW = { workDate: '2027-01-09' };
 /** The clock stands at 08:00. */
@@ -44,7 +45,7 @@ const newSite = (): RawInput<ConsoleApi['addSite']> => ({
   position: '35.68, 139.76',
 });
 
-function plus<More>(make: Make, more: More): (stage: Stage) => Promise<{ id: string } & More> {
+function plus<Made, More>(make: Make<Made>, more: More): Make<Made & More> {
   return async (stage) => ({ ...(await make(stage)), ...more });
 }
 
@@ -60,10 +61,7 @@ function job(fields: Partial<NewJob> = {}): Make {
   });
 }
 
-function application(
-  status: ApplicationStatus,
-  fields?: Partial<NewJob>,
-): (stage: Stage) => Promise<{ id: string; jobId: string }> {
+function application(status: ApplicationStatus, fields?: Partial<NewJob>): Make<{ jobId: string }> {
   return ({ server, worker: { id: workerId } }) =>
     server.store.write(async (unit) => {
       const { id: jobId } = await insertJob(unit.db, { ...TOMORROW, ...fields });
@@ -81,6 +79,12 @@ const reported: Make = async (stage) => {
   const { id } = await atWork(stage);
   await stage.call(workerApi.submitReport, { id, ...WORKED });
   return { id };
+};
+
+const timesheet: Make<{ version: string }> = async (stage) => {
+  const { id, version } = (await stage.desk(consoleApi.getTimesheet, await reported(stage)))
+    .timesheet;
+  return { id, version };
 };
 
 function payRequest(status: PayStatus): Make {
@@ -152,6 +156,13 @@ export const CONSOLE_CALLS: ValidCalls<ConsoleApi> = {
     const ask = (): Promise<unknown> => stage.desk(consoleApi.requestCode, { email });
     return { email, code: await mailedCode(stage, email, ask) };
   },
+  flagNoShow: atWork,
+  undoNoShow: atWork,
+  async replaceHire(stage) {
+    const { id, jobId } = await atWork(stage);
+    const { id: workerId } = await insertWorker(stage.server.db);
+    return { id, standbyId: (await insertApplication(stage.server.db, { workerId, jobId })).id };
+  },
   getPosting: staffedJob,
   createPosting: () => jobFields(TOMORROW),
   previewEdit: edit,
@@ -164,6 +175,8 @@ export const CONSOLE_CALLS: ValidCalls<ConsoleApi> = {
   getSite: site,
   addSite: newSite,
   editSite: site,
+  previewRepinning: site,
+  repinPostings: site,
   removeSite: site,
   listApplicants: job(),
   hire: inBulk(applicant),
@@ -172,6 +185,17 @@ export const CONSOLE_CALLS: ValidCalls<ConsoleApi> = {
   hireOne: applicant,
   rejectRest: job({ status: 'closed' }),
   assignWorker: async (stage) => ({ ...(await job()(stage)), workerId: stage.worker.id }),
+  getTimesheet: reported,
+  async approveReports(stage) {
+    const { id, version } = await timesheet(stage);
+    return { ids: [id], versions: [version] };
+  },
+  enterTimes: plus(timesheet, {
+    actualStart: '5:00',
+    actualEnd: '7:30',
+    breakMinutes: 0,
+    ...REASON,
+  }),
   approvePay: inBulk(payRequest('requested')),
   refusePay: inBulk(payRequest('requested')),
   markPaid: inBulk(payRequest('approved')),
@@ -192,4 +216,12 @@ export const CONSOLE_CALLS: ValidCalls<ConsoleApi> = {
   addCoordinator: () => ({ name: 'Ueda Rin', email: newAddress(), role: 'coordinator' }),
   removeCoordinator: async ({ server }) => (await signInCoordinator(server)).coordinator,
   updateSettings: () => ({ minimumWage: 1226 }),
+  importSheet: () => ({ kind: 'sites', fileName: 'sites.csv' }),
+  downloadTemplate: () => ({ kind: 'sites', format: 'csv' }),
+  exportWorkers: () => ({ format: 'csv' }),
+  exportSites: () => ({ format: 'xlsx' }),
+  exportPostings: () => ({ format: 'xlsx', ...JANUARY }),
+  exportPayRequests: () => ({ format: 'csv', status: 'requested' }),
+  exportPayroll: () => ({ format: 'csv', ...JANUARY }),
+  countPayrollShifts: () => JANUARY,
 };
