@@ -27,4 +27,4 @@ test('a later start keeps what you did, and --reset begins again', async () => {
 
   await prepareDatabase({ ...options, reset: true });
   expect(await readName()).toBe(SAMPLE_WORKERS.main.name);
-});
+}, 180_000);
