@@ -1,3 +1,4 @@
+import type { JobPosting } from '@hitohi/core/entities/job';
 import { MAX_RESULTS } from '@hitohi/core/rules/search';
 import { formatYen } from '@hitohi/core/wording/format';
 import { inEachLanguage, type Phrase } from '@hitohi/core/wording/phrase';
@@ -19,11 +20,20 @@ function headline(count: number): Phrase {
   };
 }
 
+/** One posting is named to thousands of workers, and its dates are slow to word. */
+const worded = new WeakMap<JobPosting, Phrase>();
+
+function lineFor(job: JobPosting): Phrase {
+  const known = worded.get(job);
+  if (known) return known;
+  const [shift, wage] = [nameShift(job), formatYen(job.hourlyWage)];
+  const line = { en: `${shift.en}, ${wage} an hour`, ja: `${shift.ja}時給${wage}` };
+  worded.set(job, line);
+  return line;
+}
+
 export function alertNotice({ workerId, named, count }: Match): Addressed {
-  const lines = named.map((job) => {
-    const [shift, wage] = [nameShift(job), formatYen(job.hourlyWage)];
-    return { en: `${shift.en}, ${wage} an hour`, ja: `${shift.ja}時給${wage}` };
-  });
+  const lines = named.map(lineFor);
   return {
     type: 'job_alert',
     workerId,
