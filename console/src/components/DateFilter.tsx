@@ -1,5 +1,6 @@
 import { isRealDate } from '@hitohi/core/time/dates';
 import { formatDate } from '@hitohi/core/wording/format';
+import { clsx } from 'clsx';
 import { CalendarDays, X } from 'lucide-react';
 import { type ReactElement, useRef } from 'react';
 import { useLanguage } from '../i18n/language';
@@ -8,24 +9,27 @@ import { wording } from '../i18n/wording';
 const useWords = wording('dateFilter', {
   choose: { en: 'Show one date', ja: '日付で絞り込む' },
   clear: { en: 'Show every date', ja: '日付の絞り込みを解除' },
+  toToday: { en: 'Back to today', ja: '今日に戻る' },
 });
 
 const BUTTON =
   'flex min-w-9 items-center justify-center gap-1.5 rounded-control px-2.5 hover:text-accent pointer-coarse:min-w-11';
 
 interface DateFilterProps {
-  /** Empty for every date. */
+  /** Empty for every date, or for today on a page that gives `today`. */
   value: string;
+  today?: string;
   onChange: (date: string) => void;
 }
 
 /** A small button that opens the browser's own calendar. */
-export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
+export function DateFilter({ value, today, onChange }: DateFilterProps): ReactElement {
   const t = useWords();
   const language = useLanguage();
   const input = useRef<HTMLInputElement>(null);
+  const shown = value || (today ?? '');
   return (
-    <span className="control relative flex shrink-0 p-0">
+    <span className={clsx('control relative flex shrink-0 p-0', shown && 'font-bold text-accent')}>
       <button
         type="button"
         title={t('choose')}
@@ -33,10 +37,15 @@ export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
         onClick={() => input.current?.showPicker()}
       >
         <CalendarDays className="size-4" />
-        {isRealDate(value) && formatDate(value, language)}
+        {isRealDate(shown) && formatDate(shown, language)}
       </button>
       {value && (
-        <button type="button" title={t('clear')} className={BUTTON} onClick={() => onChange('')}>
+        <button
+          type="button"
+          title={t(today ? 'toToday' : 'clear')}
+          className={BUTTON}
+          onClick={() => onChange('')}
+        >
           <X className="size-4" />
         </button>
       )}
@@ -45,7 +54,7 @@ export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
         type="date"
         tabIndex={-1}
         aria-hidden
-        value={value}
+        value={shown}
         onChange={({ target }) => onChange(target.value)}
         className="pointer-events-none absolute inset-0 w-full opacity-0"
       />

@@ -16,7 +16,7 @@ interface FigureProps {
 export function Figure({ label, value, alarming = false }: FigureProps): ReactElement {
   return (
     <div className="flex flex-col-reverse justify-end rounded-card border bg-surface p-3">
-      <dt className="text-caption text-muted">{label}</dt>
+      <dt className="text-caption text-muted [word-break:auto-phrase]">{label}</dt>
       <dd className={clsx('text-title font-bold sm:text-figure', alarming && 'text-danger')}>
         {value}
       </dd>

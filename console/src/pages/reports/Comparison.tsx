@@ -51,14 +51,14 @@ export function Comparison({ sheet }: { sheet: Timesheet }): ReactElement {
       role="group"
       aria-label={t('title')}
       tabIndex={0}
-      className="overflow-x-auto rounded-card border bg-surface px-3"
+      className="overflow-x-auto rounded-card border bg-surface px-2 sm:px-3"
     >
-      <table className="w-full whitespace-nowrap sm:table-fixed">
+      <table className="w-full break-keep max-sm:text-caption sm:table-fixed">
         <thead>
           <tr>
-            <td className="w-20" />
+            <td className="sm:w-20" />
             {sides.map(({ heading }) => (
-              <th key={heading} scope="col" className="p-2 text-start text-caption">
+              <th key={heading} scope="col" className="px-1 py-2 sm:px-2 text-start text-caption">
                 {heading}
               </th>
             ))}
@@ -73,7 +73,7 @@ export function Comparison({ sheet }: { sheet: Timesheet }): ReactElement {
               {sides.map((side) => (
                 <td
                   key={side.heading}
-                  className="px-2 py-1.5 empty:text-muted empty:before:content-['—']"
+                  className="px-1 py-1.5 sm:px-2 empty:text-muted empty:before:content-['—']"
                 >
                   {side[line]}
                 </td>

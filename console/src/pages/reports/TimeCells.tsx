@@ -9,18 +9,21 @@ import { TwoLines } from '../../components/Table';
 import { useLanguage } from '../../i18n/language';
 import { useWords } from './wording';
 
+type TapTime = Pick<Tap, 'at' | 'trueAt'>;
+
 /** A break that was never ended runs to the reported end, and without a report it has no length. */
 export function tappedTimes({ taps, report }: Timesheet): {
-  arrival: Tap | undefined;
+  arrival: TapTime | null;
   breakMinutes: number;
 } {
+  const fromAnotherTool = report?.arrivedAt ? { at: report.arrivedAt, trueAt: null } : null;
   return {
-    arrival: taps.find(({ step }) => step === 'arrived'),
+    arrival: taps.find(({ step }) => step === 'arrived') ?? fromAnotherTool,
     breakMinutes: tappedBreakMinutes(taps, new Date(report?.actualEnd ?? 0)),
   };
 }
 
-export function TrueTime({ tap }: { tap: Tap }): ReactNode {
+export function TrueTime({ tap }: { tap: TapTime }): ReactNode {
   const t = useWords();
   return (
     tap.trueAt && (
@@ -31,10 +34,14 @@ export function TrueTime({ tap }: { tap: Tap }): ReactNode {
   );
 }
 
-export function ScheduledCell({ job }: Pick<Timesheet, 'job'>): ReactElement {
+function Break({ minutes }: { minutes: number }): string {
   const t = useWords();
+  return minutes > 0 ? t('breakOf', { minutes }) : t('noBreak');
+}
+
+export function ScheduledCell({ job }: Pick<Timesheet, 'job'>): ReactElement {
   return (
-    <TwoLines caption={t('breakOf', { minutes: job.breakMinutes })}>
+    <TwoLines caption={<Break minutes={job.breakMinutes} />}>
       {formatHours(job, useLanguage())}
     </TwoLines>
   );
@@ -45,7 +52,7 @@ export function TappedCell({ sheet }: { sheet: Timesheet }): ReactElement {
   const { arrival, breakMinutes: minutes } = tappedTimes(sheet);
   if (!arrival) return <span className="text-muted">{t('noTaps')}</span>;
   return (
-    <TwoLines caption={minutes > 0 && t('breakOf', { minutes })}>
+    <TwoLines caption={minutes > 0 && <Break minutes={minutes} />}>
       {t('arrivedAt', { time: japanTime(arrival.at) })}
       <TrueTime tap={arrival} />
     </TwoLines>
@@ -53,11 +60,10 @@ export function TappedCell({ sheet }: { sheet: Timesheet }): ReactElement {
 }
 
 export function WorkedCell({ times }: { times: WorkedTimes | null }): ReactNode {
-  const t = useWords();
   const language = useLanguage();
   return (
     times && (
-      <TwoLines caption={t('breakOf', { minutes: times.breakMinutes })}>
+      <TwoLines caption={<Break minutes={times.breakMinutes} />}>
         <b>{formatWorkedHours(times, language)}</b>
       </TwoLines>
     )

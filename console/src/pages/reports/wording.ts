@@ -39,6 +39,7 @@ export const useWords = wording('reports', {
   tapped: { en: 'Tapped', ja: '打刻' },
   reported: { en: 'Reported', ja: '報告' },
   flags: { en: 'Flags', ja: '確認事項' },
+  noBreak: { en: 'no break', ja: '休憩なし' },
   breakOf: { en: 'break {{minutes}} min', ja: '休憩{{minutes}}分' },
   arrivedAt: { en: 'Arrived {{time}}', ja: '{{time}} 到着' },
   trueTime: { en: 'really {{time}}', ja: '実際は{{time}}' },

@@ -4,6 +4,7 @@ import type { ToneName } from '@hitohi/core/theme';
 import { japanTime } from '@hitohi/core/time/japan';
 import { formatDuration } from '@hitohi/core/wording/format';
 import type { ReactElement } from 'react';
+import { Link } from 'react-router';
 import { Badge } from '../../components/Badge';
 import { useLanguage } from '../../i18n/language';
 import { BadgeRow } from '../reports/Flags';
@@ -43,9 +44,13 @@ export function AttendanceBadges({ row }: { row: BoardRow }): ReactElement {
       <Badge tone={tone}>{detailed && detail ? t(detailed, { detail }) : t(state)}</Badge>
       {row.noShow && state !== 'no_show' && <Badge tone="red">{reports('flaggedNoShow')}</Badge>}
       {changes.length > 0 && (
-        <span title={changes.join('\n')} className="flex">
+        <Link
+          to={`/postings/${encodeURIComponent(row.job.id)}?tab=terms`}
+          title={changes.join('\n')}
+          className="flex rounded-badge *:hover:underline"
+        >
           <Badge tone="orange">{t('unacknowledged')}</Badge>
-        </span>
+        </Link>
       )}
       {row.wrongClock && <Badge tone="slate">{reports('wrong_clock')}</Badge>}
     </BadgeRow>

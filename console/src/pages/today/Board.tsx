@@ -36,12 +36,14 @@ export function Board({ date, rows }: { date: string; rows: BoardRow[] }): React
       heading: common('job'),
       wraps: true,
       cell: ({ job }) => (
-        <Link
-          to={`/postings/${encodeURIComponent(job.id)}`}
-          className="rounded-badge hover:underline"
-        >
-          {job.title} · {job.siteName}
-        </Link>
+        <TwoLines caption={job.siteName}>
+          <Link
+            to={`/postings/${encodeURIComponent(job.id)}`}
+            className="rounded-badge hover:underline"
+          >
+            {job.title}
+          </Link>
+        </TwoLines>
       ),
     },
     {

@@ -32,7 +32,7 @@ function Standby({ candidate, isChosen, onChoose }: StandbyProps): ReactElement 
         <input
           type="radio"
           name="standby"
-          className="size-4 shrink-0"
+          className="z-1 size-4 shrink-0"
           disabled={problem !== undefined}
           checked={isChosen}
           onChange={onChoose}

@@ -39,7 +39,8 @@ export function TodayPage(): ReactElement {
   }, []);
 
   const [openedOn] = useState(() => japanDate(new Date()));
-  const shown = date || (figures?.isToday ? figures.date : openedOn);
+  const today = figures?.isToday ? figures.date : openedOn;
+  const shown = date || today;
   const isToday = !date || figures?.isToday === true;
   const day = formatDate(shown, language);
   const groups = BOARD_GROUPS.map((value) => ({ value, label: t(value) }));
@@ -47,7 +48,7 @@ export function TodayPage(): ReactElement {
     <>
       <SearchBox label={reports('search')} value={q} onChange={setQ} />
       <Select aria-label={t('show')} options={groups} value={group} onChange={setGroup} />
-      <DateFilter value={date} onChange={setDate} />
+      <DateFilter value={date} today={today} onChange={setDate} />
     </>
   );
 
