@@ -4,18 +4,22 @@ import { dayMarkOf } from '@hitohi/core/rules/calendar';
 import { type Schedule, shiftSpan } from '@hitohi/core/rules/shift';
 import { plusDays, weekOf } from '@hitohi/core/time/dates';
 import { japanDate, japanInstant, japanTime } from '@hitohi/core/time/japan';
+import { acknowledgeChanges } from '@hitohi/server/applications/service';
 import { toWorkDay } from '@hitohi/server/applications/view';
 import type { WorkerRow } from '@hitohi/server/db/schema/workers';
+import { settleJob } from '@hitohi/server/settlement/service';
 import { addMinutes } from 'date-fns/addMinutes';
 import { min } from 'date-fns/min';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
+import { compact } from 'es-toolkit';
 import { listApplications } from '../memory/repositories';
 import { roll } from './dice';
+import { ON_TIME, TEAMS } from './habits';
 import { type Draft, draftPosting, scheduleOn, workTitled } from './postings';
 import { act, apply, decide, type Stage } from './stage';
-import { ON_TIME, workShift } from './workdays';
-import { CREW, LEADS, STUDENT } from './workers';
+import { workShift } from './workdays';
+import { LEADS, STUDENT } from './workers';
 
 /** Minutes from the next quarter of an hour. */
 function around(now: Date, from: number, to: number): Schedule {
@@ -91,19 +95,28 @@ async function fillCalendar(stage: Stage, lead: WorkerRow): Promise<void> {
   if (!has('applied', 1)) await add('Coffee tasting stand', 5, 'pending');
 }
 
-/** Two teams at work and two people on standby, for the console's Today board. */
+/** A raise of which everyone has taken note, but for the first to be hired. */
+async function raiseWage(stage: Stage, { id: jobId, hourlyWage }: Draft): Promise<void> {
+  await act(stage, subMinutes(stage.now, 40), async (unit) => {
+    await unit.jobs.update(jobId, { hourlyWage: hourlyWage + 100 });
+    await settleJob(unit, jobId);
+    for (const { id, workerId } of (await unit.applications.list({ jobId })).slice(1)) {
+      await acknowledgeChanges(unit, workerId, { id });
+    }
+  });
+}
+
 async function callCrew(stage: Stage): Promise<void> {
-  const teams = [
-    { title: 'Seminar set-up', when: around(stage.now, -30, 240), members: CREW.slice(0, 7) },
-    { title: 'Picking and packing', when: around(stage.now, -255, 225), members: CREW.slice(7) },
-  ];
-  for (const { title, when, members } of teams) {
+  for (const { title, from, to, cast, members } of TEAMS) {
     const [first] = members;
     if (!first) continue;
-    const job = { ...jobFor(stage, first, title, when), slotsTotal: Math.min(5, members.length) };
-    for (const [index, member] of members.entries()) {
-      await book(stage, member, job, index < job.slotsTotal ? 'hired' : 'pending');
-    }
+    const slotsTotal = compact(cast).length;
+    const job = { ...jobFor(stage, first, title, around(stage.now, from, to)), slotsTotal };
+    if (stage.tables.find('jobs', job.id)) continue;
+    // Those on standby apply first, since a full posting takes no applications.
+    for (const member of members.slice(slotsTotal)) await book(stage, member, job, 'pending');
+    for (const member of members.slice(0, slotsTotal)) await book(stage, member, job);
+    if (from > 0 && stage.tables.find('jobs', job.id)) await raiseWage(stage, job);
   }
 }
 

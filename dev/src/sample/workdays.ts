@@ -1,7 +1,6 @@
 /** The sample workers turn up, tap and report, and their coordinator approves. */
 import type { StepKind } from '@hitohi/core/enums';
 import { meetingInstant, shiftSpan } from '@hitohi/core/rules/shift';
-import type { Phrase } from '@hitohi/core/wording/phrase';
 import type { ApplicationRow } from '@hitohi/server/db/schema/applications';
 import { ifSound } from '@hitohi/server/jobs/soundness';
 import { found } from '@hitohi/server/refusal';
@@ -13,42 +12,9 @@ import { max } from 'date-fns/max';
 import { listApplications } from '../memory/repositories';
 import { SAMPLE_WORKERS } from './accounts';
 import { roll } from './dice';
+import { type Habit, habitOf, ON_TIME } from './habits';
 import { isSampleId } from './postings';
 import { act, decide, type Stage } from './stage';
-import { CREW } from './workers';
-
-/** How one shift goes. The numbers are minutes. */
-interface Habit {
-  taps: boolean;
-  late: number;
-  overtime: number;
-  comment: Phrase | null;
-}
-
-export const ON_TIME: Habit = { taps: true, late: 0, overtime: 0, comment: null };
-
-const MISHAPS: Habit[] = [
-  {
-    ...ON_TIME,
-    taps: false,
-    comment: { en: 'My battery died on the way.', ja: '途中で充電が切れてしまいました。' },
-  },
-  {
-    ...ON_TIME,
-    late: 45,
-    comment: { en: 'My train was delayed.', ja: '電車の遅延で遅れました。' },
-  },
-  {
-    ...ON_TIME,
-    overtime: 30,
-    comment: { en: 'I was asked to stay and clear up.', ja: '片付けのため延長を依頼されました。' },
-  },
-];
-
-function habitOf({ workerId, jobId }: ApplicationRow): Habit {
-  const placeInCrew = CREW.findIndex(({ id }) => id === workerId);
-  return MISHAPS[placeInCrew < 0 ? roll(jobId + workerId, 14) : placeInCrew] ?? ON_TIME;
-}
 
 /** Acts out as much of a hired shift as lies in the past. */
 export async function workShift(
@@ -60,8 +26,9 @@ export async function workShift(
   const { job, workerId } = found(listApplications(stage.tables, { ids: [id] })[0]);
   const { start, end } = shiftSpan(job);
   const slack = 2 + roll(`${job.id} ${workerId} slack`, 15);
+  const byPhone = (when: Date): string => addMinutes(when, habit.clockError).toISOString();
   const tap = (step: StepKind, when: Date, minutes: number | null = null): Promise<unknown> => {
-    const at = when.toISOString();
+    const at = byPhone(when);
     return act(stage, when, (unit) =>
       recordStep(unit, workerId, { id, step, minutes, at, sentAt: at }),
     );
@@ -73,24 +40,31 @@ export async function workShift(
     if (habit.late > 0) await tap('running_late', addMinutes(start, -slack), habit.late);
     await tap('arrived', habit.late > 0 ? began : addMinutes(meetingInstant(job), -slack));
   }
-  if (habit.taps && job.breakMinutes > 0) {
+  if (habit.isCancelled) {
+    await act(stage, addMinutes(start, 20), async (unit) => {
+      await unit.applications.update(id, { status: 'cancelled_by_agency' });
+      await settleApplication(unit, id);
+    });
+  }
+  const breakMinutes = Math.max(0, job.breakMinutes - habit.breakMissed);
+  if (habit.taps && breakMinutes > 0) {
     await tap('break_start', addMinutes(start, 210));
-    await tap('break_end', addMinutes(start, 210 + job.breakMinutes));
+    await tap('break_end', addMinutes(start, 210 + breakMinutes));
   }
 
   const finished = addMinutes(end, habit.overtime);
-  const reported = max([addMinutes(finished, slack), reportFrom]);
+  const reported = max([addMinutes(finished, slack + habit.reportDelay), reportFrom]);
   const { language } = found(stage.tables.find('workers', workerId));
   await act(stage, reported, (unit) =>
     submitReport(unit, workerId, {
       id,
       actualStart: began.toISOString(),
       actualEnd: finished.toISOString(),
-      breakMinutes: job.breakMinutes,
+      breakMinutes,
       comment: habit.comment?.[language] ?? null,
       confirmed: true,
-      at: reported.toISOString(),
-      sentAt: reported.toISOString(),
+      at: byPhone(reported),
+      sentAt: byPhone(reported),
     }),
   );
 }

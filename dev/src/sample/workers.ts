@@ -82,7 +82,7 @@ export const STUDENT = sampleWorker(103, {
 });
 
 /** Kept free of the daily roster, so that they can be at work whatever the hour. */
-export const CREW = range(105, 115).map((number) => sampleWorker(number));
+export const CREW = [...range(105, 115), ...range(161, 169)].map((number) => sampleWorker(number));
 
 export const REGULARS = range(115, 160).map((number) => sampleWorker(number));
 
