@@ -108,3 +108,9 @@ export function lockWorkers(db: Database, ids: string[]): Promise<WorkerRow[]> {
     db.select().from(workers).where(inArray(workers.id, batch)).orderBy(workers.id).for('update'),
   );
 }
+
+/** Hires that another tool has just made, whose slots settlement has yet to take. */
+export function countUnsettledHires(db: Database, postingId: string): Promise<number> {
+  const isUnsettled = sql`not (${applications.settledStatus} <=> 'hired')`;
+  return db.$count(applications, and(eq(jobId, postingId), eq(status, 'hired'), isUnsettled));
+}

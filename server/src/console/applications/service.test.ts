@@ -1,12 +1,16 @@
 import { consoleApi } from '@hitohi/core/contract/console';
 import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { startTestServer } from '../../__fixtures__/testServer';
 import { insertApplication, insertJob, insertWorker } from '../../db/__fixtures__/rows';
+import { applications } from '../../db/schema/applications';
 import { workers } from '../../db/schema/workers';
+import { createTestStore, THE_DAY_BEFORE } from '../../store/__fixtures__/testStore';
 import { signInCoordinator } from '../__fixtures__/coordinator';
 import { addApplicant } from '../__fixtures__/hiring';
+import { COMMAND_LINE } from '../unit';
+import { hire } from './service';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -138,4 +142,16 @@ it('pages the queue soonest first, with each job’s applicants together', async
   await expect
     .poll(readQueue, { timeout: 20_000 })
     .toEqual([1, 2, 0].flatMap((place) => Array(20).fill(jobs[place].id)));
+});
+
+it('leaves the slot to a hire by plain SQL that the feed has not yet reached', async () => {
+  const store = await createTestStore();
+  onTestFinished(store.drop);
+  const job = await store.addJob({ slotsTotal: 1 });
+  const first = await store.addApplication(job, 'pending');
+  const second = await store.addApplication(job, 'pending');
+  await store.db.update(applications).set({ status: 'hired' }).where(eq(applications.id, first.id));
+
+  const hireSecond = (unit) => hire({ ...unit, actor: COMMAND_LINE, language: 'en' }, second.id);
+  await expect(store.runAt(THE_DAY_BEFORE, hireSecond)).rejects.toThrow('Every slot is filled.');
 });

@@ -20,6 +20,7 @@ import { changeApplication } from '../../settlement/service';
 import { audit, changesBetween } from '../audit/service';
 import type { ConsoleUnit } from '../unit';
 import { readBookings } from './bookings';
+import { countUnsettledHires } from './repository';
 
 const STATUS_AFTER = {
   hired: 'hired',
@@ -64,7 +65,8 @@ export async function lockRecord(unit: ConsoleUnit, id: string): Promise<Applica
 async function lockFacts(unit: ConsoleUnit, job: JobRow, workerId: string): Promise<HiringFacts> {
   const worker = found(await unit.workers.lock(workerId));
   const bookingsOf = await readBookings(unit.db, [{ workerId, job }]);
-  return { job, worker, bookings: bookingsOf(worker.id) };
+  const slotsFilled = job.slotsFilled + (await countUnsettledHires(unit.db, job.id));
+  return { job: { ...job, slotsFilled }, worker, bookings: bookingsOf(worker.id) };
 }
 
 export async function hire(unit: ConsoleUnit, id: string): Promise<void> {
