@@ -1,9 +1,12 @@
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { insertWorker } from '../db/__fixtures__/rows';
+import { connect } from '../db/connection';
+import { errorCodeOf } from '../db/errors';
 import { createTestStore, THE_DAY_BEFORE } from '../store/__fixtures__/testStore';
+import { createMysqlStore } from '../store/mysqlStore';
 import { applyToJob, findApplications, withdrawApplication } from './service';
 
-const { db, drop, runAt, addJob, addApplication } = await createTestStore();
+const { url, db, drop, runAt, addJob, addApplication } = await createTestStore();
 afterAll(drop);
 
 const apply = (workerId, job, more = {}) =>
@@ -25,6 +28,28 @@ it('accepts one of ten overlapping jobs applied for at once', async () => {
   const outcomes = await Promise.allSettled(jobs.map((job) => apply(worker.id, job)));
 
   expect(outcomes.filter(({ reason }) => reason?.objection.code === 'overlap')).toHaveLength(9);
+  expect(await statusesOf(worker.id)).toEqual(['pending']);
+});
+
+it('stops waiting for a posting that another tool keeps locked, until it lets go', async () => {
+  const [worker, job] = await Promise.all([insertWorker(db), addJob()]);
+  const impatient = connect(url, 1);
+  onTestFinished(() => impatient.$client.end());
+  const store = createMysqlStore(impatient, () => THE_DAY_BEFORE);
+  const tryApplying = () =>
+    store.write((unit) => applyToJob(unit, worker.id, { id: job.id, message: null }));
+
+  await runAt(THE_DAY_BEFORE, async (tool) => {
+    await tool.jobs.lock(job.id);
+    expect(await tryApplying().catch(errorCodeOf)).toBe('ER_LOCK_WAIT_TIMEOUT');
+    await expect(tryApplying()).rejects.toMatchObject({
+      status: 503,
+      objection: { code: 'job_busy' },
+    });
+  });
+
+  await tryApplying();
+  await Promise.all([tryApplying(), tryApplying(), tryApplying()]);
   expect(await statusesOf(worker.id)).toEqual(['pending']);
 });
 

@@ -1,6 +1,9 @@
+import { objection } from '@hitohi/core/rules/objection';
 import { eq, inArray } from 'drizzle-orm';
 import type { Database } from '../db/connection';
+import { errorCodeOf } from '../db/errors';
 import { jobPostings, type JobRow } from '../db/schema/jobPostings';
+import { Refusal } from '../refusal';
 
 export interface JobRepository {
   find: (id: string) => Promise<JobRow | undefined>;
@@ -10,17 +13,42 @@ export interface JobRepository {
   update: (id: string, changes: Partial<JobRow>) => Promise<void>;
 }
 
-export function jobRepository(db: Database): JobRepository {
+const JOB_BUSY = objection(
+  'job_busy',
+  'The agency is updating this job. Try again in a moment.',
+  'このお仕事の情報を更新中です。少し待ってからもう一度お試しください。',
+);
+
+/**
+ * `held` remembers the postings whose lock was last waited for in vain, as when another tool leaves
+ * a transaction open. Nobody waits for one of those, or its workers would take up every connection.
+ */
+export function jobRepository(db: Database, held = new Set<string>()): JobRepository {
+  async function find(id: string): Promise<JobRow | undefined> {
+    const [job] = await db.select().from(jobPostings).where(eq(jobPostings.id, id));
+    return job;
+  }
+
+  async function lock(id: string): Promise<JobRow | undefined> {
+    const wasHeld = held.has(id);
+    const [job] = await db
+      .select()
+      .from(jobPostings)
+      .where(eq(jobPostings.id, id))
+      .for('update', wasHeld ? { skipLocked: true } : {})
+      .catch((error: unknown) => {
+        if (errorCodeOf(error) === 'ER_LOCK_WAIT_TIMEOUT') held.add(id);
+        throw error;
+      });
+    if (wasHeld && !job && (await find(id))) throw new Refusal(503, JOB_BUSY);
+    held.delete(id);
+    return job;
+  }
+
   return {
-    async find(id) {
-      const [job] = await db.select().from(jobPostings).where(eq(jobPostings.id, id));
-      return job;
-    },
+    find,
+    lock,
     findMany: (ids) => db.select().from(jobPostings).where(inArray(jobPostings.id, ids)),
-    async lock(id) {
-      const [job] = await db.select().from(jobPostings).where(eq(jobPostings.id, id)).for('update');
-      return job;
-    },
     async update(id, changes) {
       await db.update(jobPostings).set(changes).where(eq(jobPostings.id, id));
     },

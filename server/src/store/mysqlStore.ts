@@ -29,11 +29,12 @@ const AFTER_DEADLOCK = {
 };
 
 export function createMysqlStore(pool: Database, clock: Clock): MysqlStore {
+  const heldPostings = new Set<string>();
   const unitOn = (db: Database): MysqlUnit => ({
     db,
     now: clock(),
     newId: () => uuid(),
-    jobs: jobRepository(db),
+    jobs: jobRepository(db, heldPostings),
     applications: applicationRepository(db),
     reports: reportRepository(db),
     workers: workerRepository(db),
