@@ -74,7 +74,11 @@ const STATE_AFTER: Partial<Record<StepKind, ReportState>> = {
 
 /** Where the taps alone leave the worker, whatever the clock says. */
 export function stateByTaps(steps: readonly Step[]): ReportState {
-  return steps.reduce<ReportState>((state, { step }) => STATE_AFTER[step] ?? state, 'none');
+  return steps.reduce<ReportState>((state, { step }) => {
+    // Two phones can each send an arrival, and the later one must not end a break.
+    const isSecondArrival = step === 'arrived' && state !== 'none';
+    return isSecondArrival ? state : (STATE_AFTER[step] ?? state);
+  }, 'none');
 }
 
 /** Until the first tap, a state that the agency recorded stands, such as an arrival that was phoned in. */

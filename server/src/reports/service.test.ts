@@ -57,6 +57,15 @@ describe('a tap', () => {
     expect((await reload(hire)).steps.map(({ step }) => step)).toEqual(['arrived', 'break_start']);
   });
 
+  it("ends a break that another phone's arrival fell into", async () => {
+    const hire = await newHire();
+    await tap(hire, 'arrived', '12:10');
+    await tap(hire, 'arrived', '08:50', { received: '14:00' });
+    await tap(hire, 'break_start', '12:00', { received: '14:00' });
+    const { application } = await tap(hire, 'break_end', '13:00', { received: '14:00' });
+    expect(application).toMatchObject({ arrivedAt: iso('08:50'), reportState: 'working' });
+  });
+
   it('joins a report that overtook it, unless it was made after the report', async () => {
     const hire = await newHire();
     await report(hire, '16:55');
