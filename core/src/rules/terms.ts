@@ -21,7 +21,7 @@ const TOPIC_FIELDS = {
 } as const satisfies Record<string, (keyof Terms)[]>;
 
 export type TermTopic = keyof typeof TOPIC_FIELDS;
-export const TERM_TOPICS = Object.keys(TOPIC_FIELDS) as TermTopic[];
+const TERM_TOPICS = Object.keys(TOPIC_FIELDS) as TermTopic[];
 
 const QUIET_TOPICS: readonly TermTopic[] = ['title', 'dressCode', 'bring', 'description'];
 

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { type Call, createCaller } from '@hitohi/core/client/call';
+import { overFetch } from '@hitohi/core/client/overFetch';
 import type { Language } from '@hitohi/core/enums';
 import { japanInstant, type Moment } from '@hitohi/core/time/japan';
 import type { Duration } from 'date-fns';
@@ -75,23 +76,24 @@ export interface TestServer extends RunningServer {
   stop: () => Promise<void>;
 }
 
-export function callerAt(origin: string, token?: string, language: Language = 'en'): Call {
+export function callerWith(
+  origin: string,
+  headers: Record<string, string>,
+  language: Language,
+): Call {
   return createCaller(
-    async ({ method, url, headers, body, signal }) => {
-      const response = await fetch(origin + url, {
-        method,
-        signal,
-        headers: {
-          ...headers,
-          ...(token && { Authorization: `Bearer ${token}` }),
-          ...(body && { 'Content-Type': 'application/json' }),
-        },
-        body: body && JSON.stringify(body),
-      });
-      return { status: response.status, data: await response.json() };
-    },
+    (request) =>
+      overFetch({
+        ...request,
+        url: origin + request.url,
+        headers: { ...request.headers, ...headers },
+      }),
     () => language,
   );
+}
+
+export function callerAt(origin: string, token?: string, language: Language = 'en'): Call {
+  return callerWith(origin, token ? { Authorization: `Bearer ${token}` } : {}, language);
 }
 
 /** Registers a worker and opens a session for them, with no code. */

@@ -1,6 +1,6 @@
 import { workerApi } from '@hitohi/core/contract/worker';
 import type { FastifyInstance } from 'fastify';
-import { idempotencyKeyOf, type WorkerRouter } from '../http/workerRouter';
+import type { WorkerRouter } from '../http/workerRouter';
 import type { Store } from '../store/store';
 import {
   createFeed,
@@ -19,8 +19,8 @@ export function serveCalendarFeed(
   router.read(workerApi.getCalendarFeed, (unit, workerId) => getFeed(settings, unit, workerId));
   router.write(workerApi.revokeCalendarFeed, revokeFeed);
   // `router.write` would store the answer, and with it the address, under the idempotency key.
-  router.serve(workerApi.createCalendarFeed, ({ caller, request }) =>
-    store.write((unit) => createFeed(settings, unit, caller.workerId, idempotencyKeyOf(request))),
+  router.serve(workerApi.createCalendarFeed, ({ caller, idempotencyKey }) =>
+    store.write((unit) => createFeed(settings, unit, caller.workerId, idempotencyKey)),
   );
 
   app.get<{ Params: { file: string } }>(`${FEED_FOLDER}/:file`, async ({ params }, reply) => {

@@ -47,17 +47,16 @@ export function createConsoleRouter(
 
   function writeOnce<R extends Route>(
     route: R,
-    { caller: actor, language, input, request }: Asked<R, SignedInCoordinator>,
+    { caller: actor, language, input, idempotencyKey }: Asked<R, SignedInCoordinator>,
     service: (unit: ConsoleUnit) => Promise<Output<R>>,
     rowId = '',
   ): Promise<Output<R>> {
-    const given = request.headers['idempotency-key'];
-    return store.write((unit) => {
-      const work = (): Promise<Output<R>> => service({ ...unit, actor, language });
-      if (!given) return work();
-      const key = `${String(given)}/${rowId}`;
-      return onlyOnce(unit, { callerId: actor.id, key, route, input }, work);
-    });
+    const key = idempotencyKey && `${idempotencyKey}/${rowId}`;
+    return store.write((unit) =>
+      onlyOnce(unit, { callerId: actor.id, key, route, input }, () =>
+        service({ ...unit, actor, language }),
+      ),
+    );
   }
 
   return {

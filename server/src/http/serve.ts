@@ -18,6 +18,7 @@ export interface Asked<R extends Route, Caller> {
   input: Input<R>;
   caller: Caller;
   language: Language;
+  idempotencyKey: string | undefined;
   request: FastifyRequest;
   reply: FastifyReply;
 }
@@ -78,7 +79,8 @@ export function serving<Allowed extends Access, Caller>(
         const caller = await identify(request, route.access);
         const language = languageOfRequest(request);
         const input = inputOf(route, request, language);
-        const output = await answer({ input, caller, language, request, reply });
+        const idempotencyKey = request.headers['idempotency-key']?.toString() || undefined;
+        const output = await answer({ input, caller, language, idempotencyKey, request, reply });
         return Buffer.isBuffer(output) ? output : v.parse(route.output, output);
       },
     });

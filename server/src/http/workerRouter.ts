@@ -1,5 +1,5 @@
 import type { Input, Output, Route } from '@hitohi/core/contract/route';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { onlyOnce } from '../idempotency/service';
 import type { Store, Unit } from '../store/store';
 import { type Identify, type Serve, serving } from './serve';
@@ -24,10 +24,6 @@ export interface WorkerRouter {
   servePublic: Serve<'public', null>;
 }
 
-export function idempotencyKeyOf({ method, headers }: FastifyRequest): string | undefined {
-  return (method === 'POST' && headers['idempotency-key']?.toString()) || undefined;
-}
-
 export function createWorkerRouter(
   app: FastifyInstance,
   store: Store,
@@ -40,13 +36,12 @@ export function createWorkerRouter(
     read: (route, service) =>
       serve(route, ({ caller, input }) => service(store.read(), caller.workerId, input)),
     write: (route, service) =>
-      serve(route, ({ caller: { workerId }, input, request }) => {
-        const key = idempotencyKeyOf(request);
-        return store.write((unit) => {
-          const work = (): ReturnType<typeof service> => service(unit, workerId, input);
-          if (!key) return work();
-          return onlyOnce(unit, { callerId: workerId, key, route, input }, work);
-        });
-      }),
+      serve(route, ({ caller: { workerId }, input, idempotencyKey: key }) =>
+        store.write((unit) =>
+          onlyOnce(unit, { callerId: workerId, key, route, input }, () =>
+            service(unit, workerId, input),
+          ),
+        ),
+      ),
   };
 }

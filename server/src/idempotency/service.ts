@@ -7,7 +7,7 @@ import type { Unit } from '../store/store';
 
 interface KeyedCall<R extends Route> {
   callerId: string;
-  key: string;
+  key: string | undefined;
   route: R;
   input: Input<R>;
 }
@@ -29,6 +29,7 @@ export async function onlyOnce<R extends Route>(
   { callerId, key, route, input }: KeyedCall<R>,
   work: () => Promise<Output<R>>,
 ): Promise<Output<R>> {
+  if (!key) return work();
   const id = hash('sha256', JSON.stringify([callerId, key]));
   const requestHash = hash('sha256', JSON.stringify([route.path, input], exceptSentAt));
   const createdAt = unit.now.toISOString();

@@ -1,7 +1,8 @@
 import type { Input, Output } from '@hitohi/core/contract/route';
 import type { WorkerApi } from '@hitohi/core/contract/worker';
-import { chunk, keyBy } from 'es-toolkit';
-import { found, ownedBy } from '../refusal';
+import { chunk } from 'es-toolkit';
+import { ownedBy } from '../refusal';
+import { lookUpIn } from '../rowsById';
 import type { Unit } from '../store/store';
 import type { News } from './news';
 
@@ -17,10 +18,10 @@ export interface Addressed extends News {
 export async function notify(unit: Unit, all: Addressed[]): Promise<void> {
   for (const batch of chunk(all, NOTICES_PER_INSERT)) {
     const workers = await unit.workers.findMany(batch.map((notice) => notice.workerId));
-    const workerById = keyBy(workers, (worker) => worker.id);
+    const workerOf = lookUpIn(workers);
     await unit.notices.insert(
       batch.map(({ title, body, ...notice }) => {
-        const { language } = found(workerById[notice.workerId]);
+        const { language } = workerOf(notice.workerId);
         return {
           ...notice,
           id: unit.newId(),

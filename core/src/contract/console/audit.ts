@@ -16,7 +16,7 @@ export const AUDIT_SUBJECTS = [
 ] as const;
 export type AuditSubject = (typeof AUDIT_SUBJECTS)[number];
 
-export const AUDIT_ACTIONS = [
+const AUDIT_ACTIONS = [
   'added',
   'edited',
   'removed',

@@ -1,8 +1,7 @@
-import { type Call, createCaller } from '@hitohi/core/client/call';
-import { overFetch } from '@hitohi/core/client/overFetch';
+import type { Call } from '@hitohi/core/client/call';
 import type { Coordinator } from '@hitohi/core/contract/console/coordinators';
 import type { Language } from '@hitohi/core/enums';
-import type { RunningServer } from '../../__fixtures__/testServer';
+import { callerWith, type RunningServer } from '../../__fixtures__/testServer';
 import { SESSION_COOKIE } from '../access/routes';
 import { startSession } from '../access/service';
 import { saveCoordinator } from '../coordinators/repository';
@@ -22,16 +21,7 @@ export function consoleCaller(
   headers: Record<string, string> = {},
   language: Language = 'en',
 ): Call {
-  const browser = { Origin: new URL(settings.publicUrl).origin, ...headers };
-  return createCaller(
-    (request) =>
-      overFetch({
-        ...request,
-        url: url + request.url,
-        headers: { ...request.headers, ...browser },
-      }),
-    () => language,
-  );
+  return callerWith(url, { Origin: new URL(settings.publicUrl).origin, ...headers }, language);
 }
 
 /** Adds an administrator and opens a session for them, with no code. It lasts a week by the clock. */

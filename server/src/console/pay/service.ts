@@ -7,10 +7,11 @@ import { awaitsCoordinator, objectToPayStatus } from '@hitohi/core/rules/payStat
 import { isRealDate } from '@hitohi/core/time/dates';
 import { japanInstant } from '@hitohi/core/time/japan';
 import { formatYen } from '@hitohi/core/wording/format';
-import { groupBy, keyBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { findApplications } from '../../applications/service';
 import type { PayRequestRow } from '../../db/schema/payRequests';
 import { found, refuseConflict } from '../../refusal';
+import { lookUpIn } from '../../rowsById';
 import { changePayRequest } from '../../settlement/service';
 import { audit, changesBetween } from '../audit/service';
 import type { ConsoleUnit } from '../unit';
@@ -46,12 +47,12 @@ export async function listPayRequests(
   filter: Input<ConsoleApi['listPayRequests']>,
 ): Promise<Output<ConsoleApi['listPayRequests']>> {
   const { items, next } = await pageOfRequests(unit.db, filter);
-  const workers = keyBy(await unit.workers.findMany(items.map(workerIdOf)), ({ id }) => id);
+  const workerOf = lookUpIn(await unit.workers.findMany(items.map(workerIdOf)));
   const weeks = await weeksOf(unit, items);
   return {
     items: items.map((request) => ({
       ...request,
-      worker: found(workers[request.workerId]),
+      worker: workerOf(request.workerId),
       week: weeks.get(request.id) ?? null,
     })),
     next,

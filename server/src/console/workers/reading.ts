@@ -1,10 +1,10 @@
 import type { ConsoleApi } from '@hitohi/core/contract/console';
 import type { WorkerFile } from '@hitohi/core/contract/console/workers';
 import type { Input, Output } from '@hitohi/core/contract/route';
-import { sortBy } from 'es-toolkit';
 import { toApplication } from '../../applications/view';
 import { hasLapsed, isPaused } from '../../auth/service';
 import { found } from '../../refusal';
+import { inOrderOf } from '../../rowsById';
 import type { ConsoleUnit } from '../unit';
 import type { Directory } from './directory';
 import { pageOfApplicationIds, readTrackRecords } from './repository';
@@ -17,7 +17,7 @@ export async function listWorkers(
   hasSms: boolean,
 ): Promise<Output<ConsoleApi['listWorkers']>> {
   const { items: ids, next } = await directory(unit.db, filter);
-  const rows = sortBy(await unit.workers.findMany(ids), [({ id }) => ids.indexOf(id)]);
+  const rows = inOrderOf(ids, await unit.workers.findMany(ids));
   return { items: rows.map((row) => toRegisteredWorker(row, hasSms)), next };
 }
 

@@ -4,7 +4,7 @@ import { instant, jsonText } from '../columns';
 export const idempotencyKeys = mysqlTable(
   'idempotency_keys',
   {
-    /** A hash of the worker's id and their key. */
+    /** A hash of the caller's id and their key. */
     id: char({ length: 64 }).primaryKey(),
     requestHash: char({ length: 64 }).notNull(),
     answer: jsonText(),
