@@ -4,6 +4,7 @@ import { type Output, type RawInput, type Route, sendsBody } from '../contract/r
 import type { Language } from '../enums';
 import { objection } from '../rules/objection';
 import { CallFailure } from './failure';
+import { parseTolerantly } from './tolerant';
 
 export const CALL_TIMEOUT_MS = 10_000;
 
@@ -22,6 +23,8 @@ export type Transport = (request: HttpRequest) => Promise<{ status: number; data
 export interface CallOptions {
   /** The same key on a retry makes the server repeat its answer instead of the work. */
   idempotencyKey?: string;
+  /** The key may have been sent before, so the answer may be as old as that first try. */
+  isRetry?: boolean;
 }
 
 export type Call = <R extends Route>(
@@ -82,7 +85,7 @@ export function createCaller(transport: Transport, getLanguage: () => Language):
     clearTimeout(timer);
 
     if (answer && answer.status < 300) {
-      const parsed = v.safeParse(route.output, answer.data);
+      const parsed = parseTolerantly(route.output, answer.data);
       if (parsed.success) return parsed.output;
     } else if (answer && v.is(RefusalBody, answer.data)) {
       throw new CallFailure(answer.status, answer.data.error);

@@ -23,4 +23,9 @@ export class CallFailure extends Error {
   get retryable(): boolean {
     return this.status === null || this.status === 429 || this.status >= 500;
   }
+
+  /** The server is up but broke on this call, and may do so each time. */
+  get isServerFault(): boolean {
+    return this.status === 500;
+  }
 }

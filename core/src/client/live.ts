@@ -9,11 +9,12 @@ import {
 import { DEFAULT_RADIUS_KM } from '../rules/search';
 import { type After, backoffMs } from './backoff';
 import { CALL_TIMEOUT_MS } from './call';
+import { parseTolerantly } from './tolerant';
 
 export const POLL_MS = 5000;
 export const SILENCE_MS = HEARTBEAT_MS + CALL_TIMEOUT_MS;
 
-const Frame = v.pipe(v.string(), v.parseJson(), LiveEvent);
+const Frame = v.fallback(v.pipe(v.string(), v.parseJson()), null);
 
 /** As much of a WebSocket as browsers, React Native and `ws` have in common. */
 export interface LiveSocket {
@@ -100,7 +101,7 @@ export function createLiveConnection(parts: LiveParts): LiveConnection {
 
   function receive(data: unknown): void {
     schedule('silence', SILENCE_MS, retry);
-    const frame = v.safeParse(Frame, data);
+    const frame = parseTolerantly(LiveEvent, v.parse(Frame, data));
     if (!frame.success) return;
 
     // Only a socket that lasts until a ping counts as healthy, so a flapping server gets a rest.
