@@ -13,6 +13,8 @@ export interface ApiParts {
 interface Bearer {
   token: string;
   onSignedOut?: () => void;
+  /** The server knows of a change that the phone does not. */
+  onConflict?: () => void;
 }
 
 export function createApi({ apiUrl, newId, language }: ApiParts, bearer?: Bearer): Call {
@@ -31,7 +33,9 @@ export function createApi({ apiUrl, newId, language }: ApiParts, bearer?: Bearer
     try {
       return await call(route, input, keyed);
     } catch (failure) {
-      if (failure instanceof CallFailure && failure.status === 401) bearer?.onSignedOut?.();
+      const status = failure instanceof CallFailure && failure.status;
+      if (status === 401) bearer?.onSignedOut?.();
+      if (status === 409) bearer?.onConflict?.();
       throw failure;
     }
   };
@@ -46,10 +50,11 @@ export function createSender<R extends Route>(
   const unanswered = new Map<string, string>();
   return async (input) => {
     const sent = JSON.stringify(input);
+    const isRetry = unanswered.has(sent);
     const idempotencyKey = unanswered.get(sent) ?? newId();
     unanswered.set(sent, idempotencyKey);
     try {
-      const reply = await call(route, input, { idempotencyKey });
+      const reply = await call(route, input, { idempotencyKey, isRetry });
       unanswered.clear();
       return reply;
     } catch (failure) {

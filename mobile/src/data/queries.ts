@@ -3,7 +3,7 @@ import type { Call } from '@hitohi/core/client/call';
 import type { CallFailure } from '@hitohi/core/client/failure';
 import type { Output, RawInput, Route } from '@hitohi/core/contract/route';
 import { type DataTag, QueryClient, type QueryKey, queryOptions } from '@tanstack/react-query';
-import type * as v from 'valibot';
+import * as v from 'valibot';
 import type { Shelf } from './storage';
 
 declare module '@tanstack/react-query' {
@@ -94,6 +94,14 @@ export function poll(queries: QueryClient): Promise<void> {
   );
 }
 
+/** Nothing polls while the socket is up, so a reload that failed would leave old data on screen. */
+export function retryFailedReloads(queries: QueryClient): Promise<void> {
+  return queries.invalidateQueries(
+    { predicate: ({ state }) => state.data !== undefined && state.error?.retryable === true },
+    { cancelRefetch: false },
+  );
+}
+
 /** A route's answer, held in memory only. */
 export function routeQuery<R extends Route>(
   call: Call,
@@ -105,20 +113,29 @@ export function routeQuery<R extends Route>(
   return { ...queryOptions({ queryKey, queryFn }), queryFn };
 }
 
-/** Data that is also kept on a shelf, and shows from there until a reply comes. */
+/**
+ * Data that is also kept on a shelf, and shows from there until a reply comes. When the shelf has
+ * no room for it, its `essentials` are kept instead.
+ */
 export function cachedQuery<Data>(
   shelf: Shelf,
   name: string,
   schema: v.GenericSchema<unknown, Data>,
   queryFn: () => Promise<Data>,
+  essentials?: (data: Data) => Data,
 ): CachedQuery<Data> {
+  async function save(data: unknown): Promise<void> {
+    if ((await shelf.write(name, data)) || !essentials) return;
+    await shelf.write(name, essentials(v.parse(schema, data)));
+  }
+
   const queryKey: QueryKey = [name];
   const options = queryOptions({
     queryKey,
     queryFn,
     initialDataUpdatedAt: 0,
     gcTime: Infinity,
-    meta: { save: (data) => void shelf.write(name, data) },
+    meta: { save: (data) => void save(data) },
   });
   return { ...options, queryFn, initialData: () => shelf.read(name, schema) };
 }

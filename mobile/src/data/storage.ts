@@ -1,3 +1,4 @@
+import { parseTolerantly } from '@hitohi/core/client/tolerant';
 import * as v from 'valibot';
 
 /** The calls of AsyncStorage that the app makes. */
@@ -62,7 +63,7 @@ export async function openShelf(
       const stored = v.object({ version: v.literal(FORMAT_VERSION), value: v.unknown() });
       const record = v.safeParse(v.pipe(v.string(), v.parseJson(), stored), texts.get(name));
       if (!record.success) return undefined;
-      const parsed = v.safeParse(schema, record.output.value);
+      const parsed = parseTolerantly(schema, record.output.value);
       return parsed.success ? parsed.output : undefined;
     },
     async write(name, value) {

@@ -1,6 +1,7 @@
 import { at } from '@hitohi/core/__fixtures__/examples';
 import { type ManualTimers, manualTimers } from '@hitohi/core/__fixtures__/timers';
 import { WebSocket } from 'ws';
+import type { TokenStore } from '../../device/device';
 import type { Account } from '../account/account';
 import { type AppData, openAppData } from '../appData';
 import type { KeyValueStorage } from '../storage';
@@ -21,6 +22,11 @@ export class Phone {
   readonly disk = new Map<string, string>();
   readonly storage = storageOn(this.disk);
   token: string | null = null;
+  readonly tokenStore: TokenStore = {
+    read: () => Promise.resolve(this.token),
+    write: (token) => Promise.resolve(void (this.token = token)),
+    clear: () => Promise.resolve(void (this.token = null)),
+  };
   now = at('08:30');
   timers: ManualTimers = manualTimers();
   private running: AppData | undefined;
@@ -43,11 +49,7 @@ export class Phone {
     this.running = await openAppData({
       apiUrl: this.server.url,
       storage: this.storage,
-      tokenStore: {
-        read: () => Promise.resolve(this.token),
-        write: (token) => Promise.resolve(void (this.token = token)),
-        clear: () => Promise.resolve(void (this.token = null)),
-      },
+      tokenStore: this.tokenStore,
       deviceLanguage: () => 'en',
       openSocket: (url) => new WebSocket(url),
       recheckConnection: () => undefined,

@@ -3,12 +3,14 @@ import { createLiveConnection, type LiveConnection } from '@hitohi/core/client/l
 import { LIVE_PATH } from '@hitohi/core/contract/live';
 import type { Worker } from '@hitohi/core/entities/worker';
 import type { QueryClient } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand/vanilla';
 import { type ApiParts, createApi } from '../api';
 import { keepApplication, keepingApplications } from '../applications/applications';
 import type { DataParts } from '../parts';
-import { catchUp, poll } from '../queries';
+import { catchUp, poll, retryFailedReloads } from '../queries';
 import { createReportQueue, type ReportQueue } from '../reports/reportQueue';
-import { openShelf, type Shelf, type ShelfLimits } from '../storage';
+import { createSearchChoices, type SearchChoices } from '../search/searchChoices';
+import { type KeyValueStorage, openShelf, type Shelf, type ShelfLimits } from '../storage';
 import { keepWorker } from './profile';
 
 /** Android allows about 2 MB a value and 6 MB in all, and the queue must always find room. */
@@ -25,6 +27,7 @@ export interface Account {
   cache: Shelf;
   live: LiveConnection;
   queue: ReportQueue;
+  searchChoices: StoreApi<SearchChoices>;
   close: () => Promise<void>;
 }
 
@@ -33,13 +36,17 @@ interface SignIn extends Pick<Account, 'worker' | 'profile'> {
   onSignedOut: () => void;
 }
 
+export function openCache(storage: KeyValueStorage, workerId: string): Promise<Shelf> {
+  return openShelf(storage, `cache/${workerId}`, CACHE_LIMITS);
+}
+
 export async function openAccount(
   parts: DataParts & ApiParts,
   queries: QueryClient,
   { token, worker, profile, onSignedOut }: SignIn,
 ): Promise<Account> {
   const [cache, queueShelf] = await Promise.all([
-    openShelf(parts.storage, `cache/${worker.id}`, CACHE_LIMITS),
+    openCache(parts.storage, worker.id),
     openShelf(parts.storage, `queue/${worker.id}`),
   ]);
   const live = createLiveConnection({
@@ -50,12 +57,15 @@ export async function openAccount(
     onDrop: parts.recheckConnection,
     onSignedOut,
   });
-  const call = keepingApplications(createApi(parts, { token, onSignedOut }), queries, live);
+  const onConflict = (): void => void queries.invalidateQueries();
+  const api = createApi(parts, { token, onSignedOut, onConflict });
+  const call = keepingApplications(api, queries, live);
   const queue = createReportQueue(queueShelf, call, parts);
 
   live.listen((event) => {
     if (event.type === 'application') keepApplication(queries, event.application);
     if (event.type === 'worker') keepWorker(queries, event.worker);
+    if (event.type === 'ping') void retryFailedReloads(queries);
     if (event.type === 'ready' || event.type === 'resync') void catchUp(queries);
     if (event.type === 'ready') {
       parts.recheckConnection();
@@ -70,6 +80,7 @@ export async function openAccount(
     cache,
     live,
     queue,
+    searchChoices: createSearchChoices(),
     async close() {
       live.stop();
       queue.stop();

@@ -1,6 +1,6 @@
 import { CLOSE_SIGNED_OUT } from '@hitohi/core/contract/live';
 import { workerApi } from '@hitohi/core/contract/worker';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { signedInPhone } from '../__fixtures__/phone';
 import { ok, refusal } from '../__fixtures__/scriptedServer';
 
@@ -87,5 +87,38 @@ describe('signing out', () => {
     phone.app.connectivity.setState({ foreground: true });
     await expect.poll(() => phone.token).toBeNull();
     expect(server.heard(SIGN_OUT)[1].headers.authorization).toBe('Bearer token-of-worker');
+  });
+});
+
+describe('a keychain', () => {
+  it('that outlives a reinstall signs nobody in, and its token is ended', async () => {
+    const { phone, server } = await signedInPhone();
+    server.on(SIGN_OUT, () => ok({}));
+    phone.disk.clear();
+    await phone.launch();
+    expect(phone.account).toBeNull();
+
+    phone.app.connectivity.setState({ foreground: true });
+    await expect.poll(() => phone.token).toBeNull();
+    expect(server.heard(SIGN_OUT)).toHaveLength(1);
+  });
+
+  it("that takes no new token never lends the last worker's to the next", async () => {
+    const { phone } = await signedInPhone();
+    await phone.app.session.signOut();
+    vi.spyOn(phone.tokenStore, 'write').mockRejectedValue(new Error('Locked'));
+    await expect(phone.signIn('other')).rejects.toThrow('Locked');
+
+    await phone.launch();
+    expect([phone.token, phone.account?.worker.id]).toEqual(['token-of-worker', undefined]);
+  });
+
+  it("that has lost its token leaves none of that worker's cache to the next", async () => {
+    const { phone } = await signedInPhone();
+    await phone.account.cache.write('notices', ['You are hired']);
+    phone.token = null;
+    await phone.launch();
+    await phone.signIn('other');
+    expect([...phone.disk.keys()]).toEqual(['hitohi/profile/worker']);
   });
 });

@@ -6,7 +6,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type ApiParts, createApi } from '../api';
 import type { DataParts } from '../parts';
 import { openShelf } from '../storage';
-import { type Account, openAccount } from './account';
+import { type Account, openAccount, openCache } from './account';
 import { SIGNED_IN_WORKER } from './profile';
 
 export interface SessionState {
@@ -75,6 +75,18 @@ export async function restoreSession(
     if (ended) await forget(token);
   }
 
+  // A sign-in that ended because the keychain lost its token has cleared nothing.
+  async function makeWayFor(worker: Worker): Promise<void> {
+    await finishSignOut();
+    heldToken = null;
+    await profile.destroy();
+    if (lastWorker && lastWorker.id !== worker.id) {
+      drafts.clear();
+      await (await openCache(parts.storage, lastWorker.id)).destroy();
+    }
+    lastWorker = worker;
+  }
+
   if (heldToken !== null && lastWorker) await begin(heldToken, lastWorker);
 
   return {
@@ -82,12 +94,12 @@ export async function restoreSession(
     drafts,
     finishSignOut,
     async signIn({ token, worker }) {
-      await finishSignOut();
-      if (lastWorker?.id !== worker.id) drafts.clear();
-      lastWorker = worker;
+      await makeWayFor(worker);
+      // The token goes first, so that a profile is never stored beside another worker's token.
+      await tokenStore.write(token);
       profile = await openShelf(parts.storage, 'profile');
       heldToken = token;
-      await Promise.all([profile.write(SIGNED_IN_WORKER, worker), tokenStore.write(token)]);
+      await profile.write(SIGNED_IN_WORKER, worker);
       await begin(token, worker);
     },
     async signOut() {

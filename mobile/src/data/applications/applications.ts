@@ -2,6 +2,7 @@ import type { Call } from '@hitohi/core/client/call';
 import type { LiveConnection } from '@hitohi/core/client/live';
 import { workerApi } from '@hitohi/core/contract/worker';
 import { Application } from '@hitohi/core/entities/application';
+import { isLive } from '@hitohi/core/rules/apply';
 import { bySoonest } from '@hitohi/core/rules/search';
 import { monthOf, plusMonths } from '@hitohi/core/time/dates';
 import { japanDate } from '@hitohi/core/time/japan';
@@ -24,10 +25,13 @@ export function applicationsQuery(
   { worker, cache, call }: { worker: { id: string }; cache: Shelf; call: Call },
   now: () => Date,
 ): CachedQuery<Application[]> {
-  return cachedQuery(cache, listName(worker.id), v.array(Application), async () => {
-    const reply = await call(workerApi.listApplications, { from: firstKeptDate(now()) });
-    return reply.applications;
-  });
+  const load = async (): Promise<Application[]> =>
+    (await call(workerApi.listApplications, { from: firstKeptDate(now()) })).applications;
+  return cachedQuery(cache, listName(worker.id), v.array(Application), load, stillToDo);
+}
+
+function stillToDo(applications: Application[]): Application[] {
+  return applications.filter((held) => isLive(held) && held.reportState !== 'completed');
 }
 
 /** One application for each job, in the order of the shifts. Applying again hides a withdrawal. */
@@ -51,8 +55,8 @@ export function keepApplication(queries: QueryClient, application: Application):
 }
 
 /**
- * Makes the application in a write's reply show on every screen. When the socket has spoken of it
- * meanwhile, either of the two may be the newer, so the server is asked again.
+ * Makes the application in a write's reply show on every screen. The reply to a retry may be out of
+ * date, and so may one that the socket has overtaken, so then the server is asked again.
  */
 export function keepingApplications(call: Call, queries: QueryClient, live: LiveConnection): Call {
   return async (route, input, options) => {
@@ -65,9 +69,14 @@ export function keepingApplications(call: Call, queries: QueryClient, live: Live
     const reply = await call(route, input, options).finally(stopListening);
     if (!v.is(WithApplication, reply)) return reply;
 
-    const { id, workerId } = reply.application;
-    if (heard.has(id)) await queries.refetchQueries({ queryKey: [listName(workerId)] });
-    else keepApplication(queries, reply.application);
+    const { application } = reply;
+    const keep = (): void => keepApplication(queries, application);
+    if (options?.isRetry || heard.has(application.id)) {
+      const queryKey = [listName(application.workerId)];
+      await queries.refetchQueries({ queryKey }, { throwOnError: true }).catch(keep);
+    } else {
+      keep();
+    }
     return reply;
   };
 }

@@ -25,6 +25,14 @@ export const QueueItem = v.object({
 });
 export type QueueItem = v.InferOutput<typeof QueueItem>;
 
+export function isUnsent({ refusal }: QueueItem): boolean {
+  return refusal === null;
+}
+
+export function isReport(item: QueueItem): item is QueueItem & { entry: ReportEntry } {
+  return !('step' in item.entry);
+}
+
 function withItem(application: Application, { id, at, entry }: QueueItem): Application {
   if ('step' in entry) {
     // The server has the tap already when only its reply was lost.
@@ -50,7 +58,7 @@ function withItem(application: Application, { id, at, entry }: QueueItem): Appli
 /** The application as it will be once the server has what is waiting in the queue. */
 export function withQueued(application: Application, items: readonly QueueItem[]): Application {
   return items
-    .filter(({ applicationId, refusal }) => applicationId === application.id && refusal === null)
+    .filter((item) => item.applicationId === application.id && isUnsent(item))
     .reduce(withItem, application);
 }
 
@@ -60,7 +68,15 @@ export function refusedReport(
   items: readonly QueueItem[],
 ): (QueueItem & { entry: ReportEntry }) | undefined {
   return items
-    .filter((item) => item.applicationId === applicationId && item.refusal !== null)
-    .flatMap(({ entry, ...item }) => ('step' in entry ? [] : [{ ...item, entry }]))
+    .filter((item) => item.applicationId === applicationId && !isUnsent(item))
+    .filter(isReport)
     .at(-1);
+}
+
+/** Whether the worker has since made another report of the same job. */
+export function isCorrected(item: QueueItem, items: readonly QueueItem[]): boolean {
+  const later = items.filter(
+    ({ applicationId, order }) => applicationId === item.applicationId && order > item.order,
+  );
+  return isReport(item) && later.some(isReport);
 }

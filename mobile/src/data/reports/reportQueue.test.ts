@@ -120,6 +120,48 @@ describe('sending', () => {
   });
 });
 
+describe('an item that the server keeps failing on', () => {
+  it("does not hold back another job's report", async () => {
+    const { phone, server, add, items } = await onTheJob();
+    server.on(STEPS, () => refusal(500));
+    server.on('POST /applications/evening/report', () => ACCEPTED);
+    await add('08:36', tap('arrived'));
+    await phone.account.queue.add('evening', REPORT);
+    await phone.account.queue.flush();
+    expect(items()).toMatchObject([{ entry: tap('arrived'), refusal: null }]);
+  });
+
+  it("holds back its job's later taps, but its report only for a few tries", async () => {
+    const { phone, server, add, sent, acceptAll, items } = await onTheJob();
+    acceptAll();
+    server.on(STEPS, ({ body }) => (body.step === 'arrived' ? refusal(500) : ACCEPTED));
+    await add('08:36', tap('arrived'));
+    await Promise.all([add('12:00', tap('break_start')), add('17:05', REPORT)]);
+    expect(items()).toHaveLength(3);
+
+    await phone.account.queue.flush();
+    expect(items().map(({ entry }) => entry.step)).toEqual(['arrived', 'break_start']);
+
+    acceptAll();
+    phone.timers.pass(30_000);
+    await expect.poll(items).toEqual([]);
+    expect(sent().slice(-2)).toMatchObject([
+      { body: tap('arrived') },
+      { body: tap('break_start') },
+    ]);
+  });
+});
+
+it.each([400, 500])('a report that gets a %i gives way to its correction', async (status) => {
+  const { phone, server, add, items } = await onTheJob();
+  await add('17:05', REPORT);
+  await add('17:10', { ...REPORT, breakMinutes: 45 });
+  server.on(REPORTS, ({ body }) => (body.breakMinutes === 45 ? ACCEPTED : refusal(status)));
+  await phone.account.queue.flush();
+  expect(items()).toEqual([]);
+  expect(server.heard(REPORTS).at(-1).body.breakMinutes).toBe(45);
+});
+
 describe('a refusal', () => {
   it('is kept to be shown, is not sent again, and does not block the rest', async () => {
     const { phone, server, add, sent, acceptAll, items } = await onTheJob();

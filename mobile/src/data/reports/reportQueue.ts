@@ -5,7 +5,14 @@ import { workerApi } from '@hitohi/core/contract/worker';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DataParts } from '../parts';
 import type { Shelf } from '../storage';
-import { type QueueEntry, QueueItem, refusedReport } from './queueItem';
+import {
+  isCorrected,
+  isReport,
+  isUnsent,
+  type QueueEntry,
+  QueueItem,
+  refusedReport,
+} from './queueItem';
 
 export interface ReportQueue {
   /** In the order in which they were made. An item leaves once the server has it. */
@@ -14,9 +21,27 @@ export interface ReportQueue {
   add: (applicationId: string, entry: QueueEntry) => Promise<void>;
   /** Forgets an item that the server refused. */
   dismiss: (itemId: string) => Promise<void>;
-  /** Sends what is waiting, until nothing is or the server cannot be reached. */
+  /** Tries all that is waiting, and sets a timer for whatever does not get through. */
   flush: () => Promise<void>;
   stop: () => void;
+}
+
+const TRIES_BEFORE_PASSING = 3;
+
+/** An item that did not get through, and will be tried again. */
+interface Setback {
+  item: QueueItem;
+  failure: CallFailure;
+  tries: number;
+}
+
+/**
+ * A job's items go in order, and wait for no other job's. Only the report, which is someone's pay,
+ * passes a tap that the server keeps breaking on: the server still takes the tap afterwards.
+ */
+function holdsBack({ item, failure, tries }: Setback, other: QueueItem): boolean {
+  const isStuckTap = !isReport(item) && failure.isServerFault && tries >= TRIES_BEFORE_PASSING;
+  return item.applicationId === other.applicationId && !(isStuckTap && isReport(other));
 }
 
 export function createReportQueue(
@@ -31,7 +56,8 @@ export function createReportQueue(
       .sort((first, second) => first.order - second.order),
   }));
   const items = (): QueueItem[] => store.getState().items;
-  const nextToSend = (): QueueItem | undefined => items().find(({ refusal }) => refusal === null);
+  // An item from an earlier run of the app may have been sent in that run.
+  const triesById = new Map(items().map(({ id }) => [id, 1]));
 
   let writing: Promise<unknown> = Promise.resolve();
   let flushing: Promise<void> | null = null;
@@ -51,36 +77,50 @@ export function createReportQueue(
     await shelf.remove(itemId);
   }
 
-  function send({ id, applicationId, at, entry }: QueueItem): Promise<unknown> {
+  function send({ id, applicationId, at, entry }: QueueItem, isRetry: boolean): Promise<unknown> {
     const stamps = { id: applicationId, at, sentAt: now().toISOString() };
-    const options = { idempotencyKey: id };
+    const options = { idempotencyKey: id, isRetry };
     return 'step' in entry
       ? call(workerApi.recordStep, { ...stamps, ...entry }, options)
       : call(workerApi.submitReport, { ...stamps, ...entry, confirmed: true }, options);
   }
 
-  async function sendInOrder(): Promise<void> {
-    for (let item = nextToSend(); item && !stopped; item = nextToSend()) {
-      await writing;
-      try {
-        await send(item);
-        await remove(item.id);
-        failures = 0;
-      } catch (failure) {
-        if (!(failure instanceof CallFailure)) throw failure;
-        if (stopped || failure.status === 401) return;
-        if (failure.retryable) {
-          const wait = Math.max(backoffMs(failures++), (failure.retryAfter ?? 0) * 1000);
-          cancelRetry = after(wait, () => void flush());
-          return;
-        }
-        await save({ ...item, refusal: Object.values(failure.fields)[0] ?? failure.message });
-      }
+  async function deliver(item: QueueItem): Promise<Setback | null> {
+    const tries = (triesById.get(item.id) ?? 0) + 1;
+    triesById.set(item.id, tries);
+    try {
+      await send(item, tries > 1);
+      await remove(item.id);
+      failures = 0;
+    } catch (failure) {
+      if (!(failure instanceof CallFailure)) throw failure;
+      const isRefused = !failure.retryable && failure.status !== 401;
+      const refusal = Object.values(failure.fields)[0] ?? failure.message;
+      if ((isRefused || failure.isServerFault) && isCorrected(item, items())) await remove(item.id);
+      else if (isRefused) await save({ ...item, refusal });
+      else return { item, failure, tries };
     }
+    return null;
+  }
+
+  async function sendInOrder(): Promise<void> {
+    const setbacks: Setback[] = [];
+    const isDue = (item: QueueItem): boolean =>
+      isUnsent(item) && !setbacks.some((setback) => holdsBack(setback, item));
+
+    for (let item = items().find(isDue); item && !stopped; item = items().find(isDue)) {
+      await writing;
+      const setback = await deliver(item);
+      if (setback) setbacks.push(setback);
+    }
+    if (stopped || setbacks.length === 0) return;
+
+    const askedWaits = setbacks.map(({ failure }) => (failure.retryAfter ?? 0) * 1000);
+    cancelRetry = after(Math.max(backoffMs(failures++), ...askedWaits), () => void flush());
   }
 
   function flush(): Promise<void> {
-    if (flushing || !nextToSend()) return flushing ?? Promise.resolve();
+    if (flushing || !items().some(isUnsent)) return flushing ?? Promise.resolve();
     cancelRetry?.();
     flushing = sendInOrder().finally(() => (flushing = null));
     return flushing;
@@ -97,7 +137,7 @@ export function createReportQueue(
       store.setState({ items: [...items(), item] });
       writing = Promise.all([writing, save(item)]);
       await writing;
-      const replaced = 'step' in entry ? undefined : refusedReport(applicationId, items());
+      const replaced = isReport(item) && refusedReport(applicationId, items());
       if (replaced) await remove(replaced.id);
       void flush();
     },
