@@ -1,43 +1,30 @@
 import { aJob } from '@hitohi/core/__fixtures__/examples';
 import { beforeEach, expect, it, jest } from '@jest/globals';
-import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import axios from 'axios';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
-import { aWorker } from './src/data/__fixtures__/worker';
-import { loadMap } from './src/device/native/__fixtures__/map';
+import * as SecureStore from 'expo-secure-store';
+import { AppState, DeviceEventEmitter, Platform } from 'react-native';
+import { startCannedServer } from './src/__fixtures__/cannedServer';
+import { layOutSearch, passASecond, press, signIn } from './src/__fixtures__/moves';
 import { GRANTED, NEVER_ASKED } from './src/device/native/__fixtures__/permissions';
 import { tokenStore } from './src/device/native/tokenStore';
-import { MapAndList } from './src/screens/search/MapAndList';
 import './index';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
-jest.mock('expo-constants', () => ({
-  expoConfig: { version: '1.0.0', extra: { apiUrl: 'https://hitohi.invalid' } },
-}));
 
 const [[Root]] = jest.mocked(registerRootComponent).mock.calls;
 
-const worker = aWorker();
-const REPLIES = {
-  '/agency': { name: 'Agency', phone: '03-5555-0100', registrationUrl: 'https://hitohi.invalid' },
-  '/auth/code': { channel: 'sms' },
-  '/auth/verify': { registered: true, token: 'session-token', worker },
-  '/me': { worker },
-  '/jobs': { jobs: [{ ...aJob(), distanceKm: 0.6 }], truncated: false },
-  '/applications': { applications: [] },
-  '/notices': { notices: [], next: null, unread: 0 },
-};
+let server;
+const registrations = () => server.requests().filter(({ method }) => method === 'patch');
 
-const server = jest.fn(async ({ url }) => ({ status: 200, data: REPLIES[url.split('?')[0]] }));
-const requests = () => server.mock.calls.map(([request]) => request);
-
-beforeEach(() => {
+beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-07T03:00:00Z') });
-  axios.defaults.adapter = server;
-  globalThis.WebSocket = jest.fn(() => ({ addEventListener: jest.fn(), close: jest.fn() }));
+  server = startCannedServer([{ ...aJob(), distanceKm: 0.6 }]);
+  AppState.currentState = 'active';
+  await Promise.all([AsyncStorage.clear(), tokenStore.clear()]);
 
   const location = jest.mocked(Location);
   location.hasServicesEnabledAsync.mockResolvedValue(true);
@@ -56,34 +43,67 @@ beforeEach(() => {
 });
 
 it('signs in, registers for push, and shows a job on the map', async () => {
-  const user = userEvent.setup();
   render(<Root />);
+  await signIn();
+  await press('Allow location');
+  await layOutSearch();
 
-  await user.type(await screen.findByLabelText('E-mail address or phone number'), '090-1234-0101');
-  await user.press(screen.getByRole('button', { name: 'Send code' }));
-  await user.type(await screen.findByLabelText('6-digit code'), '123456');
-  await user.press(screen.getByRole('button', { name: 'Sign in' }));
-  await user.press(await screen.findByRole('button', { name: 'Allow location' }));
-
-  const { children } = await waitFor(() => screen.UNSAFE_getByType(MapAndList));
-  fireEvent(children[0], 'layout', { nativeEvent: { layout: { height: 700 } } });
-  loadMap();
   expect(await screen.findByLabelText('Trade fair reception, ¥1,500, 2 slots left')).toHaveProp(
     'coordinate',
     { latitude: expect.closeTo(35.6766, 6), longitude: expect.closeTo(139.7701, 6) },
   );
-  expect(requests().map(({ url }) => url)).toContainEqual(
+  expect(server.requests().map(({ url }) => url)).toContainEqual(
     expect.stringContaining('lat=35.681&lng=139.767'),
   );
 
   expect(await tokenStore.read()).toBe('session-token');
-  await waitFor(() =>
-    expect(requests()).toContainEqual(
-      expect.objectContaining({
-        baseURL: 'https://hitohi.invalid',
-        headers: expect.objectContaining({ Authorization: 'Bearer session-token' }),
-        data: JSON.stringify({ pushToken: 'device-token', pushPlatform: Platform.OS }),
-      }),
-    ),
-  );
+  expect(registrations()).toMatchObject([
+    {
+      baseURL: 'https://hitohi.invalid',
+      headers: { Authorization: 'Bearer session-token' },
+      data: JSON.stringify({ pushToken: 'device-token', pushPlatform: Platform.OS }),
+    },
+  ]);
+});
+
+it('sends the push token again when it did not get through', async () => {
+  const profile = server.replies['/me'];
+  delete server.replies['/me'];
+  render(<Root />);
+  await signIn();
+  await press('Not now');
+  await passASecond();
+  expect(registrations()).toHaveLength(1);
+
+  server.replies['/me'] = profile;
+  for (const type of ['ping', 'ping']) {
+    await passASecond();
+    server.push({ type });
+  }
+  await passASecond();
+  expect(registrations()).toHaveLength(2);
+});
+
+it('leaves the keychain alone while it is started in the background', async () => {
+  AppState.currentState = 'background';
+  render(<Root />);
+  await passASecond();
+  await passASecond();
+  expect(SecureStore.getItemAsync).not.toHaveBeenCalled();
+
+  AppState.currentState = 'active';
+  jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'));
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});
+
+it("closes the place search on Android's back button", async () => {
+  render(<Root />);
+  await signIn();
+  await press('Allow location');
+  await layOutSearch();
+  await press('Search for a place');
+  expect(screen.getByLabelText('Station or town')).toBeOnTheScreen();
+
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  expect(screen.queryByLabelText('Station or town') === null).toBe(Platform.OS === 'android');
 });

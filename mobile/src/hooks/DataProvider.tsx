@@ -13,7 +13,20 @@ import { type AppData, openAppData } from '../data/appData';
 import type { Device } from '../device/device';
 import { AppDataContext } from './useAppData';
 
-function openOnDevice({ apiUrl, tokenStore }: Device): Promise<AppData> {
+/** iOS can start an app unseen, while the phone is locked and its keychain and storage look empty. */
+function untilForeground(): Promise<void> {
+  return new Promise((resolve) => {
+    if (AppState.currentState !== 'background') return resolve();
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'background') return;
+      appState.remove();
+      resolve();
+    });
+  });
+}
+
+async function openOnDevice({ apiUrl, tokenStore }: Device): Promise<AppData> {
+  await untilForeground();
   // Being online means reaching our own server, which a Wi-Fi sign-in page does not.
   NetInfo.configure({
     reachabilityUrl: apiUrl + workerApi.health.path,

@@ -20,7 +20,7 @@ export function useWatchArea(area: Area | null): void {
 }
 
 /** Asks for the changes to one posting, wherever it is. */
-export function useWatchJob(jobId: string): void {
+export function useWatchJob(jobId: string | null): void {
   const { live } = useAccount();
-  useEffect(() => live.watch({ jobId }), [live, jobId]);
+  useEffect(() => (jobId === null ? undefined : live.watch({ jobId })), [live, jobId]);
 }

@@ -8,19 +8,13 @@ import { useAppData } from './useAppData';
 
 export type Sending<R extends Route> = UseMutationResult<Output<R>, CallFailure, RawInput<R>>;
 
-/** A write. Sending the same input again is a safe retry, and a 409 reloads what is on screen. */
+/** A write. Sending the same input again is a safe retry. */
 export function useSend<R extends Route>(
   route: R,
   onSuccess?: (reply: Output<R>) => unknown,
 ): Sending<R> {
-  const { queries, newId, call: publicCall } = useAppData();
+  const { newId, call: publicCall } = useAppData();
   const call = useSession().account?.call ?? publicCall;
   const send = useMemo(() => createSender(call, route, newId), [call, route, newId]);
-  return useMutation({
-    mutationFn: send,
-    onSuccess,
-    onError({ status }) {
-      if (status === 409) void queries.invalidateQueries();
-    },
-  });
+  return useMutation({ mutationFn: send, onSuccess });
 }

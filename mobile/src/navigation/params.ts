@@ -36,3 +36,9 @@ export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
 
 /** For `useNavigation`, in a part that is not itself a screen. */
 export type Navigation = NativeStackScreenProps<StackParams>['navigation'];
+
+/**
+ * For going to a screen that may be further down the stack. Without it that screen would be lifted
+ * to the top, which freezes a native stack (software-mansion/react-native-screens#4382).
+ */
+export const BACK_IF_OPEN = { pop: true };

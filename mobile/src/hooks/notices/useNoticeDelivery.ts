@@ -3,14 +3,24 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDevice } from '../../device/context';
 import { useLanguage } from '../../i18n/language';
 import { useUpdateWorker, useWorker } from '../account/useWorker';
+import { useLiveEvents } from '../useLive';
 import { useOnline } from '../useOnline';
 import { usePreference } from '../usePreference';
 import { usePushPermission } from './usePushPermission';
 
+/** No screen offers Retry for these, so one that fails goes again when the server is next heard. */
+function useUnattendedUpdate(): ReturnType<typeof useUpdateWorker>['mutate'] {
+  const update = useUpdateWorker();
+  useLiveEvents(({ type }) => {
+    if (type === 'ping' && update.error?.retryable) update.mutate(update.variables);
+  });
+  return update.mutate;
+}
+
 export function usePushRegistration(): void {
   const { push } = useDevice();
   const { data: permission, refetch: recheck } = usePushPermission();
-  const { mutate: updateWorker } = useUpdateWorker();
+  const updateWorker = useUnattendedUpdate();
   const online = useOnline();
   // The system's prompt waits its turn behind the one for location.
   const [primerSeen] = usePreference('locationPrimerSeen');
@@ -35,7 +45,7 @@ export function usePushRegistration(): void {
 export function useNoticeLanguage(): void {
   const language = useLanguage();
   const worker = useWorker();
-  const { mutate: updateWorker } = useUpdateWorker();
+  const updateWorker = useUnattendedUpdate();
   const online = useOnline();
 
   // A change made elsewhere is left alone, or two phones would undo each other's without end.

@@ -3,13 +3,17 @@ import type { Notice } from '@hitohi/core/entities/notice';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import * as v from 'valibot';
 import { INBOX, Inbox, newestPage, noticesIn, unreadIn } from '../../data/notices/inbox';
+import { sendReadings } from '../../data/notices/readings';
 import { useAccount } from '../account/useAccount';
 
 function useInbox<Part>(select: (inbox: Inbox) => Part): UseInfiniteQueryResult<Part> {
   const { call, cache } = useAccount();
   return useInfiniteQuery({
     queryKey: [INBOX],
-    queryFn: ({ pageParam }) => call(workerApi.listNotices, { before: pageParam ?? undefined }),
+    async queryFn({ pageParam }) {
+      await sendReadings({ call, cache });
+      return call(workerApi.listNotices, { before: pageParam ?? undefined });
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
     initialData: () => cache.read(INBOX, Inbox),

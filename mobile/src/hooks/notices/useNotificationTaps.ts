@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDevice } from '../../device/context';
-import type { Navigation } from '../../navigation/params';
+import { BACK_IF_OPEN, type Navigation } from '../../navigation/params';
 import { useOpenNotice } from './useOpenNotice';
 
 /** Follows a tap on a push or on a shift reminder, also the one that started the app. */
@@ -11,7 +11,7 @@ export function useNotificationTaps(): void {
   const openNotice = useOpenNotice();
   useEffect(() => push.onTap(openNotice), [push, openNotice]);
   useEffect(
-    () => reminders.onTap((jobId) => navigation.navigate('MyJob', { jobId })),
+    () => reminders.onTap((jobId) => navigation.navigate('MyJob', { jobId }, BACK_IF_OPEN)),
     [reminders, navigation],
   );
 }

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { QueueItem } from '../../data/reports/queueItem';
+import { isUnsent, type QueueItem } from '../../data/reports/queueItem';
 import type { ReportQueue } from '../../data/reports/reportQueue';
 import { useAccount } from '../account/useAccount';
 
@@ -11,6 +11,6 @@ interface QueueView extends Pick<ReportQueue, 'add' | 'dismiss' | 'flush'> {
 export function useReportQueue(): QueueView {
   const { store, add, dismiss, flush } = useAccount().queue;
   const { items } = useStore(store);
-  const unsentCount = items.filter(({ refusal }) => refusal === null).length;
+  const unsentCount = items.filter(isUnsent).length;
   return { items, unsentCount, add, dismiss, flush };
 }

@@ -1,23 +1,51 @@
-import { workerApi } from '@hitohi/core/contract/worker';
-import { JobAlert } from '@hitohi/core/entities/alert';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import * as v from 'valibot';
-import { cachedQuery } from '../../data/queries';
+import type { WorkerApi } from '@hitohi/core/contract/worker';
+import type { JobAlert } from '@hitohi/core/entities/alert';
+import { japanDate } from '@hitohi/core/time/japan';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { alertsQuery, choicesOfAlert } from '../../data/search/alerts';
+import { BACK_IF_OPEN, type Navigation } from '../../navigation/params';
 import { useAccount } from '../account/useAccount';
+import { useAppData } from '../useAppData';
 import { type Sending, useSend } from '../useSend';
-
-const ALERTS = 'alerts';
+import { useChoose } from './useSearchChoices';
 
 export function useAlerts(): UseQueryResult<JobAlert[]> {
-  const { cache, call } = useAccount();
-  const load = async (): Promise<JobAlert[]> => (await call(workerApi.listAlerts, {})).alerts;
-  return useQuery(cachedQuery(cache, ALERTS, v.array(JobAlert), load));
+  return useQuery(alertsQuery(useAccount()));
 }
 
 /** Saves or deletes an alert. It counts as done once the list shows it. */
-export function useChangeAlerts<
-  R extends typeof workerApi.saveAlert | typeof workerApi.deleteAlert,
->(route: R): Sending<R> {
-  const queries = useQueryClient();
-  return useSend(route, () => queries.invalidateQueries({ queryKey: [ALERTS] }));
+export function useChangeAlerts<R extends WorkerApi['saveAlert' | 'deleteAlert']>(
+  route: R,
+): Sending<R> {
+  const { queries } = useAppData();
+  const { queryKey } = alertsQuery(useAccount());
+  return useSend(route, () => queries.invalidateQueries({ queryKey }));
+}
+
+export function useSearchByAlert(): (alert: JobAlert) => void {
+  const navigation = useNavigation<Navigation>();
+  const { now } = useAppData();
+  const choose = useChoose();
+  return useCallback(
+    (alert) => {
+      choose(choicesOfAlert(alert, japanDate(now())));
+      navigation.navigate('Tabs', { screen: 'Search' }, BACK_IF_OPEN);
+    },
+    [choose, now, navigation],
+  );
+}
+
+/** For a notice about several jobs. It covers all the alerts, so a worker with more than one picks. */
+export function useShowAlertedJobs(): () => Promise<void> {
+  const navigation = useNavigation<Navigation>();
+  const account = useAccount();
+  const { queries } = useAppData();
+  const searchByAlert = useSearchByAlert();
+  return useCallback(async () => {
+    const [alert, another] = await queries.ensureQueryData(alertsQuery(account)).catch(() => []);
+    if (alert && !another) searchByAlert(alert);
+    else navigation.navigate('JobAlerts', undefined, BACK_IF_OPEN);
+  }, [queries, account, searchByAlert, navigation]);
 }

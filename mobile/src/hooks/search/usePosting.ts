@@ -4,6 +4,7 @@ import type { Application } from '@hitohi/core/entities/application';
 import type { JobPosting } from '@hitohi/core/entities/job';
 import { objectToApplying } from '@hitohi/core/rules/apply';
 import type { Objection } from '@hitohi/core/rules/objection';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { latestPerJob } from '../../data/applications/applications';
@@ -39,9 +40,12 @@ export function usePosting(jobId: string): Loading {
   const bookings = useApplications().data ?? [];
   const query = routeQuery(call, workerApi.getJob, { id: jobId });
 
-  useWatchJob(jobId);
+  // The socket follows one job, so a screen that was covered loads again when it returns.
+  const focused = useIsFocused();
+  useWatchJob(focused ? jobId : null);
   const { data, error, refetch } = useQuery({
     ...query,
+    enabled: focused,
     staleTime: 0,
     initialData() {
       const job = readOpened(cache).find(({ id }) => id === jobId);

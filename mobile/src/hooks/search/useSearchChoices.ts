@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
 import { type StoreApi, useStore } from 'zustand';
-import type { Account } from '../../data/account/account';
 import {
   type Centre,
   centreOf,
-  createSearchChoices,
   homeOf,
   type NamedPoint,
   type SearchChoices,
@@ -12,21 +10,12 @@ import {
 import { useAccount } from '../account/useAccount';
 import { useWorker } from '../account/useWorker';
 
-/** Held by the account, so that the next worker on this phone starts afresh. */
-const stores = new WeakMap<Account, StoreApi<SearchChoices>>();
-
-function choicesOf(account: Account): StoreApi<SearchChoices> {
-  const store = stores.get(account) ?? createSearchChoices();
-  stores.set(account, store);
-  return store;
-}
-
 export function useChoice<Name extends keyof SearchChoices>(name: Name): SearchChoices[Name] {
-  return useStore(choicesOf(useAccount()), (choices) => choices[name]);
+  return useStore(useAccount().searchChoices, (choices) => choices[name]);
 }
 
 export function useChoose(): StoreApi<SearchChoices>['setState'] {
-  return choicesOf(useAccount()).setState;
+  return useAccount().searchChoices.setState;
 }
 
 export function useHome(): NamedPoint | null {

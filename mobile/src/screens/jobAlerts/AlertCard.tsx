@@ -1,7 +1,4 @@
 import type { JobAlert } from '@hitohi/core/entities/alert';
-import { MAX_SEARCH_DATES } from '@hitohi/core/rules/search';
-import { plusDays } from '@hitohi/core/time/dates';
-import { japanDate } from '@hitohi/core/time/japan';
 import { formatYen } from '@hitohi/core/wording/format';
 import { CATEGORY_LABELS } from '@hitohi/core/wording/labels';
 import { useNavigation } from '@react-navigation/native';
@@ -14,8 +11,8 @@ import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Layout';
 import { RowWords } from '../../components/RowWords';
-import { useChoose, useHome } from '../../hooks/search/useSearchChoices';
-import { useAppData } from '../../hooks/useAppData';
+import { useSearchByAlert } from '../../hooks/search/useAlerts';
+import { useHome } from '../../hooks/search/useSearchChoices';
 import { useLanguage } from '../../i18n/language';
 import type { Navigation } from '../../navigation/params';
 
@@ -29,8 +26,7 @@ export function AlertCard({
   const { t } = useTranslation(['jobAlerts', 'filters', 'location']);
   const navigation = useNavigation<Navigation>();
   const language = useLanguage();
-  const { now } = useAppData();
-  const choose = useChoose();
+  const search = useSearchByAlert();
   const home = useHome();
   const { place, radius, q, category, minWage } = alert;
 
@@ -41,21 +37,6 @@ export function AlertCard({
     minWage > 0 && t('filters:wageFrom', { wage: formatYen(minWage) }),
   ].filter(Boolean);
 
-  function search(): void {
-    const today = japanDate(now());
-    choose({
-      around: place ? { kind: 'place', ...place } : { kind: 'home' },
-      // An alert has no dates, so its search takes as many as it can.
-      dates: { from: today, to: plusDays(today, MAX_SEARCH_DATES - 1) },
-      radius,
-      q,
-      typed: q,
-      category,
-      minWage,
-      fitsCalendar: false,
-    });
-    navigation.navigate('Tabs', { screen: 'Search' }, { pop: true });
-  }
   return (
     <Card padding="row">
       <Row gap="md">
@@ -64,7 +45,12 @@ export function AlertCard({
         <IconButton icon="trash-outline" label={t('deleteNamed', { where })} onPress={onDelete} />
       </Row>
       {(place ?? home) ? (
-        <Button kind="secondary" icon="search" label={t('showJobs')} onPress={search} />
+        <Button
+          kind="secondary"
+          icon="search"
+          label={t('showJobs')}
+          onPress={() => search(alert)}
+        />
       ) : (
         <Banner
           tone="orange"

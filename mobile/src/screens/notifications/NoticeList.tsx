@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ListCell } from '../../components/ListCell';
 import { EmptyState, FailureBanner } from '../../components/States';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { useNotices } from '../../hooks/notices/useNotices';
@@ -38,6 +39,7 @@ export function NoticeList(): ReactElement {
           <NoticeRow notice={item} now={now} onOpen={open} />
         </View>
       )}
+      CellRendererComponent={ListCell}
       onEndReached={loadOlder}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={SHOW_ARRIVALS}

@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocateOnReturn } from '../../hooks/search/useLocate';
 import { useCentre, useChoice } from '../../hooks/search/useSearchChoices';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { Navigation } from '../../navigation/params';
 import { DraggableSheet, type Stop } from './DraggableSheet';
 import { JobMap } from './JobMap';
@@ -19,6 +20,8 @@ export function MapAndList(): ReactElement {
   const [headHeight, setHeadHeight] = useState(0);
   const [stop, setStop] = useState<Stop>('half');
   const [findingPlace, setFindingPlace] = useState(false);
+  useBackButton(stop === 'full', () => setStop('half'));
+  useBackButton(findingPlace, () => setFindingPlace(false));
 
   useLocateOnReturn();
   const centre = useCentre();

@@ -8,12 +8,12 @@ import { Stack } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useSession } from '../../hooks/account/useSession';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useOnline } from '../../hooks/useOnline';
 import { CodeForm } from './CodeForm';
 import { IdentifierForm } from './IdentifierForm';
 import { LanguageChips } from './LanguageChips';
 import { RegistrationButton, RegistrationRequired } from './Registration';
-import { useBackButton } from './useBackButton';
 import { useSignInSteps } from './useSignInSteps';
 
 export function SignInScreen(): ReactElement {

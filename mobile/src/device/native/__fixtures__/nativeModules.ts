@@ -19,6 +19,9 @@ jest.mock(
     jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-constants', () => ({
+  expoConfig: { version: '1.0.0', extra: { apiUrl: 'https://hitohi.invalid' } },
+}));
 jest.mock('expo-location');
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 
