@@ -68,3 +68,25 @@ test('E31 five alerts can follow the home area, and deleting one makes room', as
     [1, 5, 10, 20].map((radius) => ({ radius, lat: null })),
   );
 });
+
+test('E32 a notice about several jobs opens the search of the worker’s one alert', async ({
+  agency,
+}) => {
+  const worker = await agency.addWorker({ homeLat: KICHIJOJI.lat, homeLng: KICHIJOJI.lng });
+  const phone = await agency.openPhone({ worker });
+  await phone.button('Alert me to new jobs').click();
+  await phone.button('Save alert').click();
+  await expect(phone.text('Alert saved')).toBeVisible();
+
+  await agency.addJob({ title: 'Tea tasting', status: 'closed', ...KICHIJOJI });
+  await agency.addJob({ title: 'Usher', status: 'closed', workDate: '2027-02-01', ...KICHIJOJI });
+  await agency.settled();
+  await agency.sql("UPDATE job_postings SET status = 'open'");
+  await expect
+    .poll(() => agency.sql('SELECT type, job_id FROM notices'), { timeout: 60_000 })
+    .toEqual([{ type: 'job_alert', job_id: null }]);
+
+  const [{ id }] = await agency.sql('SELECT id FROM notices');
+  await phone.restart({ launchedBy: { noticeId: id, type: 'job_alert', jobId: null } });
+  await expect.poll(() => listedTitles(phone)).toEqual(['Tea tasting', 'Usher']);
+});

@@ -36,6 +36,8 @@ test('Check 10: an unreported day turns orange, and grey once it is reported', a
   await expect(dot(phone, TODAY, 'completed')).toBeVisible();
   await expect(phone.button(/Report pending for/)).toBeHidden();
   expect(await states()).toEqual([{ report_state: 'completed' }]);
+  const [report] = await agency.sql('SELECT actual_start, actual_end FROM work_reports');
+  expect([report.actual_start, report.actual_end].map(japanTime)).toEqual(['09:00', '17:00']);
 });
 
 test('E50 the four buttons follow Japan time and their order, on a phone in UTC+7', async ({
@@ -185,7 +187,8 @@ test('E56 Directions holds only the site, and one tap calls the agency or the si
   for (const name of ['Directions', 'Call site', 'Call agency']) await phone.button(name).click();
 
   const [directions, ...calls] = await phone.openedLinks();
-  expect(decodeURIComponent(directions).match(/\d+\.\d+/g)).toEqual(['35.6298', '139.7942']);
+  const [{ lat, lng }] = await agency.sql('SELECT lat, lng FROM job_postings');
+  expect(decodeURIComponent(directions).match(/\d+\.\d+/g)).toEqual([lat, lng].map(String));
   const { phone: agencyPhone } = await (await fetch(`${agency.server.url}/agency`)).json();
   expect(calls).toEqual(['tel:0300000199', `tel:${agencyPhone.replaceAll('-', '')}`]);
 });
@@ -204,6 +207,9 @@ test('E57 reminders follow the meeting time, a change, a cancellation and sign-o
   await addHire(agency, { workDate: '2027-01-12', title: 'Stock count' }, worker);
   await agency.sql("UPDATE job_postings SET status = 'cancelled' WHERE id = ?", job.id);
   await expect.poll(times).toEqual(['Mon 11 Jan 19:00', 'Tue 12 Jan 08:00']);
+  expect(await agency.sql('SELECT status FROM applications WHERE job_id = ?', job.id)).toEqual([
+    { status: 'cancelled_by_agency' },
+  ]);
 
   await phone.page.evaluate(() => phoneRemote.ringNextReminder());
   await phone.page.getByText('Tomorrow: Stock count').click();

@@ -4,6 +4,7 @@ import type { Agency } from '../harness/agency';
 import { TOMORROW } from '../harness/clock';
 import type { Phone } from '../harness/phone';
 import { test } from '../harness/test';
+import { addHire, openMyJob } from '../harness/workday';
 
 const rows = (phone: Phone) => phone.page.getByTestId('notices').getByRole('button');
 const banners = (phone: Phone) => phone.page.getByRole('status').getByRole('button');
@@ -25,7 +26,7 @@ async function applicant(agency: Agency) {
 }
 
 /** One a minute, the newest first. */
-async function addNotices(agency: Agency, worker: { id: string }, count: number) {
+async function addNotices(agency: Agency, worker: { id: string }, count: number, fields = {}) {
   await agency.db.insert(notices).values(
     Array.from({ length: count }, (_, index) => ({
       id: `notice-${index + 1}`,
@@ -34,6 +35,7 @@ async function addNotices(agency: Agency, worker: { id: string }, count: number)
       title: `Notice ${index + 1}`,
       body: '¥5,000 was paid.',
       createdAt: new Date(agency.clock.now().getTime() - index * 60_000).toISOString(),
+      ...fields,
     })),
   );
 }
@@ -203,4 +205,67 @@ test('E95 a list that crashes leaves the other tabs working, and can be opened a
   await phone.button('Try again').click();
   await expect(rows(phone)).toHaveCount(1);
   expect(await unreadIn(agency)).toHaveLength(1);
+});
+
+test('E96 a notice read offline stays read through a restart and reconnecting', async ({
+  agency,
+}) => {
+  const worker = await agency.addWorker();
+  await addNotices(agency, worker, 2);
+  const phone = await agency.openPhone({ worker, notifications: 'denied' });
+  await phone.openTab('Notifications, 2 unread');
+
+  await phone.setSignal('offline');
+  await rows(phone).filter({ hasText: 'Notice 2' }).click();
+  await expect(heading(phone, 'Weekly pay')).toBeVisible();
+  await phone.restart();
+  await expect(tab(phone, 'Notifications, 1 unread')).toBeVisible();
+
+  await phone.setSignal('online');
+  await expect.poll(() => unreadIn(agency)).toHaveLength(1);
+  await expect(tab(phone, 'Notifications, 1 unread')).toBeVisible();
+});
+
+test('E97 a job that fills up under another one shows as full on the way back', async ({
+  agency,
+}) => {
+  const worker = await agency.addWorker();
+  // In Osaka, so that the search around the phone hears nothing of them.
+  const first = await agency.addJob({ lat: 34.7, lng: 135.5, description: 'Count stock.' });
+  const second = await agency.addJob({ lat: 34.7, lng: 135.5, description: 'Sort parcels.' });
+  const phone = await agency.openPhone({ worker });
+  await expect(phone.text('No jobs match. Widen the radius or dates.')).toBeVisible();
+  for (const { id, description } of [first, second]) {
+    await addNotices(agency, worker, 1, { id, type: 'job_alert', jobId: id, title: id });
+    await banners(phone).filter({ hasText: id }).press('Enter');
+    await expect(phone.text(description)).toBeVisible();
+  }
+
+  await agency.sql('UPDATE job_postings SET slots_filled = slots_total');
+  await expect(phone.text('This job is full.')).toBeVisible();
+  await phone.button('Back').click();
+
+  await expect(phone.text(first.description)).toBeVisible();
+  await expect(phone.button('Apply')).toBeDisabled();
+  await expect
+    .poll(() => agency.sql('SELECT DISTINCT status FROM job_postings'))
+    .toEqual([{ status: 'full' }]);
+});
+
+test('E98 a notice about the job being reported asks before it leaves the form', async ({
+  agency,
+}) => {
+  const { worker, job } = await addHire(agency);
+  await agency.clock.moveTo('17:05');
+  const phone = await agency.openPhone({ worker });
+  await openMyJob(phone, job);
+  await phone.button('Finished work').click();
+  await phone.labelled('Break minutes').fill('45');
+
+  await addNotices(agency, worker, 1, { type: 'report_reminder', jobId: job.id });
+  await banners(phone).filter({ hasText: 'Notice 1' }).press('Enter');
+  await phone.button('Keep editing').click();
+
+  await expect(phone.labelled('Break minutes')).toHaveValue('45');
+  await expect.poll(() => unreadIn(agency)).toEqual([]);
 });

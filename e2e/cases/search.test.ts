@@ -3,7 +3,17 @@ import { TODAY, TOMORROW, YESTERDAY } from '../harness/clock';
 import { kmAway, listedTitles, option, resultRows, wagePins } from '../harness/finding';
 import { test } from '../harness/test';
 
-const OPEN_POSTINGS = "SELECT id FROM job_postings WHERE status = 'open'";
+/** What MySQL itself finds within 5 km of the phone, nearest first. */
+async function storedTitles(agency, condition = 'TRUE') {
+  const { lat, lng } = kmAway(0);
+  const rows = await agency.sql(
+    `SELECT title, ST_Distance_Sphere(POINT(lng, lat), POINT(?, ?)) AS metres FROM job_postings
+     WHERE status = 'open' AND ${condition} HAVING metres <= 5000 ORDER BY metres`,
+    lng,
+    lat,
+  );
+  return rows.map(({ title }) => title);
+}
 
 test('Check 2: nearby search shows two of three postings, nearest first', async ({ agency }) => {
   for (const km of [4, 8, 1]) await agency.addJob({ title: `Job at ${km} km`, ...kmAway(km) });
@@ -20,7 +30,7 @@ test('Check 2: nearby search shows two of three postings, nearest first', async 
   await expect(resultRows(phone, 'Job at 4 km')).toContainText(
     /¥1,500\/h\s+Sat 9 Jan · 09:00–17:00\s+Event staff · 4\.0 km/,
   );
-  expect(await agency.sql(OPEN_POSTINGS)).toHaveLength(3);
+  expect(await storedTitles(agency)).toEqual(await listedTitles(phone));
 
   await phone.button(/^Job at 4 km, ¥1,500/).click();
   await expect(phone.text('Site · 4.0 km')).toBeVisible();
@@ -41,7 +51,10 @@ test('Check 3: a date and the keyword "office" leave only the office posting', a
 
   await phone.labelled('Keyword').fill('office');
   await expect.poll(() => listedTitles(phone)).toEqual(['Office filing']);
-  expect(await agency.sql(`${OPEN_POSTINGS} AND work_date = ?`, TOMORROW)).toHaveLength(2);
+  const hasKeyword = "LOWER(CONCAT_WS(' ', title, site_name, description)) LIKE '%office%'";
+  expect(await storedTitles(agency, `work_date = '${TOMORROW}' AND ${hasKeyword}`)).toEqual([
+    'Office filing',
+  ]);
 
   await phone.labelled('Keyword').fill('x'.repeat(51));
   await expect(phone.text('Use at most 50 characters.')).toBeVisible();
@@ -90,7 +103,9 @@ test('E21 filters narrow by calendar, wage and category', async ({ agency }) => 
   await phone.button('Show 1 job').click();
 
   await expect.poll(() => listedTitles(phone)).toEqual(['Data entry']);
-  expect(await agency.sql(OPEN_POSTINGS)).toHaveLength(4);
+  expect(await storedTitles(agency, "hourly_wage >= 1700 AND category = 'office_work'")).toEqual([
+    'Data entry',
+  ]);
 });
 
 test('E22 panning offers "Search this area"', async ({ agency }) => {
@@ -132,6 +147,7 @@ test('E23 postings come and go live, a cluster zooms in, and one spot opens as a
 
   await agency.sql('UPDATE job_postings SET slots_filled = slots_total WHERE id = ?', morning.id);
   await expect.poll(() => listedTitles(phone)).toEqual(['Evening', 'Down the road']);
+  await expect.poll(() => storedTitles(agency)).toEqual(['Evening', 'Down the road']);
 });
 
 test('E24 the list says that it was cut at 200, and refills when one leaves', async ({
@@ -145,6 +161,7 @@ test('E24 the list says that it was cut at 200, and refills when one leaves', as
 
   await agency.sql("UPDATE job_postings SET status = 'closed' WHERE id = ?", first.id);
   await expect(phone.text('200 jobs within 5 km')).toBeVisible();
+  expect(await storedTitles(agency)).toHaveLength(200);
 });
 
 test('E25 a slow old search never replaces a newer one', async ({ agency }) => {
@@ -162,7 +179,7 @@ test('E25 a slow old search never replaces a newer one', async ({ agency }) => {
 
   await phone.button('Show list').click();
   await expect(phone.button('Show map')).toBeVisible();
-  expect(await listedTitles(phone)).toEqual(['Parcel sorting']);
+  expect(await listedTitles(phone)).toEqual(await storedTitles(agency, "title LIKE 'Parcel%'"));
 });
 
 test('E26 postings open from a cold start offline, and keep no position', async ({ agency }) => {
@@ -180,4 +197,5 @@ test('E26 postings open from a cold start offline, and keep no position', async 
   await expect(phone.text('You need a connection to apply.')).toBeVisible();
   await expect(phone.button('Apply')).toBeDisabled();
   expect(JSON.stringify(await phone.readStorage())).not.toMatch(/35\.684|139\.761|distance/);
+  expect(await agency.sql('SELECT id FROM applications')).toEqual([]);
 });

@@ -55,9 +55,14 @@ test('E80 a week runs over New Year, and ends on Sunday night', async ({ agency 
      VALUES ('request', ?, '2026-12-28', 2000, '2026-12-31 10:00')`,
     worker.id,
   );
-  const { phone, limit } = await openWeeklyPay(agency, worker);
+  const { phone, limit, request } = await openWeeklyPay(agency, worker);
   await expect(phone.text('You can request · 28 Dec–3 Jan')).toBeVisible();
   await expect(limit).toContainText('¥3,600');
+  await request('1000');
+  await expect(limit).toContainText('¥2,600');
+  expect(
+    await agency.sql("SELECT amount FROM pay_requests WHERE week_start = '2026-12-28' ORDER BY 1"),
+  ).toEqual([{ amount: 1000 }, { amount: 2000 }]);
 
   await agency.clock.moveTo('00:00', '2027-01-04');
   await expect(phone.text('You can request · 4–10 Jan')).toBeVisible();
@@ -150,6 +155,13 @@ test('E83 a month shows each shift, its allowance, the advances and an amendment
     /Amended.*7 h 40 min.*7 h 20 min.*The hall closed at 17:20.*¥11,000/s,
   );
   await expect(phone.text('¥21,500')).toBeVisible();
+  const [{ earned }] = await agency.sql(
+    `SELECT SUM(hourly_wage * (TIMESTAMPDIFF(MINUTE, actual_start,
+       COALESCE(approved_end, actual_end)) - report.break_minutes) DIV 60) AS earned
+     FROM work_reports report JOIN applications ON applications.id = application_id
+     JOIN job_postings ON job_postings.id = job_id`,
+  );
+  expect(Number(earned)).toBe(21_500);
 
   await phone.button('Previous month').click();
   await expect(phone.text('No reported shifts this month.')).toBeVisible();
@@ -165,6 +177,11 @@ test('E84 a capped worker sees the hours left for each day', async ({ agency }) 
 
   await addHire(agency, { workDate: TOMORROW }, worker);
   await expect(phone.text('14 h left for Fri 8 Jan')).toBeVisible();
+  const [{ booked }] = await agency.sql(
+    `SELECT SUM(TIME_TO_SEC(end_time) - TIME_TO_SEC(start_time) - 60 * break_minutes) / 3600 AS booked
+     FROM job_postings WHERE id IN (SELECT job_id FROM applications WHERE status = 'hired')`,
+  );
+  expect(28 - Number(booked)).toBe(14);
   await calendarDay(phone, '2027-01-15').click();
   await expect(phone.text('21 h left for Fri 15 Jan')).toBeVisible();
 
