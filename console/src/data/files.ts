@@ -3,6 +3,7 @@ import { encodeCall } from '@hitohi/core/client/call';
 import { CallFailure } from '@hitohi/core/client/failure';
 import { consoleApi, type ConsoleApi } from '@hitohi/core/contract/console';
 import {
+  ImportLine,
   type ImportProgress,
   type ImportReport,
   UPLOAD_TYPE,
@@ -53,7 +54,7 @@ export function uploadSheet(
 ): Promise<ImportReport> {
   async function follow(response: Response): Promise<ImportReport> {
     for await (const text of linesOf(response)) {
-      const line = v.parse(consoleApi.importSheet.output, JSON.parse(text));
+      const line = v.parse(ImportLine, JSON.parse(text));
       if ('report' in line) return line.report;
       if ('error' in line) throw new CallFailure(null, line.error);
       onProgress(line.progress);

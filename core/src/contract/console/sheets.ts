@@ -73,6 +73,13 @@ export const ImportProgress = v.object({
 });
 export type ImportProgress = v.InferOutput<typeof ImportProgress>;
 
+export const ImportLine = v.union([
+  v.object({ progress: ImportProgress }),
+  v.object({ report: ImportReport }),
+  RefusalBody,
+]);
+export type ImportLine = v.InferOutput<typeof ImportLine>;
+
 /** Work dates, with both ends included. */
 const periodFields = { from: field.date, to: field.date };
 const format = v.picklist(SHEET_FORMATS);
@@ -96,7 +103,7 @@ const download = { method: 'GET', access: 'coordinator', output: v.unknown() } a
 export const sheetRoutes = {
   /**
    * Previews a file, or saves it if `fingerprint` is that of a preview which still holds. The answer
-   * is one JSON value a line: progress, and last a report or a refusal.
+   * is a stream of `ImportLine`s in JSON: progress, and last a report or a refusal.
    */
   importSheet: {
     method: 'POST',
@@ -107,11 +114,7 @@ export const sheetRoutes = {
       fileName: field.requiredText(255),
       fingerprint: v.optional(v.string()),
     }),
-    output: v.union([
-      v.object({ progress: ImportProgress }),
-      v.object({ report: ImportReport }),
-      RefusalBody,
-    ]),
+    output: v.unknown(),
   },
   downloadTemplate: {
     ...download,

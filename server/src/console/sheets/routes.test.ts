@@ -37,6 +37,7 @@ it('previews a file, then saves it and tells how far it has come', async () => {
   expect(saving.map(({ progress }) => progress.done)).toEqual([250, 500, 600]);
   expect(lines.at(-1).report.saved).toBe(true);
   expect(await server.db.$count(sites)).toBe(600);
+  expect(server.logs.filter((line) => /"level":[45]0.*"reqId"/.test(line))).toEqual([]);
 });
 
 it('refuses a file past 20 MB', async () => {

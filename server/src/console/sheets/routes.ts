@@ -1,7 +1,7 @@
 import { PassThrough } from 'node:stream';
 import { consoleApi, type ConsoleApi } from '@hitohi/core/contract/console';
-import { UPLOAD_TYPE } from '@hitohi/core/contract/console/sheets';
-import type { Output, Route } from '@hitohi/core/contract/route';
+import { type ImportLine, UPLOAD_TYPE } from '@hitohi/core/contract/console/sheets';
+import type { Route } from '@hitohi/core/contract/route';
 import type { FastifyInstance } from 'fastify';
 import type { Asked } from '../../http/serve';
 import { Refusal } from '../../refusal';
@@ -15,7 +15,6 @@ import { type Errand, exportOnThread, importOnThread, STOPPED } from './thread';
 import { asDownload, readUpload, whenCallerLeaves } from './transfer';
 
 type Asking<R extends Route = Route> = Asked<R, SignedInCoordinator>;
-type ImportRoute = ConsoleApi['importSheet'];
 
 /** As much as a person will read in a preview. */
 const LISTED = { rows: 200, errors: 1000 };
@@ -29,33 +28,30 @@ export function serveSheets(
     return { databaseUrl, actor: { id, name }, language, now: store.read().now };
   }
 
-  async function streamImport(asked: Asking<ImportRoute>): Promise<Output<ImportRoute>> {
-    const { request, reply, input } = asked;
-    const { kind, fileName, fingerprint } = input;
+  async function streamImport(asked: Asking<ConsoleApi['importSheet']>): Promise<PassThrough> {
+    const { request, reply, language } = asked;
+    const { kind, fileName, fingerprint } = asked.input;
     const bytes = await readUpload(request);
     const save = fingerprint !== undefined && { fingerprint };
 
     const lines = new PassThrough();
-    const tell = (line: Output<ImportRoute>): void => void lines.write(`${JSON.stringify(line)}\n`);
-    reply.type('application/x-ndjson').header('X-Accel-Buffering', 'no').send(lines);
+    const tell = (line: ImportLine): void => void lines.write(`${JSON.stringify(line)}\n`);
     tell({ progress: { stage: 'reading', done: 0, total: 0 } });
-
-    const last = await importOnThread(
+    importOnThread(
       errandOf(asked),
       { kind, fileName, bytes, save, listed: LISTED },
       { onProgress: (progress) => tell({ progress }), signal: whenCallerLeaves(reply) },
-    ).then(
-      (report) => ({ report }),
-      (error: unknown) => {
-        if (error instanceof Refusal) return error.bodyIn(asked.language);
+    )
+      .then((report) => tell({ report }))
+      .catch((error: unknown) => {
+        if (error instanceof Refusal) return tell(error.bodyIn(language));
         request.log.error({ err: error }, 'import failed');
-        return new Refusal(503, STOPPED).bodyIn(asked.language);
-      },
-    );
-    tell(last);
-    lines.end();
-    await reply;
-    return last;
+        tell(new Refusal(503, STOPPED).bodyIn(language));
+      })
+      .finally(() => lines.end());
+
+    reply.type('application/x-ndjson').header('X-Accel-Buffering', 'no');
+    return lines;
   }
 
   async function download(asked: Asking, wanted: ExportRequest): Promise<Buffer> {

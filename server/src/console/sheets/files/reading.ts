@@ -63,7 +63,7 @@ const RUNAWAY_CELL = objection(
 );
 
 function addLine(lines: Line[], number: number, given: string[]): void {
-  const cells = given.map((cell) => cell.trim());
+  const cells = given.map((cell) => cell.replaceAll('\u00a0', ' ').trim());
   if (cells.some(({ length }) => length > LONGEST_EXCEL_CELL)) {
     throw new Unreadable(RUNAWAY_CELL, number);
   }

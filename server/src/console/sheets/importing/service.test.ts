@@ -51,7 +51,9 @@ const JAPANESE = [
     NOTE,
   ],
   Array(14).fill(''),
-  '008|Usher|ｲﾍﾞﾝﾄｽﾀｯﾌ|2030/6/1|9:00|5:00 PM|60|\\1,450|Bay Hall|35.63|139.79|2||=A1'.split('|'),
+  '008|Usher|ｲﾍﾞﾝﾄｽﾀｯﾌ|2030/6/1|9:00|5:00 PM|60|\\1,450|Bay\u00a0Hall|35.63|139.79|2||=A1'.split(
+    '|',
+  ),
 ];
 const POSTINGS = Papa.unparse(CLEAN);
 const SHIFT = 'title,category,workDate,startTime,endTime,hourlyWage,slotsTotal,siteName';
