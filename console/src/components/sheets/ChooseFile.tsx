@@ -49,7 +49,7 @@ export function ChooseFile({
     <>
       <DropZone onChoose={onChoose} />
       <div className="-mt-2 flex flex-wrap items-center gap-x-4 text-caption text-muted">
-        {t('template')}
+        <span className="max-sm:w-full">{t('template')}</span>
         {SHEET_FORMATS.map((format) => (
           <TemplateLink key={format} kind={kind} format={format} />
         ))}

@@ -1,4 +1,5 @@
 import type { ImportReport, SheetKind } from '@hitohi/core/contract/console/sheets';
+import { formatCount } from '@hitohi/core/wording/format';
 import { FileX2 } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { useCommonWords } from '../../i18n/common';
@@ -41,7 +42,8 @@ function Verdict({ report, isStale }: ImportPreviewProps): ReactNode {
 export function ImportPreview(props: ImportPreviewProps): ReactElement {
   const { report, save, onBack, onClose } = props;
   const [t, common] = [useImportWords(), useCommonWords()];
-  const canSave = report.errors.count === 0 && countDue(report) > 0;
+  const due = countDue(report);
+  const canSave = report.errors.count === 0 && due > 0;
   const ignored = (['ignoredSheets', 'ignoredColumns'] as const).filter(
     (part) => report[part].length > 0,
   );
@@ -61,7 +63,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
         </Button>
         {canSave && (
           <Button look="primary" onClick={save}>
-            {t('save', { count: countDue(report) })}
+            {due === 1 ? t('saveOne') : t('saveMany', { rows: formatCount(due) })}
           </Button>
         )}
       </DialogButtons>

@@ -1,100 +1,77 @@
-import type {
-  ImportedRow,
-  ImportError,
-  ImportReport,
-  RowOutcome,
-  SheetKind,
-} from '@hitohi/core/contract/console/sheets';
-import type { ReactElement } from 'react';
+import type { ImportedRow, ImportError, ImportReport } from '@hitohi/core/contract/console/sheets';
+import type { ReactElement, ReactNode } from 'react';
 import { Change } from '../audit/History';
-import { type Column, Table, TwoLines } from '../Table';
+import { TwoLines } from '../Table';
 import { useImportWords } from './wording';
 
-type Notified = ImportReport['notified']['first'][number];
-
-/** A phone shows no heading for a table's first cell, so there the number says what it is. */
-function useRowColumn(): Column<{ row: number | null }> {
+/** Its parts lie side by side where there is room, and under each other on a phone. */
+function Line({ row, children }: { row?: number | null; children: ReactNode }): ReactElement {
   const t = useImportWords();
-  return {
-    heading: t('row'),
-    cell: ({ row }) => (
-      <span className="text-muted tabular-nums">
-        <span className="sm:hidden">{t('row')} </span>
-        {row}
-      </span>
-    ),
-  };
-}
-
-interface RowListProps {
-  kind: SheetKind;
-  outcome: RowOutcome;
-  rows: ImportedRow[];
-}
-
-export function RowList({ kind, outcome, rows }: RowListProps): ReactElement {
-  const t = useImportWords();
-  const record: Column<ImportedRow> = {
-    heading: t(kind),
-    wraps: true,
-    cell: ({ name, detail }) => <TwoLines caption={detail}>{name}</TwoLines>,
-  };
-  const changes: Column<ImportedRow> = {
-    heading: t('changes'),
-    wraps: true,
-    cell: (row) => (
-      <dl className="grid gap-x-4 gap-y-0.5 text-caption sm:grid-cols-[7rem_minmax(0,1fr)]">
-        {row.changes.map((change) => (
-          <Change key={change.field} change={change} isNew={false} />
-        ))}
-      </dl>
-    ),
-  };
-  const columns = [useRowColumn(), record, ...(outcome === 'changed' ? [changes] : [])];
   return (
-    <Table
-      label={t(outcome)}
-      columns={columns}
-      rows={rows.map((row) => ({ ...row, id: String(row.row) }))}
-    />
+    <li className="flex gap-x-4 gap-y-1 border-b px-1 py-2.5 wrap-anywhere max-sm:flex-col sm:items-baseline">
+      {row && (
+        <span className="w-18 shrink-0 text-caption whitespace-nowrap text-muted">
+          {t('row', { row })}
+        </span>
+      )}
+      {children}
+    </li>
+  );
+}
+
+export function RowList({ rows }: { rows: ImportedRow[] }): ReactElement {
+  return (
+    <ul>
+      {rows.map(({ row, name, detail, changes }) => (
+        <Line key={row} row={row}>
+          <p className="flex-2">
+            <TwoLines caption={detail}>{name}</TwoLines>
+          </p>
+          <dl className="grid flex-3 grid-cols-[5rem_minmax(0,1fr)] gap-x-3 gap-y-0.5 text-caption empty:hidden sm:grid-cols-[8.5rem_minmax(0,1fr)]">
+            {changes.map((change) => (
+              <Change key={change.field} change={change} isNew={false} />
+            ))}
+          </dl>
+        </Line>
+      ))}
+    </ul>
   );
 }
 
 export function ErrorList({ errors }: { errors: ImportError[] }): ReactElement {
-  const t = useImportWords();
-  const columns: Column<ImportError>[] = [
-    useRowColumn(),
-    {
-      heading: t('column'),
-      wraps: true,
-      cell: ({ column, cell }) => column && <TwoLines caption={cell}>{column}</TwoLines>,
-    },
-    { heading: t('problem'), wraps: true, cell: ({ message }) => message },
-  ];
   return (
-    <Table
-      label={t('errors')}
-      columns={columns}
-      rows={errors.map((error, place) => ({ ...error, id: String(place) }))}
-    />
+    <ul>
+      {errors.map(({ row, column, cell, message }, place) => (
+        <Line key={place} row={row}>
+          {column && (
+            <p className="shrink-0 sm:w-44">
+              <TwoLines caption={cell}>
+                <b>{column}</b>
+              </TwoLines>
+            </p>
+          )}
+          <p>{message}</p>
+        </Line>
+      ))}
+    </ul>
   );
 }
 
-export function NotifiedList({ workers }: { workers: Notified[] }): ReactElement {
-  const t = useImportWords();
-  const columns: Column<Notified>[] = [
-    {
-      heading: t('workers'),
-      wraps: true,
-      cell: (worker) => (
-        <TwoLines caption={worker.registrationNumber}>{worker.displayName}</TwoLines>
-      ),
-    },
-    {
-      heading: t('toldAbout'),
-      wraps: true,
-      cell: ({ about }) => about.map((posting, place) => <p key={place}>{posting}</p>),
-    },
-  ];
-  return <Table label={t('notified')} columns={columns} rows={workers} />;
+export function NotifiedList({
+  workers,
+}: {
+  workers: ImportReport['notified']['first'];
+}): ReactElement {
+  return (
+    <ul>
+      {workers.map(({ id, displayName, registrationNumber, about }) => (
+        <Line key={id}>
+          <p className="shrink-0 sm:w-44">
+            <TwoLines caption={registrationNumber}>{displayName}</TwoLines>
+          </p>
+          <p className="text-caption whitespace-pre-line">{about.join('\n')}</p>
+        </Line>
+      ))}
+    </ul>
+  );
 }

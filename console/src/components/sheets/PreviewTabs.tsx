@@ -28,7 +28,7 @@ function CountTab({ part, count }: { part: Part; count: number }): ReactElement 
       value={part}
       disabled={count === 0}
       className={clsx(
-        'flex flex-col items-start rounded-card border bg-surface px-3 py-2 transition enabled:hover:border-muted disabled:bg-page disabled:text-muted',
+        'flex flex-col items-start rounded-card border bg-surface p-2 transition sm:px-3 enabled:hover:border-muted disabled:bg-page disabled:text-muted',
         part === 'errors'
           ? 'text-danger aria-selected:border-danger! aria-selected:bg-red-fill'
           : 'aria-selected:border-accent! aria-selected:bg-accent-tint',
@@ -40,10 +40,10 @@ function CountTab({ part, count }: { part: Part; count: number }): ReactElement 
   );
 }
 
-function List({ part, kind, report }: PreviewProps & { part: Part }): ReactElement {
+function List({ part, report }: { part: Part; report: ImportReport }): ReactElement {
   if (part === 'errors') return <ErrorList errors={report.errors.first} />;
   if (part === 'notified') return <NotifiedList workers={report.notified.first} />;
-  return <RowList kind={kind} outcome={part} rows={report[part].first} />;
+  return <RowList rows={report[part].first} />;
 }
 
 export function PreviewTabs({ kind, report }: PreviewProps): ReactElement {
@@ -51,7 +51,7 @@ export function PreviewTabs({ kind, report }: PreviewProps): ReactElement {
   const parts = PARTS.filter((part) => part !== 'notified' || kind === 'postings');
   return (
     <Tabs.Root defaultValue={BY_URGENCY.find((part) => report[part].count > 0)}>
-      <Tabs.List className="grid grid-cols-[repeat(auto-fit,minmax(6rem,1fr))] gap-2">
+      <Tabs.List className="grid grid-cols-[repeat(auto-fit,minmax(5rem,1fr))] gap-2">
         {parts.map((part) => (
           <CountTab key={part} part={part} count={report[part].count} />
         ))}
@@ -65,7 +65,7 @@ export function PreviewTabs({ kind, report }: PreviewProps): ReactElement {
             value={part}
             className="mt-2 -mb-5 overflow-y-auto -outline-offset-2 sm:h-[min(24rem,42dvh)]"
           >
-            <List part={part} kind={kind} report={report} />
+            <List part={part} report={report} />
             {first.length < count && (
               <p className="px-2.5 py-3 text-caption text-muted">
                 {t('onlyFirst', { shown: formatCount(first.length), total: formatCount(count) })}

@@ -18,7 +18,7 @@ export const useImportWords = wording('import', {
     ja: '案件コードが一致する案件は更新し、それ以外は新しく公開します。保存する前に内容を確認できます。',
   },
 
-  chooseFile: { en: 'Choose a file, or drop it here', ja: 'ファイルを選択、またはここにドロップ' },
+  chooseFile: { en: 'Choose a file, or drop it here', ja: 'ファイルを選択またはドロップ' },
   limits: {
     en: 'Excel (.xlsx) or CSV, up to {{megabytes}} MB and {{rows}} rows',
     ja: 'Excel（.xlsx）または CSV、{{megabytes}}MB・{{rows}}行まで',
@@ -48,14 +48,7 @@ export const useImportWords = wording('import', {
   unchanged: { en: 'Unchanged', ja: '変更なし' },
   notified: { en: 'To notify', ja: '通知する人' },
   errors: { en: 'Errors', ja: 'エラー' },
-  row: { en: 'Row', ja: '行' },
-  column: { en: 'Column', ja: '列' },
-  problem: { en: 'Problem', ja: '内容' },
-  changes: { en: 'Changes', ja: '変更内容' },
-  toldAbout: { en: 'Notified about', ja: '通知する案件' },
-  workers: { en: 'Worker', ja: 'スタッフ' },
-  sites: { en: 'Site', ja: '勤務地' },
-  postings: { en: 'Posting', ja: '案件' },
+  row: { en: 'Row {{row}}', ja: '{{row}}行目' },
   onlyFirst: {
     en: 'Showing the first {{shown}} of {{total}}.',
     ja: '{{total}}件のうち、最初の{{shown}}件を表示しています。',
@@ -69,7 +62,7 @@ export const useImportWords = wording('import', {
 
   hasErrors: {
     en: 'Nothing has been saved. Correct the errors, then choose the file again.',
-    ja: 'まだ何も保存されていません。エラーを修正して、ファイルを選び直してください。',
+    ja: '未保存です。エラーを修正して、選び直してください。',
   },
   stale: {
     en: 'The records changed after your preview, so nothing was saved. Check this new preview.',
@@ -83,8 +76,8 @@ export const useImportWords = wording('import', {
     en: 'There are no rows under the headings.',
     ja: '見出しの下にデータの行がありません。',
   },
-  save_one: { en: 'Save {{count}} row', ja: '{{count}}件を保存' },
-  save_other: { en: 'Save {{count}} rows', ja: '{{count}}件を保存' },
+  saveOne: { en: 'Save 1 row', ja: '1件を保存' },
+  saveMany: { en: 'Save {{rows}} rows', ja: '{{rows}}件を保存' },
   saved: {
     en: 'Imported: {{added}} added, {{changed}} changed.',
     ja: '取り込みました（追加{{added}}件、変更{{changed}}件）。',
