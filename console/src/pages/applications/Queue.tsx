@@ -2,6 +2,7 @@ import { consoleApi } from '@hitohi/core/contract/console';
 import type { Candidate } from '@hitohi/core/contract/console/applications';
 import type { ApplicationStatus } from '@hitohi/core/enums';
 import { slotsLeft } from '@hitohi/core/rules/posting';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { Button } from '../../components/Button';
@@ -20,12 +21,16 @@ import { useWords } from './wording';
 function RowButtons({ row, decide }: { row: Candidate; decide: Decisions }): ReactElement {
   const t = useWords();
   if (row.status !== 'pending') return <CancelHireButton row={row} decide={decide} />;
+  const isFull = slotsLeft(row.job) === 0;
   return (
-    <fieldset disabled={decide.isBusy} className="flex justify-end gap-4">
+    <fieldset
+      disabled={decide.isBusy}
+      className={clsx('flex justify-end gap-x-4', isFull && 'flex-wrap')}
+    >
       <Button look="dangerLink" onClick={() => decide.reject([row])}>
         {t('reject')}
       </Button>
-      {slotsLeft(row.job) === 0 ? (
+      {isFull ? (
         <Button look="dangerLink" onClick={() => decide.rejectRest(row.job)}>
           {t('rejectRest')}
         </Button>
@@ -70,7 +75,7 @@ export function Queue({ status, q, date }: QueueProps): ReactElement {
             </>
           }
         >
-          <span className="block text-muted sm:w-80 sm:truncate">
+          <span className="block text-muted sm:w-64 sm:truncate xl:w-80">
             <Link to={`/postings/${encodeURIComponent(job.id)}`} className="link -outline-offset-2">
               {job.title}
             </Link>{' '}

@@ -10,6 +10,9 @@ import { useWords } from './wording';
 /** Their badge says it all, while a clash needs the other job spelled out. */
 const PLAIN_OBSTACLES = ['suspended', 'under_18_at_night', 'shift_ended'] as const;
 
+/** Narrower than a column that `wraps`, so that a small laptop still shows the row's buttons. */
+const SQUEEZABLE = 'wrap-anywhere whitespace-normal sm:min-w-26';
+
 function Standing({ row: { status, reportState, obstacle } }: { row: Candidate }): ReactElement {
   const t = useWords();
   if (obstacle?.code === 'job_full') return <StatusBadge label={STANDING_LABELS.standby} />;
@@ -49,8 +52,11 @@ export function useCandidateColumns(
   return [
     {
       heading: common('worker'),
-      wraps: true,
-      cell: ({ worker }) => <WorkerLink worker={worker} />,
+      cell: ({ worker }) => (
+        <p className={SQUEEZABLE}>
+          <WorkerLink worker={worker} />
+        </p>
+      ),
     },
     {
       heading: t('shiftsDone'),
@@ -65,7 +71,10 @@ export function useCandidateColumns(
         </>
       ),
     },
-    { heading: t('message'), wraps: true, cell: ({ message }) => message },
+    {
+      heading: t('message'),
+      cell: ({ message }) => message && <p className={SQUEEZABLE}>{message}</p>,
+    },
     {
       heading: common('status'),
       cell: (row) => (
