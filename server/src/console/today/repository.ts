@@ -24,7 +24,11 @@ export async function listHireIds(
         among && inArray(applications.id, among),
         eq(applications.status, 'hired'),
         startsWithin({ from: eve, to: date }),
-        or(eq(workDate, date), and(lt(endTime, startTime), gt(endTime, '00:00'))),
+        or(
+          eq(workDate, date),
+          and(lt(endTime, startTime), gt(endTime, '00:00')),
+          gt(endTime, '24:00'),
+        ),
         holdsKeyword(q, ...SEARCHED),
       ),
     );
