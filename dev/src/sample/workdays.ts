@@ -1,7 +1,6 @@
 /** The sample workers turn up, tap and report, and their coordinator approves. */
 import type { StepKind } from '@hitohi/core/enums';
 import { meetingInstant, shiftSpan } from '@hitohi/core/rules/shift';
-import type { ApplicationRow } from '@hitohi/server/db/schema/applications';
 import { ifSound } from '@hitohi/server/jobs/soundness';
 import { found } from '@hitohi/server/refusal';
 import { recordStep, submitReport } from '@hitohi/server/reports/service';
