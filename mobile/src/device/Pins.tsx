@@ -36,7 +36,7 @@ export function Pin({ kind, text, colours }: PinProps): ReactElement {
     kind === 'cluster' ? [colours.accent, colours.onAccent] : [colours.page, colours.accent];
   return (
     <View collapsable={false} style={styles.target}>
-      <View style={[styles.bubble, styles[kind], { backgroundColor, borderColor: colours.accent }]}>
+      <View style={[styles.bubble, styles[kind], { backgroundColor, borderColor: color }]}>
         <Text numberOfLines={1} maxFontSizeMultiplier={1.3} style={[styles.text, { color }]}>
           {text}
         </Text>
@@ -60,7 +60,12 @@ const styles = StyleSheet.create({
   site: { ...centred, width: SITE_ICON_SIZE, height: SITE_ICON_SIZE },
   bubble: { ...centred, borderWidth: 1, borderRadius: RADIUS.pill },
   wage: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs },
-  cluster: { minWidth: CLUSTER_SIZE, height: CLUSTER_SIZE, paddingHorizontal: SPACE.xs },
+  cluster: {
+    borderWidth: 2,
+    minWidth: CLUSTER_SIZE,
+    height: CLUSTER_SIZE,
+    paddingHorizontal: SPACE.xs,
+  },
   text: { ...TYPE_SCALE.caption, fontFamily: FONT.bold },
   halo: { ...centred, width: 26, height: 26, borderRadius: RADIUS.pill },
   dot: { width: 16, height: 16, borderWidth: 2, borderRadius: RADIUS.pill },

@@ -11,7 +11,7 @@ import type { FoundJob } from '../../hooks/search/useJobSearch';
 import { useChoice } from '../../hooks/search/useSearchChoices';
 import { useScheme } from '../../theme';
 import { MapButtons } from './MapButtons';
-import { type Pin, pinsAt } from './pins';
+import { clearOf, type Pin, pinsAt } from './pins';
 import { SiteJobs } from './SiteJobs';
 import { useMapCamera } from './useMapCamera';
 
@@ -47,6 +47,8 @@ export function JobMap({ area, jobs, bottomInset, onOpen, onFindPlace }: Props):
   const { camera, zoom, pannedTo, zoomTo, onRegionChange } = useMapCamera(area);
   const [site, setSite] = useState({ open: false, jobIds: new Set<string>() });
   const pins = useMemo(() => (zoom === null ? [] : pinsAt(zoom, jobs)), [zoom, jobs]);
+  const position = useChoice('fix')?.point;
+  const placed = position && zoom !== null ? pins.map((pin) => clearOf(position, zoom, pin)) : pins;
 
   function pressPin(id: string): void {
     const pin = pins.find((candidate) => candidate.id === id);
@@ -69,8 +71,8 @@ export function JobMap({ area, jobs, bottomInset, onOpen, onFindPlace }: Props):
         scheme={useScheme()}
         camera={camera}
         circle={area}
-        ownPosition={useChoice('fix')?.point}
-        markers={pins.map((pin) => markerOf(pin, t))}
+        ownPosition={position}
+        markers={placed.map((pin) => markerOf(pin, t))}
         bottomInset={bottomInset}
         onMarkerPress={onMarkerPress}
         onPress={() => Keyboard.dismiss()}

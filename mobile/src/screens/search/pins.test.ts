@@ -1,5 +1,6 @@
+import { distanceKm } from '@hitohi/core/rules/geo';
 import { expect, it } from 'vitest';
-import { pinsAt } from './pins';
+import { clearOf, pinsAt } from './pins';
 
 const HALL = { lat: 35.6766, lng: 139.7701 };
 const JOBS = [
@@ -21,6 +22,17 @@ it('keeps jobs at one coordinate together at any zoom, to open as a list', () =>
       splitsAt: null,
     });
   }
+});
+
+it("moves a cluster off the worker's dot, and leaves a site's pin on its site", () => {
+  const [cluster] = pinsAt(11, JOBS);
+  const moved = clearOf(HALL, 11, cluster);
+  // At this zoom and latitude, 32 points are 2 km.
+  expect(distanceKm(HALL, moved)).toBeCloseTo(2, 1);
+  expect(clearOf({ lat: 35.8, lng: 139.77 }, 11, cluster)).toBe(cluster);
+
+  const [site] = pinsAt(15, JOBS);
+  expect(clearOf(HALL, 15, site)).toBe(site);
 });
 
 it('has no pins without jobs', () => {
