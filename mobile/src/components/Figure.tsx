@@ -37,7 +37,7 @@ export function Figure({ value, label, note, accent, grow }: Props): ReactElemen
   );
 }
 
-/** One of the cards in a `<Row align="stretch">`. */
+/** One of the cards in `Columns`. */
 export function FigureCard(figure: Omit<Props, 'grow'>): ReactElement {
   return (
     <Card grow padding="row">

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { themed, useToneStyles } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { useCramped } from './useCramped';
 
 interface Props {
   icon: IconName;
@@ -11,9 +12,12 @@ interface Props {
   large?: boolean;
 }
 
-export function IconTile({ icon, tone, large }: Props): ReactElement {
+/** A small tile only decorates its row, so it gives its room up to large text. */
+export function IconTile({ icon, tone, large }: Props): ReactElement | null {
   const styles = useStyles();
   const tones = useToneStyles();
+  const cramped = useCramped();
+  if (cramped && !large) return null;
   return (
     <View
       style={[

@@ -70,12 +70,13 @@ const useStyles = themed((colours) => ({
   day: {
     flex: 1,
     alignItems: 'center',
-    paddingVertical: SPACE.xs,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.md,
     borderWidth: 1,
     borderColor: 'transparent',
   },
   chosen: { backgroundColor: colours.accentTint },
   end: { borderRadius: RADIUS.control, borderColor: colours.accent },
   off: { opacity: 0.35 },
-  dots: { position: 'absolute', bottom: 3, height: DOT_SIZE, gap: 3 },
+  dots: { position: 'absolute', bottom: 4, height: DOT_SIZE, gap: 2 },
 }));

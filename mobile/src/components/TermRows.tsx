@@ -27,9 +27,15 @@ interface Props {
   topics: readonly TermTopic[];
 }
 
-/** "None" is an answer for what to bring, but noise for an address or a meeting time. */
+/** A term that the agency left blank gets no row. */
 function isWorthARow(topic: TermTopic, terms: Terms): boolean {
-  return topic === 'address' || topic === 'meetingTime' ? Boolean(terms[topic]) : true;
+  const { breakMinutes, travelAllowance } = terms;
+  const given: Partial<Record<TermTopic, unknown>> = {
+    ...terms,
+    break: breakMinutes,
+    allowance: travelAllowance,
+  };
+  return !(topic in given) || Boolean(given[topic]);
 }
 
 export function TermRows({ terms, topics }: Props): ReactNode {

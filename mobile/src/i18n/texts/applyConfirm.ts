@@ -4,7 +4,7 @@ export const applyConfirm = wording({
   title: { en: 'Confirm application', ja: '応募の確認' },
   pay: { en: '{{total}} at {{wage}} an hour', ja: '{{total}}（時給{{wage}}）' },
   confirmation: {
-    en: "I am eligible for this job and agree to the agency's rules.",
+    en: 'I am eligible for this job and agree to the agency’s rules.',
     ja: '応募条件を満たしており、派遣会社の就業ルールに同意します。',
   },
   message: { en: 'Message (optional)', ja: 'メッセージ（任意）' },

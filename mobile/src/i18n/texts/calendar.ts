@@ -5,10 +5,10 @@ export const calendar = wording({
   emptyDay: { en: 'No jobs on this day.', ja: 'この日のお仕事はありません。' },
   findJobs: { en: 'Find a job', ja: 'お仕事を探す' },
   reportPending: { en: 'Report pending for {{date}}', ja: '{{date}}の報告が未提出です' },
-  termsChanged: { en: 'Your job on {{date}} has changed', ja: '{{date}}に変更があります' },
+  termsChanged: { en: 'Your job on {{date}} has changed', ja: '{{date}}のお仕事に変更があります' },
   refused: {
     en: 'A report for {{date}} was not accepted',
-    ja: '{{date}}の報告が受理されませんでした',
+    ja: '{{date}}の報告を受け付けられませんでした',
   },
   hoursLeft: { en: '{{left}} left for {{date}}', ja: '{{date}} 残り{{left}}' },
   hoursCap: {

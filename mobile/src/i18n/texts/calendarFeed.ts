@@ -24,7 +24,7 @@ export const calendarFeed = wording({
     ja: '対応するアプリがありません。URLをコピーして、カレンダーの設定から追加してください。',
   },
   copy: { en: 'Copy address', ja: 'URLをコピー' },
-  copied: { en: 'Address copied.', ja: 'URLをコピーしました。' },
+  copied: { en: 'Address copied', ja: 'URLをコピーしました' },
   replace: { en: 'Replace', ja: '再発行' },
   replaceTitle: { en: 'Replace the address?', ja: 'URLを再発行しますか？' },
   replaceMessage: {
@@ -32,7 +32,7 @@ export const calendarFeed = wording({
     ja: '現在のURLは使えなくなります。新しいURLをカレンダーに登録し直してください。',
   },
   replaceConfirm: { en: 'Replace address', ja: '再発行する' },
-  replaced: { en: 'Address replaced.', ja: 'URLを再発行しました。' },
+  replaced: { en: 'Address replaced', ja: 'URLを再発行しました' },
   revoke: { en: 'Revoke', ja: '連携を解除' },
   revokeTitle: { en: 'Revoke the address?', ja: '連携を解除しますか？' },
   revokeMessage: {
@@ -40,5 +40,5 @@ export const calendarFeed = wording({
     ja: 'URLは使えなくなり、カレンダーに勤務が反映されなくなります。',
   },
   revokeConfirm: { en: 'Revoke address', ja: '解除する' },
-  revoked: { en: 'Address revoked.', ja: '連携を解除しました。' },
+  revoked: { en: 'Address revoked', ja: '連携を解除しました' },
 });

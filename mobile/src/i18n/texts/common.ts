@@ -12,9 +12,12 @@ export const common = wording({
   previousMonth: { en: 'Previous month', ja: '前の月' },
   nextMonth: { en: 'Next month', ja: '次の月' },
   perHour: { en: '/h', ja: '/時' },
+  break_zero: { en: 'No break', ja: '休憩なし' },
+  break_one: { en: '{{count}} min break', ja: '休憩{{count}}分' },
+  break_other: { en: '{{count}} min break', ja: '休憩{{count}}分' },
   offline: {
     en: 'Offline. Reports are saved and sent on reconnect.',
-    ja: 'オフライン中。報告は接続後に送信します。',
+    ja: 'オフラインです。報告はあとで送信します。',
   },
   unexpected: {
     en: 'Something went wrong. Please try again.',

@@ -6,8 +6,6 @@ export const jobDetail = wording({
   slots_other: { en: '{{left}} of {{count}} slots left', ja: '残り{{left}}名／募集{{count}}名' },
   estimatedTotal: { en: 'Estimated total', ja: '給与の目安' },
   perHour: { en: 'Per hour', ja: '時給' },
-  break: { en: '{{minutes}} min break', ja: '休憩{{minutes}}分' },
-  noBreak: { en: 'No break', ja: '休憩なし' },
   siteMap: { en: 'Map of the site', ja: '勤務地の地図' },
   siteContact: { en: 'Site contact', ja: '現場担当者' },
   applyBy: { en: 'Apply by', ja: '応募締切' },
@@ -19,7 +17,7 @@ export const jobDetail = wording({
   },
   removed: { en: 'This job is no longer listed.', ja: 'このお仕事は掲載を終了しました。' },
   notSaved: {
-    en: "Connect to the internet to see this job's details.",
+    en: 'Connect to the internet to see this job’s details.',
     ja: 'このお仕事の詳細を見るには、インターネットに接続してください。',
   },
 });

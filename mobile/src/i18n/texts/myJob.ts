@@ -57,7 +57,7 @@ export const myJob = wording({
   finished: { en: 'Finished work', ja: '勤務終了' },
   sent: { en: 'Sent', ja: '送信済み' },
   unsent: { en: 'Not sent yet', ja: '未送信' },
-  refused: { en: 'Not accepted', ja: '不受理' },
+  refused: { en: 'Not accepted', ja: '受付エラー' },
   unsaved: {
     en: 'This could not be saved on your phone. Keep the app open until it is sent.',
     ja: '端末に保存できませんでした。送信が終わるまでアプリを閉じないでください。',

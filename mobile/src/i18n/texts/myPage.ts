@@ -1,7 +1,7 @@
 import { wording } from '../wording';
 
 export const myPage = wording({
-  workerNumber: { en: 'Worker number {{number}}', ja: 'スタッフ番号 {{number}}' },
+  workerNumber: { en: 'Worker number {{number}}', ja: '登録番号 {{number}}' },
   suspended: {
     en: 'You cannot apply for new jobs at present. You can still report work and see your pay. Please call the agency.',
     ja: '現在、新しいお仕事には応募できません。勤務報告と給与の確認はご利用いただけます。派遣会社にお問い合わせください。',
@@ -9,7 +9,7 @@ export const myPage = wording({
   pay: { en: 'Pay', ja: '給与' },
   weeklyPay: { en: 'Weekly pay', ja: '週払い' },
   aboutWeeklyPay: { en: 'An advance on this week', ja: '今週の給与の一部を申請' },
-  earnings: { en: 'Hours and earnings', ja: '勤務時間と収入' },
+  earnings: { en: 'Hours and earnings', ja: '勤務時間と給与' },
   aboutEarnings: { en: 'Your shifts, month by month', ja: '月ごとの勤務実績' },
   jobs: { en: 'Jobs', ja: 'お仕事' },
   homeArea: { en: 'Home area', ja: '自宅エリア' },

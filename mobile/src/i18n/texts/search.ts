@@ -8,8 +8,8 @@ export const search = wording({
   within_one: { en: '{{count}} job within {{radius}} km', ja: '{{radius}}km以内に{{count}}件' },
   within_other: { en: '{{count}} jobs within {{radius}} km', ja: '{{radius}}km以内に{{count}}件' },
   nearestOnly: { en: 'Nearest {{most}} jobs', ja: '近い順に{{most}}件を表示' },
-  saved_one: { en: '{{count}} job seen earlier', ja: '前回までのお仕事{{count}}件' },
-  saved_other: { en: '{{count}} jobs seen earlier', ja: '前回までのお仕事{{count}}件' },
+  saved_one: { en: '{{count}} job seen earlier', ja: '前回の検索結果 {{count}}件' },
+  saved_other: { en: '{{count}} jobs seen earlier', ja: '前回の検索結果 {{count}}件' },
   jobsHere_one: { en: '{{count}} job here', ja: 'この場所のお仕事{{count}}件' },
   jobsHere_other: { en: '{{count}} jobs here', ja: 'この場所のお仕事{{count}}件' },
   wageFrom: { en: '{{wage}}+', ja: '{{wage}}〜' },
@@ -25,6 +25,7 @@ export const search = wording({
     en: 'No jobs match. Widen the radius or dates.',
     ja: '条件に合うお仕事がありません。範囲や日付を広げてください。',
   },
+  widen: { en: 'Widen to {{radius}} km', ja: '{{radius}}kmに広げて探す' },
   cut: {
     en: 'Only the nearest {{most}} jobs are shown. Narrow the dates or add a filter to see others.',
     ja: '近い順に{{most}}件まで表示しています。日付や条件を絞ると、ほかのお仕事も見つかります。',

@@ -7,11 +7,11 @@ export const signIn = wording({
   },
   expired: {
     en: 'Your sign-in has ended. Sign in again, and any unsent reports will be sent.',
-    ja: 'ログアウトされました。もう一度ログインすると、未送信の報告も送信されます。',
+    ja: 'ログインの有効期限が切れました。もう一度ログインすると、未送信の報告も送信されます。',
   },
   offline: {
     en: 'Offline. Signing in needs a connection.',
-    ja: 'オフラインです。ログインには通信が必要です。',
+    ja: 'オフラインです。ログインにはインターネット接続が必要です。',
   },
   identifier: { en: 'E-mail address or phone number', ja: 'メールアドレスまたは携帯電話番号' },
   identifierHint: {
@@ -39,7 +39,7 @@ export const signIn = wording({
   signIn: { en: 'Sign in', ja: 'ログイン' },
   resend: { en: 'Resend code', ja: 'コードを再送信' },
   resendIn: { en: 'Resend in {{seconds}} s', ja: '再送信まで{{seconds}}秒' },
-  resent: { en: 'We sent a new code.', ja: '新しいコードを送信しました。' },
+  resent: { en: 'New code sent', ja: '新しいコードを送信しました' },
   change: { en: 'Change', ja: '変更' },
   useAnother: { en: 'Try another address or number', ja: '別の連絡先でログイン' },
   howToRegister: {

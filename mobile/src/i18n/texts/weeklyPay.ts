@@ -15,7 +15,7 @@ export const weeklyPay = wording({
   },
   needsConnection: {
     en: 'Requesting pay needs a connection.',
-    ja: '週払いの申請には通信が必要です。',
+    ja: '週払いの申請にはインターネット接続が必要です。',
   },
   completed: { en: 'Completed this week', ja: '今週報告した勤務' },
   noShifts: {

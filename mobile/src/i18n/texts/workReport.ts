@@ -2,12 +2,10 @@ import { wording } from '../wording';
 
 export const workReport = wording({
   title: { en: 'Work report', ja: '勤務報告' },
-  scheduled: {
-    en: 'Scheduled {{shift}} · {{minutes}} min break',
-    ja: '予定 {{shift}}・休憩{{minutes}}分',
-  },
+  scheduled: { en: 'Scheduled {{shift}} · {{rest}}', ja: '予定 {{shift}} · {{rest}}' },
   actualStart: { en: 'Actual start', ja: '開始時刻' },
   actualEnd: { en: 'Actual end', ja: '終了時刻' },
+  digitsAreEnough: { en: 'Type 1720 for 17:20.', ja: '数字だけで入力できます（例：1720）。' },
   nextDay: { en: 'next day', ja: '翌日' },
   dayBefore: { en: 'day before', ja: '前日' },
   now: { en: 'Now', ja: '現在時刻にする' },
@@ -26,5 +24,5 @@ export const workReport = wording({
     en: 'It will be sent when you are back online.',
     ja: 'オンラインに戻ると自動で送信されます。',
   },
-  refused: { en: 'Your report was not accepted', ja: '勤務報告が受理されませんでした' },
+  refused: { en: 'Your report was not accepted', ja: '勤務報告を受け付けられませんでした' },
 });

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Columns } from '../../components/Columns';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FactRow } from '../../components/FactRow';
-import { Row } from '../../components/Layout';
 import { FailureBanner } from '../../components/States';
 import { showToast } from '../../components/Toasts';
 import { useCreateFeed, useRevokeFeed } from './useCalendarFeed';
@@ -33,7 +33,7 @@ export function AddressCard({ url }: { url: string }): ReactElement {
     <>
       <Card>
         <FactRow icon="link-outline" label={t('address')} value={url} />
-        <Row align="stretch">
+        <Columns>
           <Button
             grow
             kind="secondary"
@@ -48,7 +48,7 @@ export function AddressCard({ url }: { url: string }): ReactElement {
             busy={revoke.isPending}
             onPress={() => ask('revoke')}
           />
-        </Row>
+        </Columns>
       </Card>
       <FailureBanner error={{ replace, revoke }[change].error} onRetry={send} />
       <ConfirmDialog

@@ -33,7 +33,7 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactEl
   const advances = useRead(workerApi.listPayRequests, { ...month });
   useLiveEvents(({ type }) => type === 'notice' && void advances.refetch());
   const earnings = data && earningsIn(month, data);
-  const requests = advances.data?.requests;
+  const requests = advances.data?.requests ?? [];
 
   return (
     <Screen onRefresh={() => Promise.all([refetch(), advances.refetch()])}>
@@ -60,7 +60,7 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactEl
         </>
       )}
       {earnings && online && <FailureBanner error={advances.error} onRetry={advances.refetch} />}
-      <PayRequests title={t('advances')} requests={requests ?? []} />
+      <PayRequests title={t('advances')} requests={requests} />
     </Screen>
   );
 }

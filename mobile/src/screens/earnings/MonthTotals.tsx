@@ -14,12 +14,12 @@ import { WorkTotals } from './WorkTotals';
 interface Props {
   month: DateRange;
   earnings: Earnings;
-  /** Undefined until they have loaded. */
-  requests: readonly PayRequest[] | undefined;
+  requests: readonly PayRequest[];
 }
 
 export function MonthTotals({ month, earnings: { shifts, total }, requests }: Props): ReactElement {
   const { t } = useTranslation('earnings');
+  const advanced = advancesPaid(requests);
   return (
     <Card>
       <WorkTotals
@@ -29,10 +29,10 @@ export function MonthTotals({ month, earnings: { shifts, total }, requests }: Pr
       />
       <Divider />
       <PayChart month={month} shifts={shifts} />
-      <AmountRow label={t('allowance')} amount={formatYen(total.allowance)} />
-      {requests && (
-        <AmountRow label={t('advancesPaid')} amount={formatYen(advancesPaid(requests))} />
+      {total.allowance > 0 && (
+        <AmountRow label={t('allowance')} amount={formatYen(total.allowance)} />
       )}
+      {advanced > 0 && <AmountRow label={t('advancesPaid')} amount={formatYen(advanced)} />}
       <Text size="caption" ink="muted">
         {t('beforeDeductions')}
       </Text>

@@ -1,8 +1,8 @@
 import type { WorkedTimes, WorkReport } from '@hitohi/core/entities/report';
 import type { ShiftEarnings } from '@hitohi/core/rules/earnings';
 import { sameTimes, workedMinutes } from '@hitohi/core/rules/report';
-import { japanTime } from '@hitohi/core/time/japan';
-import { formatDuration, formatHours, formatYen } from '@hitohi/core/wording/format';
+import { formatDuration, formatYen } from '@hitohi/core/wording/format';
+import { formatWorkedHours } from '@hitohi/core/wording/worked';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountRow } from '../../components/AmountRow';
@@ -20,16 +20,12 @@ function reviewOf(report: WorkReport): keyof typeof REVIEW_TONES {
 }
 
 function TimesRow({ label, times }: { label: string; times: WorkedTimes }): ReactElement {
-  const { t } = useTranslation('earnings');
+  const { t } = useTranslation();
   const language = useLanguage();
-  const hours = formatHours(
-    { startTime: japanTime(times.actualStart), endTime: japanTime(times.actualEnd) },
-    language,
-  );
   return (
     <AmountRow
       label={label}
-      detail={t('times', { hours, minutes: times.breakMinutes })}
+      detail={`${formatWorkedHours(times, language)} · ${t('break', { count: times.breakMinutes })}`}
       amount={formatDuration(workedMinutes(times), language)}
     />
   );
@@ -61,8 +57,13 @@ export function ShiftStatement({ title, subtitle, shift, onPress }: Props): Reac
         </Stack>
         <Badge label={t(review)} tone={REVIEW_TONES[review]} />
       </Row>
-      <TimesRow label={t('reported')} times={report} />
-      {report.approval && <TimesRow label={t('approved')} times={report.approval} />}
+      <TimesRow
+        label={t(review === 'approved' ? 'approvedAsReported' : 'reported')}
+        times={report}
+      />
+      {review === 'amended' && report.approval && (
+        <TimesRow label={t('approvedTimes')} times={report.approval} />
+      )}
       {reason !== null && (
         <Text size="caption" ink="orange">
           {t('amendedBecause', { reason })}

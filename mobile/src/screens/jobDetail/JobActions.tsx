@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import type { Posting } from '../../hooks/search/usePosting';
@@ -69,7 +70,7 @@ function Hired({ application, now }: JobNowProps): ReactElement {
       ) : (
         <Banner tone={tone} message={status} />
       )}
-      <Row align="stretch">
+      <Columns>
         {agency && (
           <Button
             grow
@@ -83,7 +84,7 @@ function Hired({ application, now }: JobNowProps): ReactElement {
           label={t('openMyJob')}
           onPress={() => navigation.navigate('MyJob', { jobId: application.jobId }, { pop: true })}
         />
-      </Row>
+      </Columns>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { CATEGORY_LABELS, JOB_STATUS_LABELS, STANDING_LABELS } from '@hitohi/cor
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
+import { Columns } from '../../components/Columns';
 import { FigureCard } from '../../components/Figure';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -40,10 +41,10 @@ export function JobHeadline({ job, application }: Posting): ReactElement {
       <Text heading size="title">
         {job.title}
       </Text>
-      <Row align="stretch">
+      <Columns>
         <FigureCard accent value={formatYen(estimatedPay(job))} label={t('estimatedTotal')} />
         <FigureCard value={formatYen(job.hourlyWage)} label={t('perHour')} />
-      </Row>
+      </Columns>
     </>
   );
 }

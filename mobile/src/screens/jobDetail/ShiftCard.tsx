@@ -8,9 +8,9 @@ import { TermRows } from '../../components/TermRows';
 import { useLanguage } from '../../i18n/language';
 
 export function ShiftCard({ job }: { job: Terms }): ReactElement {
-  const { t } = useTranslation('jobDetail');
+  const { t } = useTranslation();
   const language = useLanguage();
-  const rest = job.breakMinutes > 0 ? t('break', { minutes: job.breakMinutes }) : t('noBreak');
+  const rest = t('break', { count: job.breakMinutes });
   return (
     <Card padding="row">
       <FactRow
@@ -18,8 +18,7 @@ export function ShiftCard({ job }: { job: Terms }): ReactElement {
         label={formatDate(job.workDate, language, 'full')}
         value={`${formatHours(job, language)} · ${rest}`}
       />
-      {job.travelAllowance > 0 && <TermRows terms={job} topics={['allowance']} />}
-      <TermRows terms={job} topics={['dressCode', 'bring']} />
+      <TermRows terms={job} topics={['allowance', 'dressCode', 'bring']} />
     </Card>
   );
 }

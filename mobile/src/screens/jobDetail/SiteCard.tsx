@@ -44,10 +44,7 @@ export function SiteCard({ job }: { job: JobPosting }): ReactElement {
         label={site.filter(Boolean).join(' · ')}
         value={[job.siteName, job.address].filter(Boolean).join('\n')}
       />
-      <TermRows
-        terms={job}
-        topics={job.meetingTime === null ? ['meetingPoint'] : ['meetingPoint', 'meetingTime']}
-      />
+      <TermRows terms={job} topics={['meetingPoint', 'meetingTime']} />
       <FactRow
         icon="person-outline"
         label={t('siteContact')}

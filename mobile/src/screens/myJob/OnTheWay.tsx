@@ -2,7 +2,7 @@ import { objectToStep } from '@hitohi/core/rules/steps';
 import { STEP_LABELS } from '@hitohi/core/wording/labels';
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button';
-import { Row } from '../../components/Layout';
+import { Columns } from '../../components/Columns';
 import { useReportQueue } from '../../hooks/reports/useReportQueue';
 import { useLanguage } from '../../i18n/language';
 import { LateSheet } from './LateSheet';
@@ -16,27 +16,29 @@ export function OnTheWay({ application, now }: JobNowProps): ReactElement | null
   if (objectToStep(application, 'coming', now)) return null;
 
   return (
-    <Row align="stretch">
-      <Button
-        grow
-        kind="secondary"
-        icon="checkmark"
-        label={STEP_LABELS.coming[language]}
-        disabled={application.steps.some(({ step }) => step === 'coming')}
-        onPress={() => void add(application.id, { step: 'coming', minutes: null })}
-      />
-      <Button
-        grow
-        kind="secondary"
-        icon="time-outline"
-        label={STEP_LABELS.running_late[language]}
-        onPress={() => setAskingHowLate(true)}
-      />
+    <>
+      <Columns>
+        <Button
+          grow
+          kind="secondary"
+          icon="checkmark"
+          label={STEP_LABELS.coming[language]}
+          disabled={application.steps.some(({ step }) => step === 'coming')}
+          onPress={() => void add(application.id, { step: 'coming', minutes: null })}
+        />
+        <Button
+          grow
+          kind="secondary"
+          icon="time-outline"
+          label={STEP_LABELS.running_late[language]}
+          onPress={() => setAskingHowLate(true)}
+        />
+      </Columns>
       <LateSheet
         visible={askingHowLate}
         onClose={() => setAskingHowLate(false)}
         onSend={(minutes) => add(application.id, { step: 'running_late', minutes })}
       />
-    </Row>
+    </>
   );
 }

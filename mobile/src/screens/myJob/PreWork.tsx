@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Columns } from '../../components/Columns';
 import { FactRow } from '../../components/FactRow';
 import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { showProblem } from '../../components/Toasts';
 import { useDevice } from '../../device/context';
@@ -53,7 +53,7 @@ export function PreWork({ application: { job, preWorkDetails } }: JobProps): Rea
           {t('noPreWork')}
         </Text>
       )}
-      <Row align="stretch">
+      <Columns>
         <Button
           grow
           kind="secondary"
@@ -70,7 +70,7 @@ export function PreWork({ application: { job, preWorkDetails } }: JobProps): Rea
             onPress={() => call(agency.phone)}
           />
         )}
-      </Row>
+      </Columns>
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { RADII_KM } from '@hitohi/core/enums';
 import { MAX_RESULTS } from '@hitohi/core/rules/search';
 import { SPACE } from '@hitohi/core/theme';
 import { useNavigation } from '@react-navigation/native';
@@ -12,6 +13,7 @@ import { FailureBanner, LoadingState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useApplications } from '../../hooks/applications/useApplications';
 import type { Found, FoundJob } from '../../hooks/search/useJobSearch';
+import { useChoice, useChoose } from '../../hooks/search/useSearchChoices';
 import { useOnline } from '../../hooks/useOnline';
 import type { Navigation } from '../../navigation/params';
 import { LocationNote } from './LocationNote';
@@ -23,6 +25,15 @@ function Remark({ children }: { children: string }): ReactElement {
       {children}
     </Text>
   );
+}
+
+function WidenButton(): ReactElement | null {
+  const { t } = useTranslation('search');
+  const choose = useChoose();
+  const current = useChoice('radius');
+  const radius = RADII_KM.find((km) => km > current);
+  if (radius === undefined) return null;
+  return <Button label={t('widen', { radius })} onPress={() => choose({ radius })} />;
 }
 
 /** Why the list ends where it does, and what can be done about it. */
@@ -39,6 +50,7 @@ function ListEnd({
   return (
     <Stack>
       {jobs.length === 0 && <Remark>{t('noMatch')}</Remark>}
+      {jobs.length === 0 && <WidenButton />}
       {truncated && <Remark>{t('cut', { most: MAX_RESULTS })}</Remark>}
       <Button
         kind="secondary"

@@ -19,7 +19,7 @@ export function LimitCard({ pay }: { pay: WeeklyPay }): ReactElement {
       yen: pay.ceiling,
     },
     { label: t('alreadyRequested'), yen: -pay.requested },
-  ];
+  ].filter(({ yen }) => yen !== 0);
   return (
     <Card gap="xs">
       <Stack accessible gap="none">

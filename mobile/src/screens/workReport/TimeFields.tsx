@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { Columns } from '../../components/Columns';
 import type { CheckedForm } from '../../components/form/useCheckedForm';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -40,7 +41,7 @@ export function TimeFields({ form, application: { job, steps } }: Props): ReactE
 
   return (
     <>
-      <Row align="start">
+      <Columns>
         {(['actualStart', 'actualEnd'] as const).map((name) => (
           <form.AppField
             key={name}
@@ -54,14 +55,17 @@ export function TimeFields({ form, application: { job, steps } }: Props): ReactE
                 grow
                 selectTextOnFocus
                 autoCorrect={false}
-                keyboardType="numbers-and-punctuation"
+                inputMode="numeric"
                 label={t(name)}
                 hint={dayOf(times?.[name])}
               />
             )}
           </form.AppField>
         ))}
-      </Row>
+      </Columns>
+      <Text size="caption" ink="muted">
+        {t('digitsAreEnough')}
+      </Text>
       {endsLater && (
         <Row>
           <Text grow size="caption" ink="muted" align="right">

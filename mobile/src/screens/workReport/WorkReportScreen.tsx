@@ -52,7 +52,10 @@ function ReportForm({
             {job.title}
           </Text>
           <Text size="caption" ink="muted">
-            {t('scheduled', { shift: formatShift(job, language), minutes: job.breakMinutes })}
+            {t('scheduled', {
+              shift: formatShift(job, language),
+              rest: t('break', { ns: 'common', count: job.breakMinutes }),
+            })}
           </Text>
         </Stack>
         {closed && <Banner tone="slate" message={closed.message[language]} />}
