@@ -28,5 +28,6 @@ export function newApplicationRow(given: Given): ApplicationRow {
     hiredWage: null,
     dueAt: null,
     shiftStart: null,
+    reportedAt: null,
   };
 }

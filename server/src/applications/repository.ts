@@ -1,4 +1,6 @@
-import { and, eq, gte, inArray, lte, type SQL } from 'drizzle-orm';
+import { plusDays } from '@hitohi/core/time/dates';
+import { japanInstant } from '@hitohi/core/time/japan';
+import { and, eq, gte, inArray, isNull, lt, lte, or, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { Database } from '../db/connection';
 import { type ApplicationRow, applications } from '../db/schema/applications';
@@ -53,6 +55,24 @@ function matching({
   );
 }
 
+/**
+ * The same bounds on settlement's indexed copies, so that a worker's whole history is not read. A
+ * row that has no copy yet is let through.
+ */
+function withinReach({ from, to, reportedSince }: ApplicationFilter): SQL | undefined {
+  const { shiftStart, reportedAt, status } = applications;
+  const onDates = and(
+    from ? gte(shiftStart, japanInstant(from).toISOString()) : undefined,
+    to ? lt(shiftStart, japanInstant(plusDays(to, 1)).toISOString()) : undefined,
+  );
+  return and(
+    onDates && or(isNull(shiftStart), onDates),
+    reportedSince
+      ? or(and(isNull(reportedAt), eq(status, 'hired')), gte(reportedAt, reportedSince))
+      : undefined,
+  );
+}
+
 /** Unlike `list`, this keeps the applications to a posting that holds nonsense. */
 export async function readRecords(
   db: Database,
@@ -89,7 +109,9 @@ export async function readRecords(
 export function applicationRepository(db: Database): ApplicationRepository {
   return {
     list: async (filter) =>
-      (await readRecords(db, matching(filter))).filter(({ job }) => ifSound(job)),
+      (await readRecords(db, and(matching(filter), withinReach(filter)))).filter(({ job }) =>
+        ifSound(job),
+      ),
     listApplicants: (jobIds) =>
       db
         .select({ id: applications.id, workerId: applications.workerId, jobId: applications.jobId })

@@ -108,7 +108,16 @@ const followClock: Effect = (record, now) => {
   };
 };
 
-const EFFECTS = [followCancellation, followStatus, followTerms, followDetails, followClock];
+const followReport: Effect = ({ report }) => ({ reportedAt: report?.submittedAt ?? null });
+
+const EFFECTS = [
+  followCancellation,
+  followStatus,
+  followTerms,
+  followDetails,
+  followClock,
+  followReport,
+];
 
 /**
  * What follows from an application and its posting being as they are now, whoever made them so.

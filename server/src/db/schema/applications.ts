@@ -37,6 +37,8 @@ export const applications = mysqlTable(
     dueAt: instant(),
     /** The posting's start, copied here so that lists of applications can be indexed by it. */
     shiftStart: instant(),
+    /** Likewise its report's `submittedAt`, so that a week's pay reads no older shift. */
+    reportedAt: instant(),
   },
   (table) => [
     index('applications_worker').on(table.workerId, table.shiftStart),
@@ -57,6 +59,7 @@ export const applications = mysqlTable(
       table.noShowAt,
       table.shiftStart,
     ),
+    index('applications_reported').on(table.workerId, table.reportedAt, table.status),
     index('applications_due').on(table.dueAt),
     ...neverBlank(table.status, table.reportState, table.createdAt, table.decidedAt),
   ],
