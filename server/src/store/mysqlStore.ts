@@ -1,4 +1,4 @@
-import { retry } from 'es-toolkit';
+import { retry, Semaphore } from 'es-toolkit';
 import { v7 as uuid } from 'uuid';
 import { alertRepository } from '../alerts/repository';
 import { applicationRepository } from '../applications/repository';
@@ -28,8 +28,12 @@ const AFTER_DEADLOCK = {
   shouldRetry: (error: unknown): boolean => errorCodeOf(error) === 'ER_LOCK_DEADLOCK',
 };
 
+/** Fewer than the pool holds, so that a crowd at one lock leaves connections for those who read. */
+const MOST_WRITING = 7;
+
 export function createMysqlStore(pool: Database, clock: Clock): MysqlStore {
   const heldPostings = new Set<string>();
+  const writing = new Semaphore(MOST_WRITING);
   const unitOn = (db: Database): MysqlUnit => ({
     db,
     now: clock(),
@@ -48,6 +52,13 @@ export function createMysqlStore(pool: Database, clock: Clock): MysqlStore {
   });
   return {
     read: () => unitOn(pool),
-    write: (work) => retry(() => pool.transaction((db) => work(unitOn(db))), AFTER_DEADLOCK),
+    async write(work) {
+      await writing.acquire();
+      try {
+        return await retry(() => pool.transaction((db) => work(unitOn(db))), AFTER_DEADLOCK);
+      } finally {
+        writing.release();
+      }
+    },
   };
 }
