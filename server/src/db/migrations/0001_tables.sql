@@ -23,6 +23,7 @@ CREATE TABLE `applications` (
 	`hired_wage` int,
 	`due_at` datetime(3),
 	`shift_start` datetime(3),
+	`reported_at` datetime(3),
 	CONSTRAINT `applications_id` PRIMARY KEY(`id`),
 	CONSTRAINT `applications_status_valid` CHECK(`applications`.`status` <> ''),
 	CONSTRAINT `applications_report_state_valid` CHECK(`applications`.`report_state` <> ''),
@@ -344,6 +345,7 @@ CREATE INDEX `applications_queue` ON `applications` (`status`,`shift_start`,`job
 CREATE INDEX `applications_record` ON `applications` (`worker_id`,`status`,`report_state`,`shift_start`,`no_show_at`);--> statement-breakpoint
 CREATE INDEX `applications_status_start` ON `applications` (`status`,`shift_start`);--> statement-breakpoint
 CREATE INDEX `applications_unreported` ON `applications` (`status`,`report_state`,`no_show_at`,`shift_start`);--> statement-breakpoint
+CREATE INDEX `applications_reported` ON `applications` (`worker_id`,`reported_at`,`status`);--> statement-breakpoint
 CREATE INDEX `applications_due` ON `applications` (`due_at`);--> statement-breakpoint
 CREATE INDEX `audit_log_subject` ON `audit_log` (`subject`,`id`);--> statement-breakpoint
 CREATE INDEX `audit_log_record` ON `audit_log` (`subject_id`);--> statement-breakpoint
