@@ -74,14 +74,18 @@ function addLine(lines: Line[], number: number, given: string[]): void {
 }
 
 function readText(bytes: Uint8Array): Sheet {
-  const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
+  const decoded = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
+  const text = withLineFeeds(decoded).replace(/^\ufeff+/, '');
   const lines: Line[] = [];
-  let number = 0;
-  Papa.parse<string[]>(withLineFeeds(text).replace(/\n$/, ''), {
+  let [number, cursor] = [0, 0];
+  Papa.parse<string[]>(text, {
+    // Empty lines would count against the true separator. Excel numbers them all the same.
+    skipEmptyLines: true,
     // Fast mode would split all of an overlong file before its first row could be counted.
     fastMode: false,
-    step: ({ data, errors }) => {
-      number += 1;
+    step: ({ data, errors, meta }) => {
+      number += 1 + text.slice(cursor, meta.cursor).search(/[^\n]/);
+      cursor = meta.cursor;
       if (errors.some(({ type }) => type === 'Quotes')) throw new Unreadable(STRAY_QUOTE, number);
       addLine(lines, number, data);
     },

@@ -51,9 +51,7 @@ const JAPANESE = [
     NOTE,
   ],
   Array(14).fill(''),
-  '008|Usher|ｲﾍﾞﾝﾄｽﾀｯﾌ|2030/6/1|9:00|5:00 PM|60|\\1,450|Bay\u00a0Hall|35.63|139.79|2||=A1'.split(
-    '|',
-  ),
+  '008|Usher|ｲﾍﾞﾝﾄｽﾀｯﾌ|2030/6/1|9:00|5:00 PM|60|\\1,450|Bay Hall|35.63|139.79|2||=A1'.split('|'),
 ];
 const POSTINGS = Papa.unparse(CLEAN);
 const SHIFT = 'title,category,workDate,startTime,endTime,hourlyWage,slotsTotal,siteName';
@@ -123,6 +121,7 @@ describe('files as people save them', () => {
           { newline: '\r' },
         ),
     ],
+    ['text copied from a web page', () => POSTINGS.replaceAll(' ', '\u00a0')],
     ['a workbook with date and time cells', workbook],
   ])('%s gives the rows of the clean file', async (_, file) => {
     expect(await importing('postings', await file())).toEqual({ added: 2 });
@@ -154,7 +153,7 @@ describe('files as people save them', () => {
     ['name\tage\nAoi\t20', /No row has headings/],
     ['code,title,案件名\n1,a,b', /^1 null: Columns B \(title\) and C/],
     ['code,title\n1,"open\n2,b', /^2 null: .*quotation mark/],
-    ['code,hourlyWage\n1,1,500', /^2 null: .*more cells/],
+    ['\ufeff\ncode,hourlyWage\n\n\n1,1,500', /^5 null: .*more cells/],
     [Buffer.from('d0cf11e0a1b11ae1', 'hex'), /old \.xls/],
     [zipSync({ 'notes.txt': new Uint8Array(9) }), /not an Excel workbook/],
   ])('refuses an unreadable file (%#) with its cause', async (file, cause) => {
@@ -207,7 +206,7 @@ describe('workers', () => {
     await insertWorker(db, { registrationNumber: 'A', phone: '+819000000001', hoursCap: 28 });
     await insertWorker(db, { registrationNumber: 'B' });
     const [first, second] = await allWorkers();
-    expect(await importing('workers', '登録番号\tメール\nA\t\n')).toEqual({ changed: 1 });
+    expect(await importing('workers', '登録番号\tメール\n\nA\t\n\n')).toEqual({ changed: 1 });
     expect(await allWorkers()).toEqual([{ ...first, email: null }, second]);
   });
 

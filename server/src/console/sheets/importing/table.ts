@@ -40,8 +40,8 @@ function noHeadings(kind: SheetKind): Objection {
   const labels = SHEET_FIELDS[kind].needed.slice(0, 3).map((field) => FIELD_LABELS[field]);
   return objection(
     'no_headings',
-    `No row has headings such as ${labels.map(({ en }) => `“${en}”`).join(', ')}, each in a column of its own. Check that this is a CSV or .xlsx file of ${kind}, or start from the template.`,
-    `${labels.map(({ ja }) => `「${ja}」`).join('')}などの見出しが並んだ行が見つかりません。ファイルの形式（CSV・xlsx）と内容を確認するか、テンプレートをご利用ください。`,
+    `No row has headings such as ${labels.map(({ en }) => `“${en}”`).join(', ')}, each in a column of its own. Check that this is a CSV or .xlsx file of ${kind}, and remove any title lines above the headings.`,
+    `${labels.map(({ ja }) => `「${ja}」`).join('')}などの見出しが並んだ行が見つかりません。ファイルの形式（CSV・xlsx）と内容を確認し、見出しの上にタイトル行があれば削除してください。`,
   );
 }
 
