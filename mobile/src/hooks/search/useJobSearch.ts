@@ -3,7 +3,7 @@ import { workerApi } from '@hitohi/core/contract/worker';
 import type { JobSummary } from '@hitohi/core/entities/job';
 import { bySoonest, type JobSearch, MAX_RESULTS, searchJobs } from '@hitohi/core/rules/search';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { patchQueries } from '../../data/queries';
 import {
   keepFound,
@@ -15,6 +15,7 @@ import {
 import { useAccount } from '../account/useAccount';
 import { useAppData } from '../useAppData';
 import { useLiveEvents, useWatchArea } from '../useLive';
+import { useNow } from '../useNow';
 import { useOnline } from '../useOnline';
 
 /** It has no distance while there is no centre to measure from. */
@@ -72,9 +73,12 @@ export function useJobSearch(search: JobSearch | null): Found {
     if (hasGap) void refetch();
   }, [hasGap, refetch]);
 
-  useEffect(() => {
+  // Storing hundreds of postings is slow, so live changes are stored by the minute, not one by one.
+  const minute = useNow();
+  const keep = useEffectEvent(() => {
     if (search && data && !isPlaceholderData) keepFound(cache, data, search, now());
-  }, [cache, data, isPlaceholderData, search, now]);
+  });
+  useEffect(() => keep(), [query.dataUpdatedAt, minute]);
 
   const results = useMemo(() => {
     if (data) return data;

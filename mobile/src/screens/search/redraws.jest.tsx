@@ -2,6 +2,7 @@ import { aJob, at } from '@hitohi/core/__fixtures__/examples';
 import { distanceKm } from '@hitohi/core/rules/geo';
 import * as format from '@hitohi/core/wording/format';
 import { expect, it, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { Marker } from 'react-native-maps';
 import { startCannedServer } from '../../__fixtures__/cannedServer';
@@ -56,4 +57,5 @@ it('redraws no pin for typing, and one row and one pin for a slot', async () => 
   expect(drawRow.mock.calls.map(([row]) => row.id)).toEqual(['job-1']);
   expect(pinsDrawn()).toEqual(['Reception 1, ¥1,500, 1 slot left']);
   expect(server.requests()).toEqual([]);
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
