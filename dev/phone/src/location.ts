@@ -19,7 +19,6 @@ function currentFix(): Fix {
 }
 
 export const location: Locator = {
-  getPermission: () => Promise.resolve(permissionFor('location')),
   requestPermission: () => Promise.resolve(promptFor('location')),
   getFix: () => Promise.resolve(currentFix()),
 };

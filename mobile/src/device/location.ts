@@ -7,7 +7,6 @@ export type Fix =
   | { status: 'denied' | 'services_off' | 'timeout'; point: null };
 
 export interface Locator {
-  getPermission: () => Promise<Permission>;
   /** Asks for foreground location only. */
   requestPermission: () => Promise<Permission>;
   /** One position. It never prompts or rejects, and gives up after five seconds. */

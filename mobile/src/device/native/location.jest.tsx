@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
 import * as Location from 'expo-location';
-import { GRANTED, NEVER_ASKED, REFUSED } from './__fixtures__/permissions';
+import { GRANTED, REFUSED } from './__fixtures__/permissions';
 import { location } from './location';
 
 const system = jest.mocked(Location);
@@ -16,9 +16,7 @@ beforeEach(() => {
 afterEach(() => void jest.useRealTimers());
 
 it('asks for foreground permission only', async () => {
-  system.getForegroundPermissionsAsync.mockResolvedValue(NEVER_ASKED);
   system.requestForegroundPermissionsAsync.mockResolvedValue(REFUSED);
-  expect(await location.getPermission()).toBe('undetermined');
   expect(await location.requestPermission()).toBe('denied');
   expect(system.requestBackgroundPermissionsAsync).not.toHaveBeenCalled();
 });

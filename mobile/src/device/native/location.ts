@@ -25,7 +25,6 @@ async function readFix(): Promise<Fix> {
 }
 
 export const location: Locator = {
-  getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
   requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
   getFix: () =>
     pTimeout(readFix(), { milliseconds: FIX_LIMIT_MS }).catch((): Fix => ({
