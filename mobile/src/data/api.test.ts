@@ -1,3 +1,4 @@
+import { at } from '@hitohi/core/__fixtures__/examples';
 import { workerApi } from '@hitohi/core/contract/worker';
 import { expect, it } from 'vitest';
 import { signedInPhone } from './__fixtures__/phone';
@@ -28,11 +29,22 @@ it.each([
 ])('uses $keys key(s) in all for $jobId input after $after', async ({ answer, jobId, keys }) => {
   const { phone, server } = await signedInPhone();
   server.on(ROUTE, () => answer);
-  const send = createSender(phone.account.call, workerApi.readNotices, phone.app.newId);
+  const send = createSender(phone.account.call, workerApi.readNotices, phone.app);
   await Promise.allSettled([send({ jobId: 'same' })]);
   await Promise.allSettled([send({ jobId })]);
 
   const sent = server.heard(ROUTE).map(({ headers }) => headers['idempotency-key']);
   expect(sent).toHaveLength(2);
   expect(new Set(sent).size).toBe(keys);
+});
+
+it('takes the same amount on the next day as a new request, not as a retry', async () => {
+  const { phone, server } = await signedInPhone();
+  const send = createSender(phone.account.call, workerApi.requestPay, phone.app);
+  await Promise.allSettled([send({ amount: 3000 })]);
+  phone.now = at('08:30', '2027-01-09');
+  await Promise.allSettled([send({ amount: 3000 })]);
+
+  const sent = server.heard('POST /pay').map(({ headers }) => headers['idempotency-key']);
+  expect(new Set(sent).size).toBe(2);
 });

@@ -3,6 +3,8 @@ import { CallFailure } from '@hitohi/core/client/failure';
 import type { Output, RawInput, Route } from '@hitohi/core/contract/route';
 import type { Language } from '@hitohi/core/enums';
 import axios from 'axios';
+import { addHours } from 'date-fns/addHours';
+import type { DataParts } from './parts';
 
 export interface ApiParts {
   apiUrl: string;
@@ -41,18 +43,22 @@ export function createApi({ apiUrl, newId, language }: ApiParts, bearer?: Bearer
   };
 }
 
-/** Sends one kind of write. The same input after a lost reply carries the same key as before. */
+/**
+ * Sends one kind of write. The same input after a lost reply carries the same key as before, for an
+ * hour: the same amount on the next day is a new request.
+ */
 export function createSender<R extends Route>(
   call: Call,
   route: R,
-  newId: () => string,
+  { newId, now }: Pick<DataParts, 'newId' | 'now'>,
 ): (input: RawInput<R>) => Promise<Output<R>> {
-  const unanswered = new Map<string, string>();
+  const unanswered = new Map<string, { key: string; until: Date }>();
   return async (input) => {
     const sent = JSON.stringify(input);
-    const isRetry = unanswered.has(sent);
-    const idempotencyKey = unanswered.get(sent) ?? newId();
-    unanswered.set(sent, idempotencyKey);
+    const earlier = unanswered.get(sent);
+    const isRetry = earlier !== undefined && now() < earlier.until;
+    const idempotencyKey = isRetry ? earlier.key : newId();
+    unanswered.set(sent, { key: idempotencyKey, until: addHours(now(), 1) });
     try {
       const reply = await call(route, input, { idempotencyKey, isRetry });
       unanswered.clear();

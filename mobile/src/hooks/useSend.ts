@@ -13,8 +13,8 @@ export function useSend<R extends Route>(
   route: R,
   onSuccess?: (reply: Output<R>) => unknown,
 ): Sending<R> {
-  const { newId, call: publicCall } = useAppData();
-  const call = useSession().account?.call ?? publicCall;
-  const send = useMemo(() => createSender(call, route, newId), [call, route, newId]);
+  const app = useAppData();
+  const call = useSession().account?.call ?? app.call;
+  const send = useMemo(() => createSender(call, route, app), [call, route, app]);
   return useMutation({ mutationFn: send, onSuccess });
 }

@@ -86,7 +86,7 @@ describe('a live event', () => {
 
   it('is not undone by a retry, to which the server repeats its first answer', async () => {
     const { phone, server, shown, pushHire } = await connected();
-    const apply = createSender(phone.account.call, workerApi.applyToJob, phone.app.newId);
+    const apply = createSender(phone.account.call, workerApi.applyToJob, phone.app);
     await expect(apply({ id: 'job', confirmed: true })).rejects.toThrow();
     server.on(LIST, () => ok({ applications: [HIRED] }));
     await pushHire();
