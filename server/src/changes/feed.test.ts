@@ -5,7 +5,16 @@ import { defaultDates, searchJobs } from '@hitohi/core/rules/search';
 import { eq, sql } from 'drizzle-orm';
 import { chunk, range } from 'es-toolkit';
 import * as v from 'valibot';
-import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+} from 'vitest';
 import {
   type RunningServer,
   type SignedIn,
@@ -13,11 +22,12 @@ import {
   type TestServer,
 } from '../__fixtures__/testServer';
 import { startDatabaseProxy } from '../db/__fixtures__/proxy';
-import { insertJob, jobFields } from '../db/__fixtures__/rows';
+import { insertApplication, insertJob, insertWorker, jobFields } from '../db/__fixtures__/rows';
 import type { Database } from '../db/connection';
 import { changeLog } from '../db/schema/changes';
 import { jobPostings } from '../db/schema/jobPostings';
 import { notices } from '../db/schema/notices';
+import { expectSoundBooks } from '../faults/__fixtures__/books';
 import { listen } from '../live/__fixtures__/client';
 import { pruneLog } from './changeLog';
 
@@ -65,6 +75,7 @@ beforeAll(async () => {
   aoi = await server.signIn();
 });
 beforeEach(() => void (place = { ...place, lat: place.lat + 0.5 }));
+afterEach(() => expectSoundBooks(server.db));
 afterAll(() => server.stop());
 
 describe('nothing is missed', () => {
@@ -130,9 +141,12 @@ describe('a server that loses MySQL', () => {
     await expect(searchOn(distant)).rejects.toMatchObject({ status: 503 });
 
     const { id } = await publish();
+    const { id: workerId } = await insertWorker(server.db);
+    await insertApplication(server.db, { workerId, jobId: id, status: 'hired' });
     proxy.restore();
     await expect.poll(healthOf(distant), { timeout: 30_000 }).toBe(200);
     await expect.poll(idsOn(distant)).toEqual([id]);
+    await expectSoundBooks(server.db);
     await expectIndexToEqualTable(distant);
   });
 
@@ -183,16 +197,17 @@ describe('nonsense from another tool is reported and stops nothing:', () => {
     expect(await idsOn(await startSecond())()).toEqual([sound.id]);
   });
 
-  it('a worker with broken JSON, changed together with a sound one', async () => {
-    const broken = await server.signIn();
-    await listen(server.url, broken.token);
+  it('an application with broken JSON, written together with a sound one', async () => {
+    const ren = await server.signIn();
+    await listen(server.url, ren.token);
     const { heard } = await listen(server.url, aoi.token);
-    await run(
-      "UPDATE workers SET display_name = 'Both', muted_notices = IF(id = ?, '[', NULL)",
-      broken.worker.id,
-    );
-    await expect.poll(() => heard('worker').at(-1)?.worker.displayName).toBe('Both');
-    expect(server.logs.join()).toContain(`"id":"${broken.worker.id}","msg":"row holds nonsense"`);
+    const { id } = await publish();
+    await run('INSERT INTO applications (id, worker_id, job_id, settled_terms) VALUES ?', [
+      ['broken', ren.worker.id, id, '{'],
+      ['sound', aoi.worker.id, id, null],
+    ]);
+    await expect.poll(() => heard('application').at(-1)?.application.id).toBe('sound');
+    expect(server.logs.join()).toContain('"id":"broken","msg":"row holds nonsense"');
   });
 });
 

@@ -5,6 +5,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { type RunningServer, startTestServer, type TestServer } from '../__fixtures__/testServer';
 import { openSession } from '../auth/service';
 import { insertApplication, insertJob, TOKYO_STATION } from '../db/__fixtures__/rows';
+import { expectSoundBooks } from '../faults/__fixtures__/books';
 import { listen, type TestSocket } from '../live/__fixtures__/client';
 
 const OSAKA = { lat: 34.7025, lng: 135.4959 };
@@ -169,4 +170,5 @@ it('takes all the clients of a stopped server at once', async () => {
   const after = await connectAll(other.url);
   const { id } = await insertJob(server.db, { workDate, ...OSAKA });
   await expect.poll(() => after.filter((client) => lastJob(client)()?.id === id).length).toBe(200);
+  await expectSoundBooks(server.db);
 });

@@ -9,6 +9,7 @@ import { applications } from '../db/schema/applications';
 import { postponedSettlements } from '../db/schema/changes';
 import { jobPostings } from '../db/schema/jobPostings';
 import { notices } from '../db/schema/notices';
+import { expectSoundBooks } from '../faults/__fixtures__/books';
 import { createLiveHub } from '../live/hub';
 import { createLog } from '../log';
 import { createJobIndex } from '../search/jobIndex';
@@ -55,6 +56,7 @@ async function expectAllSettled() {
   const left = async () =>
     -(await readMark(db, 'settled')) + (await stamp(db)) + (await db.$count(postponedSettlements));
   await expect.poll(left).toBe(0);
+  await expectSoundBooks(db);
 }
 
 beforeAll(async () => void (database = await createTestDatabase()));
@@ -71,7 +73,7 @@ describe('what another tool wrote is settled once', () => {
       week_start: '2027-01-04',
       amount: 3000,
     };
-    await run('INSERT INTO pay_requests SET ?', { ...request, status: 'approved' });
+    await run('INSERT INTO pay_requests SET ?', { ...request, status: 'refused' });
     await stamp(database.db);
     expect(await pruneLog(database.db, 0)).toBe(false);
 

@@ -24,7 +24,7 @@ afterAll(server.stop);
 afterEach(() => server.db.delete(agencySettings));
 
 /** Of the values that pass a field's checks. Raising these makes a slow and thorough run. */
-const DRAWS_A_FIELD = { cheap: 12, costly: 1 };
+const DRAWS_A_FIELD = { read: 12, write: 1 };
 const CLOSE_TOO_LARGE = 1009;
 
 const BAD_BODIES = [
@@ -42,7 +42,8 @@ const UPLOAD = [UPLOAD_TYPE, 'siteName,lat,lng\nHall,35.68,139.76'];
 const isUpload = ({ path }) => path === consoleApi.importSheet.path;
 /** An upload's body is its file, so its fields travel as a read's do. */
 const asEncoded = (route) => (isUpload(route) ? { ...route, method: 'GET' } : route);
-const isCheap = ({ method, path }) => method === 'GET' && !path.includes('/exports/');
+/** Too slow to call often, so the one input that gets through is already extreme. */
+const startsThread = ({ path }) => /\/(imports|exports)\/[^/]+$/.test(path);
 
 const routes = [
   [workerApi, WORKER_CALLS],
@@ -93,37 +94,42 @@ function spoil(route, input, field: string) {
     ({ value }) => check(route.input, { ...input, [field]: value }, 'ja').ok,
   );
   const { pick } = createDice(`${route.method} ${route.path} ${field}`);
-  const chosen = [
-    pick(refused),
+  const gettingThrough = [
     passing[0],
     maxBy(passing, ({ value }) => JSON.stringify([value]).length),
-    ...range(DRAWS_A_FIELD[isCheap(route) ? 'cheap' : 'costly']).map(() => pick(passing)),
+    ...range(DRAWS_A_FIELD[route.method === 'GET' ? 'read' : 'write']).map(() => pick(passing)),
   ];
+  const chosen = [pick(refused), ...(startsThread(route) ? [] : gettingThrough)];
   return uniq(chosen.flatMap((one) => one?.place ?? []));
 }
 
 describe('one spoiled field, or a body that is no JSON object, gets a clear answer from', () => {
-  it.each(routes)('$method $path', async (route) => {
-    let { input, send } = await prepare(route);
-    const unclear = [];
+  it.each(routes)(
+    '$method $path',
+    async (route) => {
+      let { input, send } = await prepare(route);
+      const unclear = [];
 
-    for (const field of Object.keys(route.input.entries)) {
-      for (const place of spoil(route, input, field)) {
-        const spoiled = { [field]: oddValuesFor(input[field])[place] };
-        const reply = await send(spoiled);
-        if (!isClear(reply))
-          unclear.push(`${reply.status} ${JSON.stringify(spoiled).slice(0, 99)}`);
-        if (reply.ok && route.method !== 'GET') ({ input, send } = await prepare(route));
+      for (const field of Object.keys(route.input.entries)) {
+        for (const place of spoil(route, input, field)) {
+          const spoiled = { [field]: oddValuesFor(input[field])[place] };
+          const reply = await send(spoiled);
+          if (!isClear(reply))
+            unclear.push(`${reply.status} ${JSON.stringify(spoiled).slice(0, 99)}`);
+          if (reply.ok && route.method !== 'GET') ({ input, send } = await prepare(route));
+        }
       }
-    }
-    for (const body of sendsBody(route) ? BAD_BODIES : []) {
-      const reply = await send({}, body);
-      if (reply.ok || !isClear(reply)) unclear.push(`${reply.status} ${String(body).slice(0, 99)}`);
-    }
+      for (const body of sendsBody(route) ? BAD_BODIES : []) {
+        const reply = await send({}, body);
+        if (reply.ok || !isClear(reply))
+          unclear.push(`${reply.status} ${String(body).slice(0, 99)}`);
+      }
 
-    expect(unclear).toEqual([]);
-    expect(await send(), 'the input that was spoiled').toEqual({ status: 200, ok: true });
-  });
+      expect(unclear).toEqual([]);
+      expect(await send(), 'the input that was spoiled').toEqual({ status: 200, ok: true });
+    },
+    120_000,
+  );
 });
 
 it.each(Object.keys(Watch.entries))('takes or refuses any %s in a watch', async (field) => {

@@ -1,9 +1,11 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { startTestServer } from '../__fixtures__/testServer';
+import { startDatabaseProxy } from '../db/__fixtures__/proxy';
 import { expectSoundBooks } from './__fixtures__/books';
 import { prepareTraffic } from './__fixtures__/traffic';
 
 const MOVES_A_DAY = 250;
+const MOVES_BETWEEN_CUTS = 10;
 
 it('keeps sound books through random moves on two servers, into a new week', async () => {
   const server = await startTestServer();
@@ -26,4 +28,25 @@ it('keeps sound books through random moves on two servers, into a new week', asy
   expect(receipts.map(([table]) => table)).toEqual(
     expect.arrayContaining(['applications', 'report_steps', 'report_versions', 'pay_requests']),
   );
+}, 180_000);
+
+it('keeps sound books when the line to MySQL breaks again and again in mid-traffic', async () => {
+  const server = await startTestServer();
+  const proxy = await startDatabaseProxy(server.databaseUrl);
+  onTestFinished(() => server.stop().finally(proxy.close));
+  const distant = await server.startAnother({ environment: { DATABASE_URL: proxy.url } });
+  const { run, receipts, setbacks } = await prepareTraffic('cut', () => ({
+    ...server,
+    url: distant.url,
+  }));
+
+  let moves = 0;
+  await run(() => {
+    if (++moves % MOVES_BETWEEN_CUTS === 0) proxy.cut();
+    proxy.restore();
+    return moves < MOVES_A_DAY;
+  });
+
+  await expectSoundBooks(server.db, receipts);
+  expect(setbacks).toContain('unavailable');
 }, 180_000);

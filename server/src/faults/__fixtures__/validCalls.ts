@@ -35,6 +35,7 @@ const TOMORROW = { workDate: '2027-01-09' };
 /** The clock stands at 08:00. */
 const RUNNING = { workDate: '2027-01-08', startTime: '05:00', endTime: '09:00' };
 const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
+const ALL_TIME = { from: '1900-01-01', to: '2999-12-31' };
 const [START, NOW] = [at('05:00').toISOString(), at('08:00').toISOString()];
 const WORKED = { actualStart: START, actualEnd: NOW, breakMinutes: 0, confirmed: true };
 const REASON = { reason: 'Typhoon' };
@@ -216,12 +217,12 @@ export const CONSOLE_CALLS: ValidCalls<ConsoleApi> = {
   addCoordinator: () => ({ name: 'Ueda Rin', email: newAddress(), role: 'coordinator' }),
   removeCoordinator: async ({ server }) => (await signInCoordinator(server)).coordinator,
   updateSettings: () => ({ minimumWage: 1226 }),
-  importSheet: () => ({ kind: 'sites', fileName: 'sites.csv' }),
+  importSheet: () => ({ kind: 'sites', fileName: '𠮷'.repeat(255) }),
   downloadTemplate: () => ({ kind: 'sites', format: 'csv' }),
   exportWorkers: () => ({ format: 'csv' }),
   exportSites: () => ({ format: 'xlsx' }),
-  exportPostings: () => ({ format: 'xlsx', ...JANUARY }),
+  exportPostings: () => ({ format: 'xlsx', ...ALL_TIME }),
   exportPayRequests: () => ({ format: 'csv', status: 'requested' }),
-  exportPayroll: () => ({ format: 'csv', ...JANUARY }),
+  exportPayroll: () => ({ format: 'csv', ...ALL_TIME }),
   countPayrollShifts: () => JANUARY,
 };
