@@ -29,6 +29,13 @@ export const endOfShift = customType<{ data: string; driverData: string }>({
   fromDriver: (stored) => readTime(stored)?.time ?? withoutSeconds(stored),
 });
 
+/** Names joined by commas. Unlike JSON, it can be read whatever another tool leaves in it. */
+export const nameList = customType<{ data: string[]; driverData: string }>({
+  dataType: () => 'varchar(255)',
+  toDriver: (names) => names.join(),
+  fromDriver: (stored) => stored.match(/\w+/g) ?? [],
+});
+
 /** JSON kept as text, which MySQL and MariaDB give back alike. */
 export const jsonText = customType<{ data: unknown; driverData: string }>({
   dataType: () => 'mediumtext',

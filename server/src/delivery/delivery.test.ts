@@ -179,6 +179,16 @@ describe('mail', () => {
     expect([...relay.received, ...mailbox.received]).toEqual([]);
   });
 
+  it('goes on when another tool has blanked a worker’s muted types', async () => {
+    const signedIn = await server.signIn();
+    await db.$client.query("UPDATE workers SET muted_notices = '' WHERE id = ?", [
+      signedIn.worker.id,
+    ]);
+    await tell(signedIn);
+    await settled();
+    expect(mailbox.received).toMatchObject([{ to: signedIn.worker.email }]);
+  });
+
   it('keeps a line break in a title from becoming a header', async () => {
     const signedIn = await server.signIn();
     await tell(signedIn, { title: 'Hired\r\nBcc: other@example.com' });

@@ -312,7 +312,7 @@ CREATE TABLE `workers` (
 	`push_token` varchar(512),
 	`push_platform` enum('ios','android'),
 	`push_session_id` char(64),
-	`muted_notices` mediumtext,
+	`muted_notices` varchar(255),
 	`weekly_pay_eligible` boolean NOT NULL DEFAULT false,
 	`suspended` boolean NOT NULL DEFAULT false,
 	`birth_date` date,

@@ -1,4 +1,4 @@
-import { LANGUAGES, type NoticeType, PUSH_PLATFORMS } from '@hitohi/core/enums';
+import { LANGUAGES, PUSH_PLATFORMS } from '@hitohi/core/enums';
 import {
   boolean,
   char,
@@ -10,7 +10,7 @@ import {
   mysqlTable,
   varchar,
 } from 'drizzle-orm/mysql-core';
-import { AS_STRING, ID, instant, jsonText, neverBlank, UTC_NOW } from '../columns';
+import { AS_STRING, ID, instant, nameList, neverBlank, UTC_NOW } from '../columns';
 
 export const workers = mysqlTable(
   'workers',
@@ -29,7 +29,7 @@ export const workers = mysqlTable(
     pushPlatform: mysqlEnum(PUSH_PLATFORMS),
     /** The sign-in that registered the push token. Ending that one, and no other, ends push. */
     pushSessionId: char({ length: 64 }),
-    mutedNotices: jsonText().$type<NoticeType[]>(),
+    mutedNotices: nameList(),
     weeklyPayEligible: boolean().notNull().default(false),
     suspended: boolean().notNull().default(false),
     birthDate: date(AS_STRING),
