@@ -3,13 +3,13 @@ import { objectToHiring, type TitledBooking } from '@hitohi/core/rules/hiring';
 import type { Objection } from '@hitohi/core/rules/objection';
 import type { Schedule } from '@hitohi/core/rules/shift';
 import type { DateRange } from '@hitohi/core/time/dates';
-import { groupBy, keyBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import type { ApplicationRecord } from '../../applications/record';
 import type { Database } from '../../db/connection';
 import type { WorkerRow } from '../../db/schema/workers';
 import { ifSound, objectToNonsense } from '../../jobs/soundness';
-import { found } from '../../refusal';
 import { toWorkReport } from '../../reports/view';
+import { lookUpIn } from '../../rowsById';
 import type { MysqlUnit } from '../../store/mysqlStore';
 import { type BookingRow, listBookings } from './repository';
 
@@ -49,12 +49,12 @@ export async function readObstacles(
 ): Promise<(record: ApplicationRecord) => Objection | null> {
   const waiting = records.filter(({ status, job }) => status === 'pending' && ifSound(job));
   const bookingsOf = await readBookings(unit.db, waiting);
-  const workerById = keyBy(workers, ({ id }) => id);
+  const workerOf = lookUpIn(workers);
   return ({ status, job, workerId }) => {
     const facts = {
       status,
       job,
-      worker: found(workerById[workerId]),
+      worker: workerOf(workerId),
       bookings: bookingsOf(workerId),
     };
     return objectToNonsense(job) ?? objectToHiring(facts, unit.now);

@@ -4,13 +4,13 @@ import type { Page } from '@hitohi/core/contract/console/paging';
 import type { Input } from '@hitohi/core/contract/route';
 import { japanDate } from '@hitohi/core/time/japan';
 import { inArray } from 'drizzle-orm';
-import { keyBy, sortBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import type { ApplicationRecord } from '../../applications/record';
 import { readRecords } from '../../applications/repository';
 import { toWorkDay } from '../../applications/view';
 import { applications } from '../../db/schema/applications';
 import { nonsenseIn } from '../../jobs/soundness';
-import { found } from '../../refusal';
+import { inOrderOf, lookUpIn } from '../../rowsById';
 import type { ConsoleUnit } from '../unit';
 import { readTrackRecords } from '../workers/repository';
 import { readObstacles } from './bookings';
@@ -27,14 +27,14 @@ export async function readCandidates(
     readTrackRecords(unit.db, workerIds, unit.now),
     readObstacles(unit, records, workers),
   ]);
-  const workerById = keyBy(workers, ({ id }) => id);
+  const workerOf = lookUpIn(workers);
   return (record) => {
     const obstacle = record.status === 'pending' ? obstacleTo(record) : null;
     return {
       ...record,
       reportState: toWorkDay(record).reportState,
       job: { ...record.job, nonsense: nonsenseIn(record.job) },
-      worker: found(workerById[record.workerId]),
+      worker: workerOf(record.workerId),
       record: trackRecordOf(record.workerId),
       obstacle: obstacle && { code: obstacle.code, message: obstacle.message[unit.language] },
     };
@@ -45,7 +45,7 @@ async function present(unit: ConsoleUnit, page: Page<{ id: string }>): Promise<P
   const ids = page.items.map(({ id }) => id);
   const records = await readRecords(unit.db, inArray(applications.id, ids));
   const toCandidate = await readCandidates(unit, records);
-  return { ...page, items: sortBy(records, [({ id }) => ids.indexOf(id)]).map(toCandidate) };
+  return { ...page, items: inOrderOf(ids, records).map(toCandidate) };
 }
 
 export async function listApplications(

@@ -9,13 +9,13 @@ import {
   objectToHiring,
   objectToRejectingRest,
 } from '@hitohi/core/rules/hiring';
-import { keyBy } from 'es-toolkit';
 import { lockApplication } from '../../applications/locking';
 import { type ApplicationRecord, newApplicationRow } from '../../applications/record';
 import { toWorkDay } from '../../applications/view';
 import type { JobRow } from '../../db/schema/jobPostings';
 import { lockSoundJob } from '../../jobs/locking';
 import { found, refuseConflict } from '../../refusal';
+import { lookUpIn } from '../../rowsById';
 import { changeApplication } from '../../settlement/service';
 import { audit, changesBetween } from '../audit/service';
 import type { ConsoleUnit } from '../unit';
@@ -38,8 +38,7 @@ async function decide(
 ): Promise<void> {
   const status = STATUS_AFTER[action];
   for (const record of locked) await changeApplication(unit, record, { status });
-  const workers = await unit.workers.findMany(locked.map(({ workerId }) => workerId));
-  const workerById = keyBy(workers, ({ id }) => id);
+  const workerOf = lookUpIn(await unit.workers.findMany(locked.map(({ workerId }) => workerId)));
   await audit(
     unit,
     locked.map((record) => ({
@@ -47,7 +46,7 @@ async function decide(
       subject: 'application',
       subjectId: record.id,
       parentId: record.jobId,
-      label: `${found(workerById[record.workerId]).displayName} · ${record.job.title}`,
+      label: `${workerOf(record.workerId).displayName} · ${record.job.title}`,
       changes: action === 'assigned' ? [] : changesBetween(record, { status }),
       reason,
     })),

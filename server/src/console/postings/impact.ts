@@ -3,11 +3,11 @@ import type { WorkerName } from '@hitohi/core/contract/console/workers';
 import { objectToRescheduling } from '@hitohi/core/rules/hiring';
 import type { Objection } from '@hitohi/core/rules/objection';
 import { changedTopics } from '@hitohi/core/rules/terms';
-import { groupBy, keyBy, pick } from 'es-toolkit';
+import { groupBy, pick } from 'es-toolkit';
 import type { ApplicationRecord } from '../../applications/record';
 import type { JobRow } from '../../db/schema/jobPostings';
 import { ifSound } from '../../jobs/soundness';
-import { found } from '../../refusal';
+import { lookUpIn } from '../../rowsById';
 import { consequencesOf } from '../../settlement/consequences';
 import { readBookings, toBooking } from '../applications/bookings';
 import { lockWorkers } from '../applications/repository';
@@ -39,7 +39,7 @@ export async function readImpact(
     unit.db,
     affected.map(({ workerId }) => workerId),
   );
-  const workerById = keyBy(workers, ({ id }) => id);
+  const workerOf = lookUpIn(workers);
   const moved = affected.filter(isRescheduled);
   const bookingsOf = await readBookings(unit.db, moved);
   const movedByWorker = groupBy(moved, ({ workerId }) => workerId);
@@ -49,7 +49,7 @@ export async function readImpact(
     const [bookings, moves = []] = [bookingsOf(workerId), movedByWorker[workerId]];
     const staying = bookings.filter((other) => !moves.some(({ jobId }) => jobId === other.job.id));
     const reason = objectToRescheduling({
-      worker: found(workerById[workerId]),
+      worker: workerOf(workerId),
       status,
       before: ifSound(was) ? { job: was, bookings } : null,
       after: { job, bookings: [...staying, ...moves.map(toBooking)] },
@@ -63,7 +63,7 @@ export async function readImpact(
       told: records
         .filter((record) => consequencesOf(record, unit.now).told.length > 0)
         .map(({ workerId }) =>
-          pick(found(workerById[workerId]), ['id', 'registrationNumber', 'displayName']),
+          pick(workerOf(workerId), ['id', 'registrationNumber', 'displayName']),
         ),
       objections: records.filter(isRescheduled).flatMap(objectToMove),
     };

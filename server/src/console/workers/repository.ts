@@ -8,9 +8,9 @@ import { chunk, pick } from 'es-toolkit';
 import type { Database } from '../../db/connection';
 import { applications } from '../../db/schema/applications';
 import { type WorkerRow, workers } from '../../db/schema/workers';
+import { ROWS_PER_STATEMENT } from '../batches';
 import { readPage } from '../paging';
 
-const WORKERS_PER_INSERT = 500;
 const NO_RECORD: TrackRecord = { shiftsDone: 0, upcoming: 0, noShows: 0 };
 const SEARCHABLE = [
   'id',
@@ -45,7 +45,7 @@ export async function insertWorkers(
   db: Database,
   rows: (typeof workers.$inferInsert)[],
 ): Promise<void> {
-  for (const batch of chunk(rows, WORKERS_PER_INSERT)) await db.insert(workers).values(batch);
+  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) await db.insert(workers).values(batch);
 }
 
 function countWhere(condition: SQL | undefined): SQL<number> {
