@@ -47,23 +47,23 @@ export const useWords = wording('sites', {
   editTitle: { en: 'Edit site', ja: '勤務地を編集' },
   editBody: {
     en: 'Published postings stay as they are until you choose to update them.',
-    ja: '公開済みの案件は自動では変わりません。住所と位置は、保存後に反映できます。',
+    ja: '公開済みの案件は自動では変わりません。名称・住所・位置は、保存後に反映できます。',
   },
 
   pinnedElsewhere_one: {
-    en: '{{count}} upcoming posting at this site has another address or pin.',
-    ja: '本日以降の案件{{count}}件の住所または位置が、この勤務地と異なります。',
+    en: '{{count}} upcoming posting at this site has another name, address or pin.',
+    ja: '本日以降の案件{{count}}件は、名称・住所・位置のいずれかがこの勤務地と異なります。',
   },
   pinnedElsewhere_other: {
-    en: '{{count}} upcoming postings at this site have another address or pin.',
-    ja: '本日以降の案件{{count}}件の住所または位置が、この勤務地と異なります。',
+    en: '{{count}} upcoming postings at this site have another name, address or pin.',
+    ja: '本日以降の案件{{count}}件は、名称・住所・位置のいずれかがこの勤務地と異なります。',
   },
   repin: { en: 'Update postings', ja: '案件に反映' },
   repinTitle_one: { en: 'Update {{count}} posting?', ja: '{{count}}件の案件に反映しますか？' },
   repinTitle_other: { en: 'Update {{count}} postings?', ja: '{{count}}件の案件に反映しますか？' },
   repinBody: {
-    en: 'Only the address and the pin change.',
-    ja: '住所と地図上の位置だけを更新します。',
+    en: 'Only the site’s name, address and pin change.',
+    ja: '勤務地の名称・住所・地図上の位置だけを更新します。',
   },
   repinned: { en: 'The postings are updated.', ja: '案件に反映しました。' },
 

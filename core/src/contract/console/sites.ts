@@ -116,7 +116,7 @@ export const siteRoutes = {
     input: v.object({ id: field.id }),
     output: Repinning,
   },
-  /** Gives the site's address and position to the upcoming postings that bear its name. */
+  /** Gives the site's name, address and position to its upcoming postings. */
   repinPostings: {
     method: 'POST',
     path: '/console/api/sites/:id/repin',

@@ -5,12 +5,11 @@ import { and, eq, max, or } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { Database } from '../../db/connection';
 import { auditLog, type AuditRow } from '../../db/schema/auditLog';
+import { ROWS_PER_STATEMENT } from '../batches';
 import { readPage } from '../paging';
 
-const ENTRIES_PER_INSERT = 500;
-
 export async function insertEntries(db: Database, rows: AuditRow[]): Promise<void> {
-  for (const batch of chunk(rows, ENTRIES_PER_INSERT)) await db.insert(auditLog).values(batch);
+  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) await db.insert(auditLog).values(batch);
 }
 
 export function pageOfEntries(
@@ -27,6 +26,22 @@ export function pageOfEntries(
     keyOf: (row) => [row.id],
     after,
   });
+}
+
+/** What one field of a record held before each change to it. */
+export async function listFormerValues(
+  db: Database,
+  subjectId: string,
+  field: string,
+): Promise<string[]> {
+  const entries = await db
+    .select({ changes: auditLog.changes })
+    .from(auditLog)
+    .where(eq(auditLog.subjectId, subjectId));
+  return entries
+    .flatMap(({ changes }) => changes)
+    .filter((change) => change.field === field && change.from !== null)
+    .map(({ from }) => String(from));
 }
 
 export async function newestEntryId(db: Database): Promise<string | null> {

@@ -76,16 +76,22 @@ export function lockPostings(db: Database, ids: string[]): Promise<JobRow[]> {
   );
 }
 
-/** The standing postings, from a date on, that bear a site's name but not its address and pin. */
+/** The standing postings, from a date on, that bear one of these names but differ from the site. */
 export function listPinnedElsewhere(
   db: Database,
   site: SiteFields,
+  names: string[],
   from: string,
 ): Promise<{ id: string }[]> {
   const { address, lat, lng } = jobPostings;
-  const differs = or(ne(address, site.address), ne(lat, site.lat), ne(lng, site.lng));
+  const differs = or(
+    ne(siteName, site.siteName),
+    ne(address, site.address),
+    ne(lat, site.lat),
+    ne(lng, site.lng),
+  );
   return db
     .select({ id })
     .from(jobPostings, { forceIndex: 'job_postings_start' })
-    .where(and(gte(workDate, from), eq(siteName, site.siteName), ne(status, 'cancelled'), differs));
+    .where(and(gte(workDate, from), inArray(siteName, names), ne(status, 'cancelled'), differs));
 }
