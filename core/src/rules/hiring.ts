@@ -113,6 +113,20 @@ export function objectToRejectingRest(job: Opening, now: Date): Objection | null
   return objectToPosting(job, now) ? null : STILL_OPEN;
 }
 
+/** `room` is the number of slots that nobody has been hired for in the app. */
+export function objectToOutsideHires(count: number, room: number): Objection | null {
+  const most = Math.max(0, room);
+  if (count <= most) return null;
+  return {
+    ...objection(
+      'more_than_slots',
+      `There is room for at most ${most}. Add slots first.`,
+      `空いている枠は${most}名分です。先に募集人数を増やしてください。`,
+    ),
+    field: 'count',
+  };
+}
+
 export interface Rescheduling {
   worker: WorkLimits & Omit<WorkerName, 'id'>;
   status: ApplicationStatus;

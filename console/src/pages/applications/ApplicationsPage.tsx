@@ -4,6 +4,7 @@ import { DateFilter } from '../../components/DateFilter';
 import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { Tabs } from '../../components/Tabs';
+import { useDateFilter } from '../../hooks/useDateFilter';
 import { useFilter } from '../../hooks/useFilter';
 import { Queue } from './Queue';
 import { useWords } from './wording';
@@ -11,7 +12,7 @@ import { useWords } from './wording';
 export function ApplicationsPage(): ReactElement {
   const t = useWords();
   const [q, setQ] = useFilter('q');
-  const [date, setDate] = useFilter('date');
+  const [date, setDate] = useDateFilter();
   const filters = (
     <>
       <SearchBox label={t('search')} value={q} onChange={setQ} />

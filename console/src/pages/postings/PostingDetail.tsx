@@ -1,13 +1,10 @@
 import { consoleApi } from '@hitohi/core/contract/console';
-import type { Posting, PostingFile } from '@hitohi/core/contract/console/postings';
+import type { PostingFile } from '@hitohi/core/contract/console/postings';
 import { formatYen } from '@hitohi/core/wording/format';
 import { JOB_STATUS_LABELS } from '@hitohi/core/wording/labels';
-import { camelCase } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { nameField } from '../../components/audit/fieldWording';
 import { History } from '../../components/audit/History';
 import { Badge, StatusBadge } from '../../components/Badge';
-import { Banner } from '../../components/Banner';
 import { DetailHeading } from '../../components/ListDetail';
 import { Loaded } from '../../components/States';
 import { Tabs } from '../../components/Tabs';
@@ -20,28 +17,8 @@ import { PostingActions } from './PostingActions';
 import { ApplicantsTab } from './tabs/ApplicantsTab';
 import { DetailsTab } from './tabs/DetailsTab';
 import { TermsTab } from './tabs/TermsTab';
+import { Warnings } from './Warnings';
 import { useWords } from './wording';
-
-function Warnings({ posting }: { posting: Posting }): ReactElement {
-  const t = useWords();
-  const language = useLanguage();
-  const { nonsense, slotsFilled, slotsTotal, status, cancelReason: reason } = posting;
-  return (
-    <>
-      {nonsense && (
-        <Banner tone="red">
-          {t('nonsenseBody', { field: nameField(camelCase(nonsense), language) })}
-        </Banner>
-      )}
-      {slotsFilled > slotsTotal && (
-        <Banner tone="red">{t('overHiredBody', { slotsFilled, slotsTotal })}</Banner>
-      )}
-      {status === 'cancelled' && reason && (
-        <Banner tone="slate">{t('cancelledBecause', { reason })}</Banner>
-      )}
-    </>
-  );
-}
 
 function OpenFile({ file }: { file: PostingFile }): ReactElement {
   const t = useWords();
@@ -65,7 +42,7 @@ function OpenFile({ file }: { file: PostingFile }): ReactElement {
         caption={`${wordShift(posting, language)} · ${wage} · ${posting.siteName}`}
         actions={<PostingActions posting={posting} />}
       />
-      <Warnings posting={posting} />
+      <Warnings file={file} />
       <Tabs
         tabs={[
           { name: 'applicants', label: t('applicants'), content: <ApplicantsTab {...file} /> },

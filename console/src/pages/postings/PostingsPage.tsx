@@ -9,6 +9,7 @@ import { Page } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { Select } from '../../components/Select';
 import { SheetButtons } from '../../components/sheets/SheetButtons';
+import { useDateFilter } from '../../hooks/useDateFilter';
 import { useChoiceFilter, useFilter } from '../../hooks/useFilter';
 import { useLanguage } from '../../i18n/language';
 import { CreateDialog } from './editing/PostingDialogs';
@@ -20,7 +21,7 @@ export function PostingsPage(): ReactElement {
   const t = useWords();
   const language = useLanguage();
   const [q, setQ] = useFilter('q');
-  const [date, setDate] = useFilter('date');
+  const [date, setDate] = useDateFilter();
   const [group, setGroup] = useChoiceFilter('group', POSTING_GROUPS);
   const [isCreating, setCreating] = useState(false);
   const groups = POSTING_GROUPS.map((value) => ({

@@ -35,6 +35,17 @@ export const useWords = wording('postings', {
     en: '{{slotsFilled}} are hired, but the job takes {{slotsTotal}}. Cancel a hire or add slots.',
     ja: '募集{{slotsTotal}}名に対して{{slotsFilled}}名が採用されています。採用を取り消すか、募集人数を増やしてください。',
   },
+  undercounted: {
+    en: 'Another tool set the slots filled to {{slotsFilled}}, which is fewer than the {{hired}} hired here.',
+    ja: '{{hired}}名を採用していますが、外部ツールが採用済みの人数を{{slotsFilled}}名に変更しました。',
+  },
+  recount: { en: 'Correct the count', ja: '人数を修正' },
+  outside: { en: 'Hired outside the app', ja: 'アプリ外での採用人数' },
+  outsideTitle: { en: 'Count the filled slots', ja: '採用済みの人数を修正' },
+  outsideBody: {
+    en: 'Hires in the app fill {{hired}} of {{slotsTotal}}. Anyone hired outside it takes a slot too.',
+    ja: '募集{{slotsTotal}}名のうち、アプリでの採用は{{hired}}名です。アプリ外で採用した人数も枠に数えます。',
+  },
   nonsense: { en: 'Needs fixing', ja: '要修正' },
   nonsenseBody: {
     en: 'Another tool wrote an impossible value in “{{field}}”. Workers cannot see this posting until it is corrected.',

@@ -7,6 +7,8 @@ import { REQUIRED, say } from '../check';
 import * as field from '../fields';
 import { SiteFields } from './sites';
 
+export const MAX_SLOTS = 1000;
+
 /** `2027-01-08 18:00` in Japan, a bare date for its last minute, or an instant with its offset. */
 function readDeadline(typed: string): string | null {
   const exact = v.safeParse(field.instant, typed);
@@ -53,7 +55,7 @@ export const PostingInput = v.object({
   bring: v.optional(field.text(500), ''),
   description: v.optional(field.text(5000), ''),
   preWorkDetails: field.orNull(field.text(5000)),
-  slotsTotal: filled(field.between(1, 1000, field.integer)),
+  slotsTotal: filled(field.between(1, MAX_SLOTS, field.integer)),
   /** Null takes applications until the shift starts. */
   applyDeadline: field.orNull(deadline),
 });

@@ -8,7 +8,7 @@ import { filterFields } from '../search';
 import { Candidate, PostingSummary } from './applications';
 import { reason } from './audit';
 import { pageFields, pageOf } from './paging';
-import { PostingEdits, PostingInput } from './postingFields';
+import { MAX_SLOTS, PostingEdits, PostingInput } from './postingFields';
 import { WorkerName } from './workers';
 
 /** Every group but `past` runs from today on. */
@@ -66,6 +66,8 @@ export const Copying = v.object({
   ),
 });
 
+export const OutsideHires = v.object({ count: field.between(0, MAX_SLOTS, field.integer) });
+
 export const postingRoutes = {
   /** The soonest first, or the latest first for `past`. */
   listPostings: {
@@ -116,6 +118,14 @@ export const postingRoutes = {
     access: 'coordinator',
     input: v.object({ id: field.id, ...Copying.entries }),
     output: v.object({ ids: v.array(v.string()) }),
+  },
+  /** Sets the slots filled to this many more than are hired here, whatever was stored. */
+  recordOutsideHires: {
+    method: 'POST',
+    path: '/console/api/postings/:id/outside-hires',
+    access: 'coordinator',
+    input: v.object({ id: field.id, ...OutsideHires.entries }),
+    output: v.object({}),
   },
   closePosting: {
     method: 'POST',

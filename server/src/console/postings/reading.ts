@@ -37,9 +37,10 @@ export async function getPosting(
   unit: ConsoleUnit,
   { id }: Input<ConsoleApi['getPosting']>,
 ): Promise<PostingFile> {
+  // Hires first, so that one made meanwhile cannot leave the slots looking undercounted.
+  const hired = await listApplicationsTo(unit.db, [id], ['hired']);
   const job = found(await unit.jobs.find(id));
   const waiting = await countWaiting(unit.db, [id]);
-  const hired = await listApplicationsTo(unit.db, [id], ['hired']);
   const toCandidate = await readCandidates(unit, hired);
   const receipts = await readDetailsReceipts(unit.db, id);
   return {

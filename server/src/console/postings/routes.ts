@@ -2,6 +2,7 @@ import { consoleApi } from '@hitohi/core/contract/console';
 import type { ConsoleRouter } from '../router';
 import { getPosting, listPostings } from './reading';
 import { copyPosting, createPosting, editPosting, previewEdit } from './service';
+import { recordOutsideHires } from './slots';
 import { changeStatus, previewCancellation } from './status';
 
 export function servePostings(router: ConsoleRouter): void {
@@ -12,6 +13,7 @@ export function servePostings(router: ConsoleRouter): void {
   router.write(consoleApi.createPosting, createPosting);
   router.write(consoleApi.editPosting, editPosting);
   router.write(consoleApi.copyPosting, copyPosting);
+  router.write(consoleApi.recordOutsideHires, recordOutsideHires);
   router.write(consoleApi.closePosting, (unit, { id }) => changeStatus(unit, id, 'closed'));
   router.write(consoleApi.reopenPosting, (unit, { id }) => changeStatus(unit, id, 'open'));
   router.write(consoleApi.cancelPosting, (unit, { id, reason }) =>

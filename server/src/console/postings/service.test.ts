@@ -268,3 +268,36 @@ it('keeps one site for a name however it is typed, and leaves postings alone', a
   const { items } = await call(consoleApi.listAuditLog, { recordId: site.id });
   expect(items.map(({ action }) => action)).toEqual(['removed', 'edited', 'added']);
 });
+
+it('finds a renamed site’s postings, unless another site has taken the old name', async () => {
+  const addSite = (siteName) => call(consoleApi.addSite, { siteName, position: '35.6, 139.7' });
+  const { id, ...site } = await addSite('Pier 1');
+  const [job, worker] = await Promise.all([addJob(site), applicant()]);
+  await worker.getHiredFor(job);
+  for (const siteName of ['Pier 2', 'Bay Hall']) await call(consoleApi.editSite, { id, siteName });
+  await addSite('Pier 2');
+  const anothers = await addJob({ ...site, siteName: 'Pier 2' });
+
+  expect(await call(consoleApi.repinPostings, { id })).toMatchObject({ count: 1 });
+  expect((await fileOf(job)).posting.siteName).toBe('Bay Hall');
+  expect((await fileOf(anothers)).posting.siteName).toBe('Pier 2');
+  expect(await worker.told()).toEqual(['hired', 'job_changed']);
+});
+
+it.each([-4, 0, 99])('corrects a slots_filled of %i from the hires', async (slotsFilled) => {
+  const [{ id }, worker] = await Promise.all([addJob({ slotsTotal: 3 }), applicant()]);
+  await worker.getHiredFor({ id });
+  await db.update(jobPostings).set({ slotsFilled }).where(eq(jobPostings.id, id));
+
+  await expect(call(consoleApi.recordOutsideHires, { id, count: 3 })).rejects.toMatchObject({
+    fields: { count: 'There is room for at most 2. Add slots first.' },
+  });
+  await call(consoleApi.recordOutsideHires, { id, count: '２' });
+  expect((await fileOf({ id })).posting).toMatchObject({
+    nonsense: null,
+    slotsFilled: 3,
+    status: 'full',
+  });
+  const { items } = await call(consoleApi.listAuditLog, { recordId: id });
+  expect(items[0].changes).toEqual([{ field: 'slotsFilled', from: slotsFilled, to: 3 }]);
+});

@@ -9,6 +9,8 @@ import { useFieldLabels } from '../../../i18n/fields';
 import { useLanguage } from '../../../i18n/language';
 import { wordShift } from '../../applications/postingSummary';
 import { Changes } from '../Consequences';
+import { countOutsideHires, OutsideHiresButton } from '../OutsideHiresButton';
+import { useWords as usePostingWords } from '../wording';
 import { HiresTable } from './HiresTable';
 import { useWords } from './wording';
 
@@ -27,8 +29,10 @@ const PLAIN_FIELDS = [
   'code',
 ] as const;
 
-function CurrentTerms({ posting, hires }: PostingFile): ReactElement {
+function CurrentTerms(file: PostingFile): ReactElement {
+  const { posting, hires } = file;
   const t = useWords();
+  const outside = usePostingWords()('outside');
   const labelOf = useFieldLabels();
   const language = useLanguage();
   const betterPaid = hires.filter(({ hourlyWage }) => hourlyWage > posting.hourlyWage);
@@ -45,6 +49,14 @@ function CurrentTerms({ posting, hires }: PostingFile): ReactElement {
             {t('keepsWage', { name: worker.displayName, wage: formatYen(hourlyWage) })}
           </p>
         ))}
+      </Fact>
+      <Fact label={outside}>
+        <div className="flex items-baseline justify-between gap-4">
+          {countOutsideHires(file)}
+          <OutsideHiresButton file={file} look="link">
+            {t('changeCount')}
+          </OutsideHiresButton>
+        </div>
       </Fact>
       {PLAIN_FIELDS.map((name) => (
         <Fact key={name} label={labelOf(name)}>

@@ -59,6 +59,7 @@ export const useWords = wording('postingTabs', {
     en: 'Everyone hired has seen these terms.',
     ja: '採用した全員が、現在の条件を確認済みです。',
   },
+  changeCount: { en: 'Change the count', ja: '人数を変更' },
   keepsWage: {
     en: '{{name}} keeps {{wage}}, as agreed.',
     ja: '{{name}}さんには採用時の{{wage}}が適用されます。',
