@@ -10,7 +10,7 @@ type Blanks<Text> = Text extends `${string}{{${infer Name}}}${infer Rest}`
 type Fillers<Text> = [Blanks<Text>] extends [never] ? [] : [Record<Blanks<Text>, string | number>];
 type WithoutPlural<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
 
-export type Words<Phrases extends Record<string, Phrase>> = <
+type Words<Phrases extends Record<string, Phrase>> = <
   Key extends WithoutPlural<keyof Phrases> & string,
 >(
   key: Key,

@@ -14,7 +14,7 @@ import { createConsoleRouter } from './router';
 import { serveSheets } from './sheets/routes';
 import { serveWebApp } from './webApp';
 
-export interface ConsoleParts {
+interface ConsoleParts {
   store: MysqlStore;
   /** For work on other threads, which cannot share the store's connections. */
   databaseUrl: string;

@@ -2,7 +2,7 @@ import type { Language } from '@hitohi/core/enums';
 import type { MysqlUnit } from '../store/mysqlStore';
 
 /** Whom the audit log names for a change. */
-export interface Actor {
+interface Actor {
   id: string;
   name: string;
 }

@@ -21,7 +21,13 @@ import { CONSOLE_CALLS, WORKER_CALLS } from './__fixtures__/validCalls';
 
 const server = await startTestServer();
 afterAll(server.stop);
-afterEach(() => server.db.delete(agencySettings));
+afterEach(async () => {
+  await server.db.delete(agencySettings);
+  // The books expect a hire behind every filled slot.
+  await server.db.execute(
+    "UPDATE job_postings SET slots_filled = 0, status = 'open' WHERE title = 'Filled outside'",
+  );
+});
 
 /** Of the values that pass a field's checks. Raising these makes a slow and thorough run. */
 const DRAWS_A_FIELD = { read: 12, write: 1 };

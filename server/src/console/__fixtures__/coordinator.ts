@@ -8,7 +8,7 @@ import { saveCoordinator } from '../coordinators/repository';
 
 type ConsoleServer = Pick<RunningServer, 'url' | 'settings' | 'store'>;
 
-export interface AtDesk {
+interface AtDesk {
   coordinator: Coordinator;
   /** What their browser sends, for a test that calls `fetch` itself. */
   headers: { Cookie: string; Origin: string };

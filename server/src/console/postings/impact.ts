@@ -13,13 +13,13 @@ import { readBookings, toBooking } from '../applications/bookings';
 import { lockWorkers } from '../applications/repository';
 import type { ConsoleUnit } from '../unit';
 
-export interface Impact {
+interface Impact {
   told: WorkerName[];
   objections: Objection[];
 }
 
 /** A live application to a posting as it would be, which remembers the posting as it is. */
-export interface Affected extends ApplicationRecord {
+interface Affected extends ApplicationRecord {
   was: JobRow;
 }
 

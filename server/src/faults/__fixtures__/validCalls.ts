@@ -169,6 +169,7 @@ export const CONSOLE_CALLS: ValidCalls<ConsoleApi> = {
   previewEdit: edit,
   editPosting: edit,
   copyPosting: plus(job(), { dates: ['2027-01-10'] }),
+  recordOutsideHires: plus(job({ title: 'Filled outside' }), { count: 1 }),
   closePosting: staffedJob,
   reopenPosting: job({ status: 'closed' }),
   previewCancellation: staffedJob,
