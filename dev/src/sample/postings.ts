@@ -26,7 +26,7 @@ export const ROLES = v.parse(
 
 function detailsOf({ station }: Site): Phrase {
   return {
-    en: `The site is five minutes' walk from ${station.en} Station. Give your name and registration number at the meeting point to get a pass. Lockers are provided.`,
+    en: `The site is five minutes' walk from ${station.en} Station. Give your name and worker number at the meeting point to get a pass. Lockers are provided.`,
     ja: `${station.ja}駅から徒歩5分です。集合場所でお名前と登録番号を伝え、入館証を受け取ってください。ロッカーをご利用いただけます。`,
   };
 }
@@ -71,7 +71,7 @@ export function draftPosting(
     ...schedule,
     breakMinutes: hours > 6 ? 60 : 0,
     meetingTime: site.kind === 'hall' ? japanTime(subMinutes(start, 15)) : null,
-    hourlyWage: role.wage + choose(`${code} wage`, [0, 0, 50, 100]),
+    hourlyWage: role.wage + 50 * roll(`${site.name.en} wage`, 5),
     travelAllowance: choose(`${code} allowance`, [0, 500, 500, 1000]),
     ...siteColumns(site, language),
     dressCode: CUSTOMS[site.kind].dressCode[language],

@@ -5,17 +5,18 @@ import { shiftSpan } from '@hitohi/core/rules/shift';
 import { datesIn, daysFrom, plusDays } from '@hitohi/core/time/dates';
 import { japanDate } from '@hitohi/core/time/japan';
 import type { Phrase } from '@hitohi/core/wording/phrase';
+import { found } from '@hitohi/server/refusal';
 import { subMinutes } from 'date-fns/subMinutes';
 import { range, sortBy } from 'es-toolkit';
 import { choose, inTurn, roll } from './dice';
-import { type Draft, draftPosting, ROLES, scheduleOn } from './postings';
-import { occasionalSite, SITES } from './sites';
+import { type Draft, draftPosting, ROLES, scheduleOn, workTitled } from './postings';
+import { doorstepSite, occasionalSite, type Ring, SITES } from './sites';
 import { act, apply, decide, publish, type Stage } from './stage';
 import { REGULARS } from './workers';
 
 const DAYS_BEHIND = 8;
 const DAYS_AHEAD = 24;
-const OCCASIONAL_A_DAY = 7;
+const OCCASIONAL: Ring[] = ['city', 'city', 'city', 'city', 'suburbs', 'suburbs'];
 const ELSEWHERE_A_DAY = 4;
 /** Postings at the regular sites in Tokyo get applicants. The others are left for you. */
 const STAFFED_A_DAY = 5;
@@ -26,20 +27,40 @@ const MESSAGES: Phrase[] = [
   { en: 'I can stay later if needed.', ja: '残業にも対応できます。' },
 ];
 
+/** The first rows of a newcomer's list. Each comes round once in the 15 dates of a first search. */
+const DOORSTEP = [
+  ['Trade fair reception', 'en'],
+  ['Survey data entry', 'en'],
+  ['Coffee tasting stand', 'en'],
+  ['Sample hand-out', 'ja'],
+  ['Labelling and inspection', 'ja'],
+] as const;
+const DOORSTEP_EVERY_DAYS = 3;
+
+function doorstepPostings(date: string, day: number): Draft[] {
+  if (day % DOORSTEP_EVERY_DAYS !== 0) return [];
+  const rank = (day / DOORSTEP_EVERY_DAYS) % DOORSTEP.length;
+  const [title, language] = found(DOORSTEP[rank]);
+  const { site, role } = workTitled(title);
+  const work = { role, site: doorstepSite(rank, site.kind) };
+  return [draftPosting('00', work, scheduleOn(date, role.hours[0]), language)];
+}
+
 function postingsOn(date: string): Draft[] {
   const day = daysFrom('2020-01-01', date);
   const sites = [
     ...range(STAFFED_A_DAY).map((turn) => inTurn(SITES.tokyo, day * STAFFED_A_DAY + turn)),
-    ...range(OCCASIONAL_A_DAY).map((turn) => occasionalSite(`${date} site ${turn}`)),
+    ...OCCASIONAL.map((ring, turn) => occasionalSite(`${date} site ${turn}`, ring)),
     ...range(ELSEWHERE_A_DAY).map((turn) => inTurn(SITES.elsewhere, day * ELSEWHERE_A_DAY + turn)),
   ];
-  return sites.map((site, index) => {
+  const postings = sites.map((site, index) => {
     const key = `${date} ${index}`;
     const role = choose(`${key} role`, ROLES[site.kind]);
     const schedule = scheduleOn(date, choose(`${key} hours`, role.hours));
     const label = String(index + 1).padStart(2, '0');
     return draftPosting(label, { site, role }, schedule, choose(`${key} language`, LANGUAGES));
   });
+  return [...postings, ...doorstepPostings(date, day)];
 }
 
 async function staff(stage: Stage, job: Draft, applicants: typeof REGULARS): Promise<void> {

@@ -1,5 +1,6 @@
 /** The venues are invented. The stations beside them are real. */
 import { gazetteer } from '@hitohi/atlas/gazetteer';
+import type { Place } from '@hitohi/atlas/place';
 import type { Language } from '@hitohi/core/enums';
 import { distanceKm } from '@hitohi/core/rules/geo';
 import { inEachLanguage, type Phrase } from '@hitohi/core/wording/phrase';
@@ -34,20 +35,20 @@ const VENUES: Record<Site['kind'], Phrase> = {
   office: { en: ' Office Building', ja: 'オフィスビル' },
 };
 
-const stationsWithin = memoize((km: number) =>
+/** In km from Tokyo Station. Most work lies beyond the first search, which keeps that map calm. */
+const RINGS = { doorstep: [0.3, 1], city: [5.5, 10], suburbs: [10, 20] } as const;
+export type Ring = keyof typeof RINGS;
+
+const stationsIn = memoize((ring: Ring) =>
   gazetteer()
-    .map(({ place }) => place)
+    .map(({ place }) => ({ ...place, km: distanceKm(place, TOKYO_STATION) }))
     .filter((place) => place.kind === 'station' && place.latin !== null)
-    .filter((place) => inRange(distanceKm(place, TOKYO_STATION), 0.3, km)),
+    .filter(({ km }) => inRange(km, RINGS[ring][0], RINGS[ring][1]))
+    .sort((first, second) => first.km - second.km),
 );
 
-/** The site of a client who books only now and then, up to 200 metres from its station. */
-export function occasionalSite(key: string): Site {
-  const stations = stationsWithin(choose(`${key} reach`, [2, 6, 12, 20]));
-  const { name, latin, prefecture, lat, lng } = found(stations[roll(key, stations.length)]);
+function siteAt({ name, latin, prefecture, lat, lng }: Place, kind: Site['kind']): Site {
   const station = { en: latin ?? name, ja: name };
-  const kind = choose(`${key} kind`, SITE_KINDS);
-  const stroll = (axis: string): number => (roll(name + kind + axis, 31) - 15) / 10_000;
   return {
     kind,
     station,
@@ -56,9 +57,26 @@ export function occasionalSite(key: string): Site {
       en: `By ${station.en} Station, ${prefecture.en}`,
       ja: `${prefecture.ja} ${name}駅前`,
     },
-    lat: Number((lat + stroll('north')).toFixed(4)),
-    lng: Number((lng + stroll('east')).toFixed(4)),
+    lat,
+    lng,
   };
+}
+
+/** The site of a client who books only now and then, up to 200 metres from its station. */
+export function occasionalSite(key: string, ring: Ring): Site {
+  const stations = stationsIn(ring);
+  const site = siteAt(
+    found(stations[roll(key, stations.length)]),
+    choose(`${key} kind`, SITE_KINDS),
+  );
+  const stroll = (axis: 'lat' | 'lng'): number =>
+    Number((site[axis] + (roll(site.name.ja + axis, 31) - 15) / 10_000).toFixed(4));
+  return { ...site, lat: stroll('lat'), lng: stroll('lng') };
+}
+
+/** At the stations around Tokyo Station, the nearest first. */
+export function doorstepSite(rank: number, kind: Site['kind']): Site {
+  return siteAt(found(stationsIn('doorstep')[rank]), kind);
 }
 
 export const CUSTOMS: Record<
