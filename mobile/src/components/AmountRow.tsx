@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Row, Stack } from './Layout';
+import { StyleSheet } from 'react-native';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 
 interface Props {
@@ -12,18 +13,25 @@ interface Props {
 
 /** One line of a statement: what it is for on the left, and its figure on the right. */
 export function AmountRow({ label, detail, amount, children }: Props): ReactElement {
-  return (
-    <Row accessible>
-      <Stack grow gap="none">
-        <Text>{label}</Text>
-        {Boolean(detail) && (
-          <Text size="caption" ink="muted">
-            {detail}
-          </Text>
-        )}
-      </Stack>
+  const end = (
+    <>
       {children}
-      <Text bold>{amount}</Text>
-    </Row>
+      <Text bold style={children !== undefined && styles.column}>
+        {amount}
+      </Text>
+    </>
+  );
+  return (
+    <SplitRow accessible end={end}>
+      <Text>{label}</Text>
+      {Boolean(detail) && (
+        <Text size="caption" ink="muted">
+          {detail}
+        </Text>
+      )}
+    </SplitRow>
   );
 }
+
+// As wide as five digits of yen, so that the badges line up too.
+const styles = StyleSheet.create({ column: { minWidth: 66, textAlign: 'right' } });

@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useCramped } from './useCramped';
 
 interface Props {
   label: string;
@@ -13,6 +14,8 @@ interface Props {
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
   icon?: IconName;
+  /** Shows its icon alone under large text, where its label would cover or crush its neighbours. */
+  folds?: boolean;
   trailingIcon?: IconName;
   /** For a screen reader, where the label alone says too little. */
   spoken?: string;
@@ -24,10 +27,12 @@ export function Chip({
   role = 'button',
   selected = false,
   icon,
+  folds = false,
   trailingIcon,
   spoken = label,
 }: Props): ReactElement {
   const styles = useStyles();
+  const folded = useCramped() && folds;
   const ink = selected ? 'accent' : 'text';
   return (
     <Tappable
@@ -38,10 +43,12 @@ export function Chip({
       style={styles.target}
     >
       <Row gap="xs" justify="center" style={[styles.pill, selected && styles.selected]}>
-        {icon && <Icon name={icon} size="sm" ink={ink} />}
-        <Text size="caption" bold={selected} ink={ink}>
-          {label}
-        </Text>
+        {icon && <Icon name={icon} size={folded ? 'lg' : 'sm'} ink={ink} />}
+        {!folded && (
+          <Text size="caption" bold={selected} ink={ink}>
+            {label}
+          </Text>
+        )}
         {trailingIcon && <Icon name={trailingIcon} size="sm" ink={ink} />}
       </Row>
     </Tappable>
@@ -49,7 +56,7 @@ export function Chip({
 }
 
 const useStyles = themed((colours) => ({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: SPACE.xs },
   pill: {
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,

@@ -2,8 +2,8 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Row } from './Layout';
 
-/** At the usual text size, two fit inside a card on the narrowest phone. */
-const LEAST_WIDTH = 120;
+/** Holds a button's icon and a two-word label at the usual text size. */
+const LEAST_WIDTH = 136;
 
 /** Gives parts that `grow` equal shares of a row, or a row each once large text needs it. */
 export function Columns({ children }: { children: ReactNode }): ReactElement {

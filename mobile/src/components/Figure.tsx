@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { Stack } from './Layout';
 import { Text } from './Text';
@@ -8,14 +9,12 @@ interface Props {
   label: string;
   note?: string;
   accent?: boolean;
-  /** Shares a row equally with the figures beside it. */
-  grow?: boolean;
 }
 
 /** A large number over its label. It shrinks to fit, since a number must not break in two. */
-export function Figure({ value, label, note, accent, grow }: Props): ReactElement {
+export function Figure({ value, label, note, accent }: Props): ReactElement {
   return (
-    <Stack accessible gap="none" grow={grow}>
+    <Stack accessible gap="none" style={styles.figure}>
       <Text
         bold
         size="figure"
@@ -38,10 +37,12 @@ export function Figure({ value, label, note, accent, grow }: Props): ReactElemen
 }
 
 /** One of the cards in `Columns`. */
-export function FigureCard(figure: Omit<Props, 'grow'>): ReactElement {
+export function FigureCard(figure: Props): ReactElement {
   return (
     <Card grow padding="row">
       <Figure {...figure} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ figure: { maxWidth: '100%' } });

@@ -5,13 +5,14 @@ import { formatDate, formatHours, formatYen } from '@hitohi/core/wording/format'
 import { CATEGORY_LABELS } from '@hitohi/core/wording/labels';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useLanguage } from '../i18n/language';
 import { Badge } from './Badge';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Row, Stack } from './Layout';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 
 const CATEGORY_ICONS: Record<JobCategory, IconName> = {
@@ -22,6 +23,9 @@ const CATEGORY_ICONS: Record<JobCategory, IconName> = {
   office_work: 'desktop',
   other: 'briefcase',
 };
+
+/** On a narrower phone the tile would put most titles on two lines. */
+const WIDTH_FOR_TILE = 360;
 
 type Shown = 'title' | 'category' | 'startTime' | 'endTime' | 'hourlyWage';
 
@@ -43,33 +47,32 @@ export const JobCard = memo(function JobCard(job: Props): ReactElement {
   const language = useLanguage();
   const when = [job.date && formatDate(job.date, language), formatHours(job, language)];
   const what = [CATEGORY_LABELS[job.category][language], job.place];
+  const hasRoomForTile = useWindowDimensions().width >= WIDTH_FOR_TILE;
+  const wage = (
+    <Text bold ink="accent">
+      {formatYen(job.hourlyWage)}
+      <Text size="caption" ink="muted">
+        {t('perHour')}
+      </Text>
+    </Text>
+  );
+  const badge = job.badge !== undefined && <Badge label={job.badge} tone={job.badgeTone} />;
   return (
     <Card padding="row" onPress={() => job.onOpen(job.id)}>
       <Row align="start" gap="md">
-        <IconTile icon={CATEGORY_ICONS[job.category]} />
+        {hasRoomForTile && <IconTile icon={CATEGORY_ICONS[job.category]} />}
         <Stack grow gap="none">
-          <Row wrap align="start" style={styles.line}>
-            <Text bold numberOfLines={3} style={styles.words}>
+          <SplitRow align="start" end={wage}>
+            <Text bold numberOfLines={3}>
               {job.title}
             </Text>
-            <Text bold ink="accent">
-              {formatYen(job.hourlyWage)}
-              <Text size="caption" ink="muted">
-                {t('perHour')}
-              </Text>
-            </Text>
-          </Row>
+          </SplitRow>
           <Text>{when.filter(Boolean).join(' · ')}</Text>
           <Row wrap align="end" justify="end" style={styles.line}>
-            <Text
-              size="caption"
-              ink="muted"
-              numberOfLines={2}
-              style={[styles.words, styles.caption]}
-            >
+            <Text size="caption" ink="muted" numberOfLines={2} style={styles.caption}>
               {what.filter(Boolean).join(' · ')}
             </Text>
-            {job.badge !== undefined && <Badge label={job.badge} tone={job.badgeTone} />}
+            {badge}
           </Row>
         </Stack>
       </Row>
@@ -79,8 +82,6 @@ export const JobCard = memo(function JobCard(job: Props): ReactElement {
 
 const styles = StyleSheet.create({
   line: { rowGap: 0 },
-  // With large text, a wage or a badge that would leave the words less goes on a line of its own.
-  words: { flexGrow: 1, flexBasis: '48%' },
-  // As tall as a badge, so that one appearing does not move the rows below.
-  caption: { paddingVertical: 2 },
+  // As tall as a badge, which goes on a line of its own sooner than break these words.
+  caption: { flexGrow: 1, paddingVertical: 2 },
 });

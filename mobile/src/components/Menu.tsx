@@ -4,30 +4,24 @@ import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Divider, Row, Stack } from './Layout';
+import { Divider, Row } from './Layout';
 import { RowWords } from './RowWords';
+import { Section } from './Section';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
 
 /** A card of `MenuRow`s with a line between each two. */
 export function Menu({ title, children }: { title?: string; children: ReactNode }): ReactElement {
-  return (
-    <Stack>
-      {title !== undefined && (
-        <Text heading size="caption" ink="muted">
-          {title}
-        </Text>
-      )}
-      <Card padding="none" gap="none">
-        {Children.toArray(children).map((row, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
-      </Card>
-    </Stack>
+  const card = (
+    <Card padding="none" gap="none">
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
   );
+  return title === undefined ? card : <Section title={title}>{card}</Section>;
 }
 
 interface RowProps {

@@ -22,12 +22,13 @@ interface Props {
   inMonth: boolean;
   disabled: boolean;
   selected: DateRange | null;
-  marks: readonly DayMark[];
+  /** Left out in a grid that has no dots, whose numbers then keep to the middle. */
+  marks?: readonly DayMark[];
   onSelect: (date: string) => void;
 }
 
 export function MonthDay(day: Props): ReactElement {
-  const { date, isToday, selected, marks } = day;
+  const { date, isToday, selected, marks = [] } = day;
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
@@ -48,7 +49,13 @@ export function MonthDay(day: Props): ReactElement {
       aria-label={spoken.filter(Boolean).join(', ')}
       disabled={day.disabled}
       onPress={() => day.onSelect(date)}
-      style={[styles.day, chosen && styles.chosen, isEnd && styles.end, day.disabled && styles.off]}
+      style={[
+        styles.day,
+        day.marks && styles.dotted,
+        chosen && styles.chosen,
+        isEnd && styles.end,
+        day.disabled && styles.off,
+      ]}
     >
       <Text
         bold={isToday || isEnd}
@@ -70,11 +77,11 @@ const useStyles = themed((colours) => ({
   day: {
     flex: 1,
     alignItems: 'center',
-    paddingTop: SPACE.xs,
-    paddingBottom: SPACE.md,
+    paddingVertical: SPACE.xs,
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  dotted: { paddingBottom: SPACE.md },
   chosen: { backgroundColor: colours.accentTint },
   end: { borderRadius: RADIUS.control, borderColor: colours.accent },
   off: { opacity: 0.35 },

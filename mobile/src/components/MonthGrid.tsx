@@ -51,7 +51,7 @@ export function MonthGrid({ today, selected, onSelect, marksOn, ...stepper }: Pr
               inMonth={isWithin(date, shown)}
               disabled={!isWithin(date, { from: earliest ?? date, to: latest ?? date })}
               selected={selected}
-              marks={marksOn?.(date) ?? []}
+              marks={marksOn?.(date)}
               onSelect={onSelect}
             />
           ))}

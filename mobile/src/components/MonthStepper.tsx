@@ -29,7 +29,14 @@ export function MonthStepper(props: MonthStepperProps): ReactElement {
         disabled={earliest !== undefined && from <= earliest}
         onPress={() => onMonthChange(plusMonths(from, -1))}
       />
-      <Text heading grow size="heading" align="center" accessibilityLiveRegion="polite">
+      <Text
+        heading
+        grow
+        size="heading"
+        align="center"
+        maxFontSizeMultiplier={1.4}
+        accessibilityLiveRegion="polite"
+      >
         {formatDate(month, language, 'month')}
       </Text>
       <IconButton

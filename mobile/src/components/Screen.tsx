@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
 import { themed } from '../theme';
+import { useCramped } from './useCramped';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /** The edges that neither a header nor the tab bar already keeps clear. */
@@ -20,6 +21,8 @@ interface Props {
   onRefresh?: () => Promise<unknown>;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** The footer holds sentences. Under large text it would fill the screen, so it ends the page. */
+  wordyFooter?: boolean;
   children: ReactNode;
 }
 
@@ -28,10 +31,12 @@ export function Screen({
   scrolls = true,
   onRefresh,
   footer,
+  wordyFooter = false,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
   const refreshControl = usePullToRefresh(onRefresh);
+  const footerScrolls = useCramped() && wordyFooter;
   return (
     <SafeAreaView edges={OPEN_EDGES[kind]} style={styles.page}>
       {scrolls ? (
@@ -42,11 +47,12 @@ export function Screen({
           contentContainerStyle={styles.content}
         >
           {children}
+          {footerScrolls && footer}
         </ScrollView>
       ) : (
         <View style={styles.page}>{children}</View>
       )}
-      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      {Boolean(footer) && !footerScrolls && <View style={styles.footer}>{footer}</View>}
     </SafeAreaView>
   );
 }

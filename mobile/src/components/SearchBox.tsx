@@ -15,6 +15,7 @@ export function SearchBox(
       icon="search"
       placeholder={box.label}
       enterKeyHint="search"
+      maxFontSizeMultiplier={1.3}
       autoCapitalize="none"
       inside={box.value !== '' && clear}
       {...box}

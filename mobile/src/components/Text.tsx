@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { FONT, type Ink, inkColour, INKS, styleEach, themed } from '../theme';
 
+/** How far each size follows the phone's text size. Large type grows less, as the system's does. */
+export const GROWTH = { caption: 2, body: 2, heading: 1.8, title: 1.6, figure: 1.5, display: 1.3 };
+
 interface Props extends TextProps {
   size?: keyof typeof TYPE_SCALE;
   ink?: Ink;
@@ -28,6 +31,7 @@ export function Text({
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
+      maxFontSizeMultiplier={GROWTH[size]}
       style={[
         styles.base,
         styles[size],

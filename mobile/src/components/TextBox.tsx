@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { FONT, themed, useColours } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
-import { Text } from './Text';
+import { GROWTH, Text } from './Text';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -39,6 +39,7 @@ export function TextBox({
       <TextInput
         aria-label={label}
         placeholderTextColor={colours.muted}
+        maxFontSizeMultiplier={GROWTH.body}
         cursorColor={colours.accent}
         onFocus={(event) => {
           setFocused(true);

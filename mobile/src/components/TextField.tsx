@@ -2,6 +2,7 @@ import { countCharacters } from '@hitohi/core/text/fold';
 import type { ReactElement, ReactNode } from 'react';
 import { FieldError } from './FieldError';
 import { Row, Stack } from './Layout';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 import { TextBox, type TextBoxProps } from './TextBox';
 
@@ -37,12 +38,9 @@ export function TextField({
           </Text>
         )}
       </Row>
-      <Row>
-        <Stack grow>
-          <TextBox accessibilityHint={error ?? hint} invalid={error !== undefined} {...box} />
-        </Stack>
-        {accessory}
-      </Row>
+      <SplitRow end={accessory}>
+        <TextBox accessibilityHint={error ?? hint} invalid={error !== undefined} {...box} />
+      </SplitRow>
       <FieldError message={error} />
       {hint !== undefined && (
         <Text size="caption" ink="muted">

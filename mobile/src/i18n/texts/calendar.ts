@@ -3,8 +3,9 @@ import { wording } from '../wording';
 export const calendar = wording({
   emptyMonth: { en: 'No jobs this month.', ja: 'この月のお仕事はありません。' },
   emptyDay: { en: 'No jobs on this day.', ja: 'この日のお仕事はありません。' },
+  backToToday: { en: 'Back to today', ja: '今日に戻る' },
   findJobs: { en: 'Find a job', ja: 'お仕事を探す' },
-  reportPending: { en: 'Report pending for {{date}}', ja: '{{date}}の報告が未提出です' },
+  reportPending: { en: 'Report pending for {{date}}', ja: '{{date}}の報告が未提出' },
   termsChanged: { en: 'Your job on {{date}} has changed', ja: '{{date}}のお仕事に変更があります' },
   refused: {
     en: 'A report for {{date}} was not accepted',

@@ -1,7 +1,7 @@
 import { wording } from '../wording';
 
 export const calendarFeed = wording({
-  headline: { en: 'Your shifts in your own calendar', ja: 'いつものカレンダーに勤務を表示' },
+  headline: { en: 'Your shifts in your own calendar', ja: '勤務をカレンダーに表示' },
   intro: {
     en: 'Add your private address to a calendar app once. Hired shifts appear there, and follow changes and cancellations.',
     ja: '専用のURLをカレンダーアプリに一度登録すると、採用されたお仕事が表示され、変更や中止も反映されます。',

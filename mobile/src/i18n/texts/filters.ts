@@ -7,7 +7,7 @@ export const filters = wording({
   categories: { en: 'Categories', ja: '職種' },
   lowestWage: { en: 'Lowest hourly wage', ja: '時給' },
   anyWage: { en: 'Any', ja: '指定なし' },
-  wageFrom: { en: '{{wage}}+', ja: '{{wage}}以上' },
+  wageFrom: { en: '{{wage}}+', ja: '{{wage}}〜' },
   fitsCalendar: { en: 'Fits my calendar', ja: '予定と重ならないお仕事のみ' },
   aboutFitsCalendar: {
     en: 'Hides jobs that clash with one you applied to or are hired for.',

@@ -2,7 +2,7 @@ import { wording } from '../wording';
 
 export const jobDetail = wording({
   title: { en: 'Job detail', ja: 'お仕事の詳細' },
-  slots_one: { en: '{{left}} of {{count}} slot left', ja: '残り{{left}}名／募集{{count}}名' },
+  slots_one: { en: '{{left}} slot left', ja: '残り{{left}}名' },
   slots_other: { en: '{{left}} of {{count}} slots left', ja: '残り{{left}}名／募集{{count}}名' },
   estimatedTotal: { en: 'Estimated total', ja: '給与の目安' },
   perHour: { en: 'Per hour', ja: '時給' },

@@ -5,6 +5,7 @@ export const myJob = wording({
   today: { en: 'Today', ja: '今日' },
   tomorrow: { en: 'Tomorrow', ja: '明日' },
   notApplied: { en: 'You have not applied to this job.', ja: 'このお仕事には応募していません。' },
+  findAnother: { en: 'Find another job', ja: 'ほかのお仕事を探す' },
   seePosting: { en: 'See the posting', ja: '募集内容を見る' },
 
   applied: {
@@ -53,6 +54,10 @@ export const myJob = wording({
   lateBy: { en: 'About {{duration}}', ja: '約{{duration}}' },
   tellAgency: { en: 'Tell the agency', ja: '派遣会社に連絡する' },
 
+  reportDue: {
+    en: 'This shift has ended. Send your work report.',
+    ja: 'お疲れさまでした。勤務報告を送信してください。',
+  },
   timeline: { en: 'Report timeline', ja: '報告の履歴' },
   finished: { en: 'Finished work', ja: '勤務終了' },
   sent: { en: 'Sent', ja: '送信済み' },

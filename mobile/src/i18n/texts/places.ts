@@ -1,7 +1,7 @@
 import { wording } from '../wording';
 
 export const places = wording({
-  place: { en: 'Find a place', ja: '駅・地名' },
+  place: { en: 'Place', ja: '駅・地名' },
   findPlace: { en: 'Search for a place', ja: '駅・地名から探す' },
   searchHere: { en: 'Search this area', ja: 'このエリアで探す' },
   whereToSearch: { en: 'Where would you like to work?', ja: 'どのエリアで探しますか？' },

@@ -49,7 +49,7 @@ export const signIn = wording({
   registrationRequired: { en: 'Registration required', ja: 'ご登録が必要です' },
   noRegistration: {
     en: 'We found no registration for {{to}}. Reserve a spot registration on the agency’s website, then sign in here.',
-    ja: '{{to}} でのご登録が見つかりませんでした。派遣会社のサイトで登録をご予約のうえ、登録後にログインしてください。',
+    ja: '{{to}} でのご登録が見つかりませんでした。まずは派遣会社のサイトからスタッフ登録をご予約ください。',
   },
   reserve: { en: 'Reserve a registration', ja: '登録を予約する' },
 });

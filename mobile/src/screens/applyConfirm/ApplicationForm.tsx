@@ -37,11 +37,14 @@ export function ApplicationForm({
   const footer = (
     <form.AppForm>
       {canSend ? <form.Failure /> : <Hindrance job={job} objection={obstacle} />}
+      <form.AppField name="confirmed">
+        {(field) => <field.Checkbox label={t('confirmation')} />}
+      </form.AppField>
       <form.Submit label={t('submit')} disabled={!canSend} />
     </form.AppForm>
   );
   return (
-    <Screen footer={footer}>
+    <Screen wordyFooter footer={footer}>
       {changedTopics(asOpened, job).length > 0 && (
         <Banner tone="orange" title={t('changedTitle')} message={t('changedMessage')}>
           <ChangedTerms before={asOpened} after={job} />
@@ -56,9 +59,6 @@ export function ApplicationForm({
         />
       </Card>
       <HoursLeft day={job.workDate} applications={applications} />
-      <form.AppField name="confirmed">
-        {(field) => <field.Checkbox label={t('confirmation')} />}
-      </form.AppField>
       <form.AppField name="message">
         {(field) => <field.Text multiline label={t('message')} limit={MAX_MESSAGE_LENGTH} />}
       </form.AppField>

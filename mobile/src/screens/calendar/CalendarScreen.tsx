@@ -40,6 +40,14 @@ export function CalendarScreen({ navigation }: TabProps<'Calendar'>): ReactEleme
         onSelect={showDay}
       />
       <Legend />
+      {!isWithin(today, month) && (
+        <Button
+          kind="quiet"
+          icon="today-outline"
+          label={t('backToToday')}
+          onPress={() => showDay(today)}
+        />
+      )}
       {!data && <NotLoaded error={error} onRetry={refetch} />}
       {hasJobs && <DayJobs day={day} applications={jobsOn(day)} now={now} onOpen={openJob} />}
       {hasJobs === false && (

@@ -5,7 +5,7 @@ import { STANDING_LABELS } from '@hitohi/core/wording/labels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JobCard } from '../../components/JobCard';
-import { Stack } from '../../components/Layout';
+import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useLanguage } from '../../i18n/language';
 
@@ -20,8 +20,7 @@ export function DayJobs({ day, applications, now, onOpen }: Props): ReactElement
   const { t } = useTranslation('calendar');
   const language = useLanguage();
   return (
-    <Stack>
-      <Text heading>{formatDate(day, language)}</Text>
+    <Section title={formatDate(day, language)}>
       {applications.length === 0 && <Text ink="muted">{t('emptyDay')}</Text>}
       {applications.map((application) => {
         const standing = STANDING_LABELS[standingOf(application, now)];
@@ -36,6 +35,6 @@ export function DayJobs({ day, applications, now, onOpen }: Props): ReactElement
           />
         );
       })}
-    </Stack>
+    </Section>
   );
 }

@@ -5,11 +5,10 @@ import { japanDate } from '@hitohi/core/time/japan';
 import { formatDate } from '@hitohi/core/wording/format';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '../../components/Layout';
 import { MonthStepper } from '../../components/MonthStepper';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { EmptyState, FailureBanner, NotLoaded } from '../../components/States';
-import { Text } from '../../components/Text';
 import { useApplicationsCovering } from '../../hooks/applications/useApplications';
 import { useLiveEvents } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
@@ -45,8 +44,7 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactEl
       {earnings && earnings.shifts.length > 0 && (
         <>
           <MonthTotals month={month} earnings={earnings} requests={requests} />
-          <Stack>
-            <Text heading>{t('shiftList')}</Text>
+          <Section title={t('shiftList')}>
             {earnings.shifts.map((shift) => (
               <ShiftStatement
                 key={shift.job.id}
@@ -56,7 +54,7 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactEl
                 onPress={() => navigation.navigate('MyJob', { jobId: shift.job.id })}
               />
             ))}
-          </Stack>
+          </Section>
         </>
       )}
       {earnings && online && <FailureBanner error={advances.error} onRetry={advances.refetch} />}

@@ -8,7 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { AmountRow } from '../../components/AmountRow';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Divider, Row, Stack } from '../../components/Layout';
+import { Divider } from '../../components/Layout';
+import { SplitRow } from '../../components/SplitRow';
 import { Text } from '../../components/Text';
 import { useLanguage } from '../../i18n/language';
 
@@ -46,17 +47,14 @@ export function ShiftStatement({ title, subtitle, shift, onPress }: Props): Reac
   const reason = report.approval?.reason ?? null;
   return (
     <Card gap="sm" onPress={onPress}>
-      <Row align="start">
-        <Stack grow gap="none">
-          <Text bold>{title}</Text>
-          {subtitle !== undefined && (
-            <Text size="caption" ink="muted">
-              {subtitle}
-            </Text>
-          )}
-        </Stack>
-        <Badge label={t(review)} tone={REVIEW_TONES[review]} />
-      </Row>
+      <SplitRow align="start" end={<Badge label={t(review)} tone={REVIEW_TONES[review]} />}>
+        <Text bold>{title}</Text>
+        {subtitle !== undefined && (
+          <Text size="caption" ink="muted">
+            {subtitle}
+          </Text>
+        )}
+      </SplitRow>
       <TimesRow
         label={t(review === 'approved' ? 'approvedAsReported' : 'reported')}
         times={report}

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
-import { Row, Stack } from '../../components/Layout';
+import { Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import type { Posting } from '../../hooks/search/usePosting';
 import { useAgency } from '../../hooks/useAgency';
@@ -33,8 +33,8 @@ function Apply({ job, objection, now }: Posting & { now: Date }): ReactElement {
   return (
     <>
       <Hindrance job={job} objection={objection} />
-      <Row gap="md">
-        <Stack accessible grow gap="none">
+      <Columns>
+        <Stack accessible grow gap="none" justify="center">
           <Text size="caption" ink="muted">
             {t('applyBy')}
           </Text>
@@ -50,7 +50,7 @@ function Apply({ job, objection, now }: Posting & { now: Date }): ReactElement {
           disabled={objection !== null || !online}
           onPress={() => navigation.navigate('ApplyConfirm', { jobId: job.id })}
         />
-      </Row>
+      </Columns>
     </>
   );
 }

@@ -20,8 +20,8 @@ export function JobHeading({ application, now }: JobNowProps): ReactElement {
   const day = nearDay ?? formatDate(job.workDate, language);
   return (
     <Stack gap="xs">
-      <Row align="baseline">
-        <Text heading grow size="title">
+      <Row wrap gap="xs" justify="between">
+        <Text heading size="title">
           {job.title}
         </Text>
         <Badge label={standing[language]} tone={standing.tone} />

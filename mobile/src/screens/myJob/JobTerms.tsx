@@ -1,4 +1,5 @@
-import { formatMoment } from '@hitohi/core/wording/format';
+import { estimatedPay } from '@hitohi/core/rules/pay';
+import { formatMoment, formatYen } from '@hitohi/core/wording/format';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -16,20 +17,22 @@ const PLACE = ['site', 'address', 'meetingTime', 'meetingPoint'] as const;
 const WORK = ['dressCode', 'bring', 'description'] as const;
 const ALL = [...TIME_AND_PAY, ...PLACE, ...WORK];
 
-/** A hired worker has the place under Pre-work details. */
-const WITHOUT_PLACE = [...TIME_AND_PAY, ...WORK];
-
 /** The terms as they are now. Those at the moment of hire open from here, also offline. */
 export function JobTerms({ application }: JobProps): ReactElement {
-  const { t } = useTranslation('myJob');
+  const { t } = useTranslation(['myJob', 'jobDetail']);
   const language = useLanguage();
   const [showingAgreed, setShowingAgreed] = useState(false);
   const { job, status, message, agreedTerms, decidedAt } = application;
   const isHired = status === 'hired';
+  // A reported shift has its pay under Hours and pay, and a hire its place under Pre-work details.
+  const total = application.report ? null : formatYen(estimatedPay(job));
+  const rest = isHired ? WORK : [...PLACE, ...WORK];
 
   return (
     <Card title={t('terms')}>
-      <TermRows terms={job} topics={isHired ? WITHOUT_PLACE : ALL} />
+      <TermRows terms={job} topics={TIME_AND_PAY} />
+      <FactRow icon="wallet-outline" label={t('jobDetail:estimatedTotal')} value={total} />
+      <TermRows terms={job} topics={rest} />
       <FactRow icon="chatbubble-outline" label={t('yourMessage')} value={message} />
       {agreedTerms && (
         <>

@@ -8,6 +8,7 @@ import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useCramped } from '../../components/useCramped';
 import { useReportQueue } from '../../hooks/reports/useReportQueue';
 import { useLanguage } from '../../i18n/language';
 import type { JobNowProps, ReportingProps } from './props';
@@ -45,6 +46,7 @@ export function StepButtons({ application, now, onReport }: ReportingProps): Rea
   const { t } = useTranslation('myJob');
   const language = useLanguage();
   const { fontScale } = useWindowDimensions();
+  const cramped = useCramped();
   const { add } = useReportQueue();
   if (application.report) {
     return (
@@ -60,11 +62,14 @@ export function StepButtons({ application, now, onReport }: ReportingProps): Rea
   const open = TAPS.filter((step) => !objectToStep(application, step, now));
   // A break is optional, so starting one is never the main action.
   const main = open.find((step) => step !== 'break_start');
+  const canFinish = !objectToFinishing(application, now);
+  // Under large text all four buttons would fill the screen, so only those that work are drawn.
+  const drawn = cramped ? open : TAPS;
   return (
     <>
       <NextOpening application={application} now={now} />
       <Row wrap align="stretch">
-        {TAPS.map((step) => (
+        {drawn.map((step) => (
           <Row key={step} align="stretch" style={roomFor(STEP_LABELS[step][language], fontScale)}>
             <Button
               grow
@@ -76,12 +81,14 @@ export function StepButtons({ application, now, onReport }: ReportingProps): Rea
           </Row>
         ))}
       </Row>
-      <Button
-        kind={main ? 'secondary' : 'primary'}
-        label={t('finished')}
-        disabled={objectToFinishing(application, now) !== null}
-        onPress={onReport}
-      />
+      {(canFinish || !cramped) && (
+        <Button
+          kind={main ? 'secondary' : 'primary'}
+          label={t('finished')}
+          disabled={!canFinish}
+          onPress={onReport}
+        />
+      )}
     </>
   );
 }

@@ -5,13 +5,15 @@ import { Banner } from '../../components/Banner';
 import { IconTile } from '../../components/IconTile';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useCramped } from '../../components/useCramped';
 
 export function WorkerIdentity({ worker }: { worker: Worker }): ReactElement {
   const { t } = useTranslation('myPage');
+  const cramped = useCramped();
   return (
     <>
       <Row gap="lg">
-        <IconTile large icon="person" />
+        {!cramped && <IconTile large icon="person" />}
         <Stack grow gap="none">
           <Text heading size="title">
             {worker.displayName}

@@ -7,12 +7,13 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Row, Stack } from '../../components/Layout';
 import { NOTICE_LOOKS } from '../../components/noticeLooks';
+import { SplitRow } from '../../components/SplitRow';
 import { Text } from '../../components/Text';
 import { useLanguage } from '../../i18n/language';
 import { wordAge } from './wordAge';
 
 /** Pre-work details can be long, and My job shows them whole. */
-const PREVIEW_LINES = 3;
+const PREVIEW_LINES = 2;
 
 interface Props {
   notice: Notice;
@@ -33,6 +34,11 @@ export const NoticeRow = memo(function NoticeRow({ notice, now, onOpen }: Props)
     body,
     formatMoment(createdAt, language),
   ]);
+  const age = (
+    <Text size="caption" ink="muted">
+      {wordAge(createdAt, now, language)}
+    </Text>
+  );
 
   return (
     <Card
@@ -44,14 +50,9 @@ export const NoticeRow = memo(function NoticeRow({ notice, now, onOpen }: Props)
       <Row align="start" gap="md">
         <IconTile {...NOTICE_LOOKS[type]} />
         <Stack grow gap="none">
-          <Row align="baseline">
-            <Text grow bold={unread}>
-              {title}
-            </Text>
-            <Text size="caption" ink="muted">
-              {wordAge(createdAt, now, language)}
-            </Text>
-          </Row>
+          <SplitRow align="baseline" end={age}>
+            <Text bold={unread}>{title}</Text>
+          </SplitRow>
           <Text
             bold={unread}
             ink="muted"

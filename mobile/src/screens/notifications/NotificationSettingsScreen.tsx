@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { NOTICE_LOOKS } from '../../components/noticeLooks';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { FailureBanner } from '../../components/States';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
@@ -37,7 +38,7 @@ export function NotificationSettingsScreen(): ReactElement {
     >
       <PushHint />
       <Text ink="muted">{t('settingsIntro')}</Text>
-      <Card plain padding="row" gap="lg">
+      <Card padding="row" gap="lg">
         {NOTICE_TYPES.map((type) => (
           <SwitchRow
             key={type}
@@ -49,16 +50,17 @@ export function NotificationSettingsScreen(): ReactElement {
           />
         ))}
       </Card>
-      <Text heading>{t('onThisPhone')}</Text>
-      <Card plain padding="row">
-        <SwitchRow
-          icon="time"
-          label={t('reminders')}
-          detail={t('aboutReminders')}
-          value={reminders}
-          onChange={setReminders}
-        />
-      </Card>
+      <Section title={t('onThisPhone')}>
+        <Card padding="row">
+          <SwitchRow
+            icon="time"
+            label={t('reminders')}
+            detail={t('aboutReminders')}
+            value={reminders}
+            onChange={setReminders}
+          />
+        </Card>
+      </Section>
     </Screen>
   );
 }

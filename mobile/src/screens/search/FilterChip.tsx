@@ -34,7 +34,8 @@ export function FilterChip({ jobCount }: { jobCount: number }): ReactElement {
   return (
     <>
       <Chip
-        icon="options-outline"
+        folds
+        icon={inUse > 0 ? 'options' : 'options-outline'}
         label={inUse > 0 ? `${t('title')} · ${inUse}` : t('title')}
         selected={inUse > 0}
         onPress={() => setOpen(true)}

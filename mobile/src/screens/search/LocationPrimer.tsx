@@ -32,23 +32,25 @@ export function LocationPrimer({ onDone }: { onDone: () => void }): ReactElement
     <>
       <HeaderBar icon="map" title={t('tabs:Search')} />
       <Screen kind="tab" footer={footer}>
-        <Stack gap="md" align="center" justify="center" style={styles.lead}>
-          <IconTile large icon="navigate" />
-          <Text heading size="figure" align="center">
-            {t('primerTitle')}
-          </Text>
+        <Stack gap="xl" justify="center" style={styles.page}>
+          <Stack gap="md" align="center">
+            <IconTile large icon="navigate" />
+            <Text heading size="figure" align="center">
+              {t('primerTitle')}
+            </Text>
+          </Stack>
+          <Card gap="lg">
+            {PROMISES.map(([promise, icon]) => (
+              <Row key={promise} gap="md">
+                <IconTile icon={icon} />
+                <Text grow>{t(promise)}</Text>
+              </Row>
+            ))}
+          </Card>
         </Stack>
-        <Card gap="lg">
-          {PROMISES.map(([promise, icon]) => (
-            <Row key={promise} gap="md">
-              <IconTile icon={icon} />
-              <Text grow>{t(promise)}</Text>
-            </Row>
-          ))}
-        </Card>
       </Screen>
     </>
   );
 }
 
-const styles = StyleSheet.create({ lead: { flexGrow: 1 } });
+const styles = StyleSheet.create({ page: { flexGrow: 1 } });

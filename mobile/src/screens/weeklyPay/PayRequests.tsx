@@ -6,8 +6,7 @@ import type { ReactElement } from 'react';
 import { AmountRow } from '../../components/AmountRow';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
+import { Section } from '../../components/Section';
 import { useLanguage } from '../../i18n/language';
 
 interface Props {
@@ -19,8 +18,7 @@ export function PayRequests({ title, requests }: Props): ReactElement | null {
   const language = useLanguage();
   if (requests.length === 0) return null;
   return (
-    <Stack>
-      <Text heading>{title}</Text>
+    <Section title={title}>
       <Card>
         {requests.map(({ id, createdAt, amount, status, refusalReason }) => (
           <AmountRow
@@ -36,6 +34,6 @@ export function PayRequests({ title, requests }: Props): ReactElement | null {
           </AmountRow>
         ))}
       </Card>
-    </Stack>
+    </Section>
   );
 }

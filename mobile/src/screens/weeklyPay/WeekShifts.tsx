@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountRow } from '../../components/AmountRow';
 import { Card } from '../../components/Card';
-import { Stack } from '../../components/Layout';
+import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useLanguage } from '../../i18n/language';
 
@@ -12,8 +12,7 @@ export function WeekShifts({ shifts }: { shifts: readonly PayShift[] }): ReactEl
   const { t } = useTranslation('weeklyPay');
   const language = useLanguage();
   return (
-    <Stack>
-      <Text heading>{t('completed')}</Text>
+    <Section title={t('completed')}>
       <Card>
         {shifts.length === 0 && <Text ink="muted">{t('noShifts')}</Text>}
         {shifts.map(({ applicationId, title, workDate, minutes, estimatedPay }) => (
@@ -25,6 +24,6 @@ export function WeekShifts({ shifts }: { shifts: readonly PayShift[] }): ReactEl
           />
         ))}
       </Card>
-    </Stack>
+    </Section>
   );
 }

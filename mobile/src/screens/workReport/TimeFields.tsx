@@ -12,7 +12,7 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Columns } from '../../components/Columns';
 import type { CheckedForm } from '../../components/form/useCheckedForm';
-import { Row } from '../../components/Layout';
+import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { timesSoFar, type TypedReport } from '../../data/reports/reportForm';
 import { useNow } from '../../hooks/useNow';
@@ -39,33 +39,36 @@ export function TimeFields({ form, application: { job, steps } }: Props): ReactE
     return t(japanDate(instant) > job.workDate ? 'nextDay' : 'dayBefore');
   };
 
+  const tidy = (name: 'actualStart' | 'actualEnd'): void => {
+    const read = readTime(typed[name]);
+    // `25:00` names its day, which tidying it would lose.
+    if (read && !read.nextDay && read.time !== typed[name]) form.setFieldValue(name, read.time);
+  };
+
   return (
     <>
-      <Columns>
-        {(['actualStart', 'actualEnd'] as const).map((name) => (
-          <form.AppField
-            key={name}
-            name={name}
-            listeners={{
-              onBlur: ({ value }) => form.setFieldValue(name, readTime(value)?.time ?? value),
-            }}
-          >
-            {(field) => (
-              <field.Text
-                grow
-                selectTextOnFocus
-                autoCorrect={false}
-                inputMode="numeric"
-                label={t(name)}
-                hint={dayOf(times?.[name])}
-              />
-            )}
-          </form.AppField>
-        ))}
-      </Columns>
-      <Text size="caption" ink="muted">
-        {t('digitsAreEnough')}
-      </Text>
+      <Stack gap="xs">
+        <Columns>
+          {(['actualStart', 'actualEnd'] as const).map((name) => (
+            <form.AppField key={name} name={name}>
+              {(field) => (
+                <field.Text
+                  grow
+                  selectTextOnFocus
+                  autoCorrect={false}
+                  inputMode="numeric"
+                  label={t(name)}
+                  hint={dayOf(times?.[name])}
+                  onBlur={() => tidy(name)}
+                />
+              )}
+            </form.AppField>
+          ))}
+        </Columns>
+        <Text size="caption" ink="muted">
+          {t('digitsAreEnough')}
+        </Text>
+      </Stack>
       {endsLater && (
         <Row>
           <Text grow size="caption" ink="muted" align="right">
