@@ -45,9 +45,7 @@ export function BoundSubmit(props: Omit<ButtonProps, 'onPress' | 'busy'>): React
 /** Why the last submit failed, when no one field is to blame. */
 export function BoundFailure(): ReactElement {
   const form = useFormContext();
-  const failed = useStore(
-    form.store,
-    (state): { error: unknown } | undefined => state.errorMap.onSubmit,
-  );
-  return <FailureBanner error={failed?.error} onRetry={() => sendForm(form)} />;
+  const failed = useStore(form.store, (state): unknown => state.errorMap.onSubmit);
+  const error = failed instanceof Object && 'error' in failed ? failed.error : null;
+  return <FailureBanner error={error} onRetry={() => sendForm(form)} />;
 }
