@@ -3,7 +3,7 @@ import { objection, type Objection } from '@hitohi/core/rules/objection';
 import { type ApprovedShift, payrollTotal, withPayrollFigures } from '@hitohi/core/rules/payroll';
 import type { DateRange } from '@hitohi/core/time/dates';
 import type { Phrase } from '@hitohi/core/wording/phrase';
-import { groupBy, pick, uniq } from 'es-toolkit';
+import { groupBy, pick, sortBy, uniq } from 'es-toolkit';
 import type { ApplicationRecord } from '../../../applications/record';
 import { jobAsOwed } from '../../../applications/view';
 import type { JobRow } from '../../../db/schema/jobPostings';
@@ -13,7 +13,7 @@ import { inBatches } from '../../batches';
 import type { ConsoleUnit } from '../../unit';
 import type { Contents, Table } from '../files/writing';
 import { exportedCode } from '../postingCodes';
-import { findPostings, listPayrollIds, listWorkers, sumAdvancesPaid } from '../repository';
+import { findPostings, listPayrollIds, sumAdvancesPaid } from '../repository';
 import { type Column, type Exported, type TABLE_NAMES, tableOf } from './tables';
 
 const LINE_LABELS = {
@@ -111,14 +111,14 @@ async function readLines(unit: ConsoleUnit, period: DateRange): Promise<Line[]> 
   );
   const shiftsOf = new Map(Object.entries(groupBy(shifts, ({ workerId }) => workerId)));
   const advances = await sumAdvancesPaid(unit.db, period);
-  return (await listWorkers(unit.db))
-    .filter(({ id }) => shiftsOf.has(id) || advances.has(id))
-    .flatMap((worker) =>
-      linesFor(shiftsOf.get(worker.id) ?? [], advances.get(worker.id) ?? 0).map((line) => ({
-        ...line,
-        ...pick(worker, WORKER),
-      })),
-    );
+  const workerIds = uniq([...shiftsOf.keys(), ...advances.keys()]);
+  const workers = await inBatches(workerIds, (ids) => unit.workers.findMany(ids));
+  return sortBy(workers, ['registrationNumber']).flatMap((worker) =>
+    linesFor(shiftsOf.get(worker.id) ?? [], advances.get(worker.id) ?? 0).map((line) => ({
+      ...line,
+      ...pick(worker, WORKER),
+    })),
+  );
 }
 
 /** A workbook has a sheet for each kind of line. CSV has one table, whose first column tells them apart. */
