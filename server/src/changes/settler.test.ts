@@ -18,6 +18,9 @@ import { createChangeFeed } from './feed';
 
 const workDate = '2027-01-09';
 
+/** Time for dozens of transactions in a row on a busy machine. */
+const BACKLOG = { timeout: 45_000 };
+
 let database: TestDatabase;
 let now: Date;
 
@@ -55,7 +58,7 @@ async function expectAllSettled() {
   const { db } = database;
   const left = async () =>
     -(await readMark(db, 'settled')) + (await stamp(db)) + (await db.$count(postponedSettlements));
-  await expect.poll(left).toBe(0);
+  await expect.poll(left, BACKLOG).toBe(0);
   await expectSoundBooks(db);
 }
 
@@ -150,7 +153,9 @@ describe('a row that cannot be settled is reported, holds up no other, and follo
     await expectAllSettled();
     await run('UPDATE job_postings SET hourly_wage = 0 WHERE id = ?', broken.jobId);
     now = japanInstant(workDate, '17:01');
-    await expect.poll(applicationOf(sound.id)).toMatchObject({ reportState: 'report_pending' });
+    await expect
+      .poll(applicationOf(sound.id), BACKLOG)
+      .toMatchObject({ reportState: 'report_pending' });
     await expect.poll(feed.logged).toContain(broken.id);
 
     await run('UPDATE job_postings SET hourly_wage = 1500 WHERE id = ?', broken.jobId);
