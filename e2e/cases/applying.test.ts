@@ -143,3 +143,28 @@ test('E43 work limits refuse night work under 18, and hours past the cap', async
   }
   expect(await agency.sql(APPLICATIONS)).toMatchObject([{ job_id: hired.id }]);
 });
+
+test('E44 Job detail shows every term, and a message stops at 200 characters', async ({
+  agency,
+}) => {
+  const job = await agency.addJob();
+  const phone = await agency.openPhone({ worker: await agency.addWorker() });
+  await resultRows(phone, job.title).click();
+
+  const asPosted = [job.title, job.siteName, job.meetingPoint, job.dressCode, job.bring];
+  const shift = ['Sat 9 Jan 2027', '09:00–17:00 · 60 min break', '¥1,500', '¥10,500'];
+  const opening = ['Event staff', '3 of 3 slots left', 'Sat 9 Jan 09:00'];
+  for (const words of [job.description, ...asPosted, ...shift, ...opening]) {
+    await expect(phone.text(words)).toBeVisible();
+  }
+  await expect(phone.labelled('Map of the site')).toBeVisible();
+
+  await phone.button('Apply').click();
+  await phone.page.getByRole('checkbox').click();
+  await phone.labelled('Message (optional)').fill('あ'.repeat(201));
+  await phone.button('Submit application').click();
+  await expect(phone.text('Use at most 200 characters.')).toBeVisible();
+  await phone.labelled('Message (optional)').fill('あ'.repeat(200));
+  await phone.button('Submit application').click();
+  await expect.poll(() => agency.sql(APPLICATIONS)).toMatchObject([{ message: 'あ'.repeat(200) }]);
+});

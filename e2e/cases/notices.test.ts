@@ -144,7 +144,11 @@ test('E93 notices open offline, page on, and can all be marked as read', async (
     })
     .toBe(1);
 
+  const typeface = () =>
+    phone.text('Notice 35').evaluate((title) => getComputedStyle(title).fontFamily);
+  expect(await typeface()).toContain('Bold');
   await phone.button('Mark all read').click();
+  await expect.poll(typeface).toContain('Regular');
   await expect(tab(phone, 'Notifications')).toBeVisible();
   await expect(phone.button(/^Unread/)).toHaveCount(0);
   expect(await unreadIn(agency)).toEqual([]);

@@ -32,6 +32,9 @@ test('Check 12: ¥6,000 of an ¥8,000 shift is refused, with the limit of ¥5,60
   agency,
 }) => {
   const { phone, limit, request, requests } = await openWeeklyPay(agency, await earn8000(agency));
+  await expect(phone.text('Completed this week').locator('..')).toContainText(
+    /Trade fair reception.*Thu 7 Jan · 8 h.*¥8,000/s,
+  );
   await request('6000');
   await expect(phone.text('You can request up to ¥5,600 this week.')).toBeVisible();
   await request('999');
