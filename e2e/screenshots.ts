@@ -7,7 +7,8 @@ import type { Screen } from './harness/screen';
 
 const PHONE = { width: 390, height: 800, scale: 2 };
 const [IN_ENGLISH, IN_JAPANESE] = [{ id: 'sample-w101' }, { id: 'sample-w102' }];
-const GAP = 20;
+/** Four phones at their own size, with the gaps and the page's margins. */
+const SHEET = { width: 1644, height: 1100 };
 const MOST_TRIES = 30;
 
 function fileFor(name: string): string {
@@ -28,6 +29,9 @@ async function capture({ page }: Screen): Promise<Buffer> {
 
 async function capturePhones(agency: Agency): Promise<Buffer[]> {
   const phone = await agency.openPhone({ ...PHONE, worker: IN_ENGLISH });
+  await phone.button(/^Dates/).click();
+  await Promise.all([phone.page.waitForResponse(/to=2027-01-10/), phone.button('Weekend').click()]);
+  await phone.button('Weekend').waitFor({ state: 'detached' });
   await resultRows(phone).first().waitFor();
   const search = await capture(phone);
 
@@ -64,8 +68,8 @@ async function saveSideBySide(agency: Agency, pictures: Buffer[], name: string):
   const images = pictures.map(
     (picture) => `<img style="${frame}" src="data:image/png;base64,${picture.toString('base64')}">`,
   );
-  const { page } = await agency.openAddress('about:blank', { width: 1618, height: 1100 });
-  await page.setContent(`<main style="display: flex; gap: ${GAP}px">${images.join('')}</main>`);
+  const { page } = await agency.openAddress('about:blank', SHEET);
+  await page.setContent(`<main style="display: flex; gap: 20px">${images.join('')}</main>`);
   await page.locator('main').screenshot({ path: fileFor(name), omitBackground: true, quality: 85 });
 }
 
