@@ -7,6 +7,7 @@ import { settleJob } from '../../settlement/service';
 import { listApplicationsTo } from '../applications/repository';
 import { audit, changesBetween } from '../audit/service';
 import type { ConsoleUnit } from '../unit';
+import { aboutPosting } from './deeds';
 
 /** It counts the hires afresh, so it also corrects whatever another tool left in `slots_filled`. */
 export async function recordOutsideHires(
@@ -25,12 +26,6 @@ export async function recordOutsideHires(
 
   await unit.jobs.update(id, { slotsFilled });
   await settleJob(unit, id);
-  await audit(unit, {
-    action: 'edited',
-    subject: 'posting',
-    subjectId: job.id,
-    label: job.title,
-    changes,
-  });
+  await audit(unit, { action: 'edited', ...aboutPosting(job.id, job), changes });
   return {};
 }

@@ -9,6 +9,7 @@ import { settleJob } from '../../settlement/service';
 import { listApplicationsTo } from '../applications/repository';
 import { audit, changesBetween } from '../audit/service';
 import type { ConsoleUnit } from '../unit';
+import { aboutPosting } from './deeds';
 import { readImpact } from './impact';
 
 const ACTIONS = { open: 'reopened', closed: 'closed', cancelled: 'cancelled' } as const;
@@ -27,9 +28,7 @@ export async function changeStatus(
   await settleJob(unit, id);
   await audit(unit, {
     action: ACTIONS[to],
-    subject: 'posting',
-    subjectId: job.id,
-    label: job.title,
+    ...aboutPosting(job.id, job),
     changes: changesBetween(job, { status }),
     reason,
   });

@@ -7,10 +7,11 @@ import { audit, changesBetween, type Deed } from '../audit/service';
 import { ROWS_PER_STATEMENT, updateEach } from '../batches';
 import { changedValues, refuseAll, unlessTaken } from '../planning';
 import type { ConsoleUnit } from '../unit';
+import { aboutPosting } from './deeds';
 import { CODE_TAKEN, type PlannedPosting } from './plan';
 
 function deedOf({ id, before, after }: PlannedPosting): Deed {
-  const about = { subject: 'posting', subjectId: id, label: after.title } as const;
+  const about = aboutPosting(id, after);
   const changes = changesBetween(before, after);
   if (!before) return { ...about, action: 'added', changes: changes.filter(({ to }) => to !== '') };
   const isDetails =

@@ -1,0 +1,7 @@
+import type { PostingFields } from '@hitohi/core/contract/console/postingFields';
+import type { Deed } from '../audit/service';
+
+/** Copies share a title, so the audit log names a posting with its date. */
+export function aboutPosting(id: string, { title, workDate }: PostingFields): Omit<Deed, 'action'> {
+  return { subject: 'posting', subjectId: id, label: `${title} · ${workDate}` };
+}
