@@ -25,8 +25,8 @@ test.each(['00:00', '09:14', '23:46'])(
       new Set(without(ATTENDANCE_STATES, 'no_show')),
     );
     expect(signs.filter(({ hasUnseenChange }) => hasUnseenChange)).toHaveLength(1);
-    expect(new Set(records.flatMap((record) => toTimesheet(record, CREW[0], []).flags))).toEqual(
-      new Set(REPORT_FLAGS),
-    );
+    expect(
+      new Set(records.flatMap((record) => toTimesheet(record, CREW[0], [], stage.now).flags)),
+    ).toEqual(new Set(REPORT_FLAGS));
   },
 );

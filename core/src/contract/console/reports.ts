@@ -42,6 +42,7 @@ export const Timesheet = v.object({
   job: PostingSummary,
   taps: v.array(Tap),
   noShow: v.boolean(),
+  canFlagNoShow: v.boolean(),
   flags: v.array(v.picklist(REPORT_FLAGS)),
   /** The times differ from those that were first sent. */
   corrected: v.boolean(),

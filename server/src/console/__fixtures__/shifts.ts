@@ -6,7 +6,7 @@ import type { SignedIn, TestServer } from '../../__fixtures__/testServer';
 import { insertApplication, type NewJob } from '../../db/__fixtures__/rows';
 import { settleApplication } from '../../settlement/service';
 
-export interface OnShift extends SignedIn {
+interface OnShift extends SignedIn {
   id: string;
   /** Both times are on the work date, by the phone's clock. It is right if `sent` is left out. */
   tap: (step: StepKind, time: string, sent?: string) => Promise<unknown>;

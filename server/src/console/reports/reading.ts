@@ -3,12 +3,12 @@ import type { Page } from '@hitohi/core/contract/console/paging';
 import type { ReportVersion, Timesheet } from '@hitohi/core/contract/console/reports';
 import type { Input, Output } from '@hitohi/core/contract/route';
 import { eq, inArray } from 'drizzle-orm';
-import { keyBy, sortBy } from 'es-toolkit';
 import type { ApplicationRecord } from '../../applications/record';
 import { readRecords } from '../../applications/repository';
 import { applications } from '../../db/schema/applications';
 import { found } from '../../refusal';
 import { unkeptVersionOf, wasHired } from '../../reports/filing';
+import { inOrderOf, lookUpIn } from '../../rowsById';
 import type { ConsoleUnit } from '../unit';
 import { listVersions, pageOfReported, pageOfUnreported } from './repository';
 import { toTimesheet } from './view';
@@ -23,14 +23,13 @@ export async function listTimesheets(
   const page = await readIds(unit.db, filter, unit.now);
   const ids = page.items.map(({ id }) => id);
   const records = await readRecords(unit.db, inArray(applications.id, ids));
-  const workers = await unit.workers.findMany(records.map(({ workerId }) => workerId));
-  const workerById = keyBy(workers, ({ id }) => id);
+  const workerOf = lookUpIn(await unit.workers.findMany(records.map(({ workerId }) => workerId)));
   const reportIds = records.flatMap(({ report }) => report?.id ?? []);
   const versions = await listVersions(unit.db, reportIds);
 
-  const items = sortBy(records, [({ id }) => ids.indexOf(id)]).map((record) => {
+  const items = inOrderOf(ids, records).map((record) => {
     const own = versions.filter(({ reportId }) => reportId === record.report?.id);
-    return toTimesheet(record, found(workerById[record.workerId]), own);
+    return toTimesheet(record, workerOf(record.workerId), own, unit.now);
   });
   return { ...page, items };
 }
@@ -46,7 +45,7 @@ export async function readFile(
   const kept = report ? await listVersions(unit.db, [report.id]) : [];
   const unkept = report && unkeptVersionOf(report, unit.now);
   const versions: ReportVersion[] = unkept ? [...kept, { ...unkept, coordinatorName: null }] : kept;
-  return { timesheet: toTimesheet(record, worker, kept), versions };
+  return { timesheet: toTimesheet(record, worker, kept, unit.now), versions };
 }
 
 export async function getTimesheet(

@@ -93,7 +93,7 @@ export function pageOfUnreported(db: Database, filter: Filter, now: Date): PageO
   });
 }
 
-export interface NamedVersion extends ReportVersionRow {
+interface NamedVersion extends ReportVersionRow {
   coordinatorName: string | null;
 }
 

@@ -10,6 +10,7 @@ import type { WorkerRow } from '../../db/schema/workers';
 import { nonsenseIn } from '../../jobs/soundness';
 import { timesOf } from '../../reports/filing';
 import { toWorkReport } from '../../reports/view';
+import { canFlagNoShow } from '../today/view';
 
 function versionOf({ id, report, flags }: Pick<Timesheet, 'id' | 'report' | 'flags'>): string {
   const seen = [id, flags, report && [timesOf(report), report.comment, report.approval]];
@@ -20,6 +21,7 @@ export function toTimesheet(
   record: ApplicationRecord,
   worker: WorkerRow,
   versions: ReportVersionRow[],
+  now: Date,
 ): Timesheet {
   const { id, status, job, steps } = record;
   const report = record.report && toWorkReport(record.report);
@@ -33,6 +35,7 @@ export function toTimesheet(
     taps: steps.map((tap) => ({ ...tap, trueAt: trueTimeOf(tap) })),
     report,
     noShow: isNoShow,
+    canFlagNoShow: canFlagNoShow(record, now),
     flags,
     corrected: report !== null && !sameTimes(versions[0] ?? report, report),
     version: versionOf({ id, report, flags }),

@@ -6,38 +6,36 @@ import {
   type Attendance,
   attendanceAt,
   hasShownUp,
-  objectToNoShow,
   objectToReplacing,
   rankOf,
 } from '@hitohi/core/rules/attendance';
 import { trueTimeOf } from '@hitohi/core/rules/phoneClock';
 import { japanDate } from '@hitohi/core/time/japan';
-import { keyBy, sortBy, uniq } from 'es-toolkit';
-import { found } from '../../refusal';
+import { uniq } from 'es-toolkit';
+import { inOrderOf, lookUpIn } from '../../rowsById';
 import { unacknowledgedBy } from '../postings/reading';
 import { countWaiting } from '../postings/repository';
 import type { ConsoleUnit } from '../unit';
 import { countUnfilled, listHireIds } from './repository';
 import type { Roll } from './roll';
-import { toSigns } from './view';
+import { canFlagNoShow, toSigns } from './view';
 
 async function readRows(unit: ConsoleUnit, ids: string[]): Promise<BoardRow[]> {
-  const records = sortBy(await unit.applications.list({ ids }), [({ id }) => ids.indexOf(id)]);
-  const workers = await unit.workers.findMany(records.map(({ workerId }) => workerId));
-  const workerById = keyBy(workers, ({ id }) => id);
+  const records = inOrderOf(ids, await unit.applications.list({ ids }));
+  const workerOf = lookUpIn(await unit.workers.findMany(records.map(({ workerId }) => workerId)));
   const waiting = await countWaiting(unit.db, uniq(records.map(({ jobId }) => jobId)));
 
   return records.map((record) => {
     const signs = toSigns(record);
     return {
       id: record.id,
-      worker: found(workerById[record.workerId]),
+      worker: workerOf(record.workerId),
       job: record.job,
       attendance: attendanceAt(signs, unit.now),
       unacknowledged: unacknowledgedBy(record, unit.language),
       wrongClock: record.steps.some((tap) => trueTimeOf(tap) !== null),
       noShow: signs.isNoShow,
-      canFlagNoShow: !signs.isNoShow && !objectToNoShow(signs, unit.now),
+      canFlagNoShow: canFlagNoShow(record, unit.now),
       standby: objectToReplacing(signs, unit.now) ? 0 : (waiting.get(record.jobId) ?? 0),
       awaitsApproval: record.report?.approvedAt === null,
     };

@@ -15,7 +15,7 @@ const DAYS_KEPT = 8;
 /** Past this, reading the whole day is no slower. */
 const MAX_CHANGES = 5000;
 
-export interface RollEntry {
+interface RollEntry {
   id: string;
   /** Sorts by the start of the shift, and keeps a posting's workers together. */
   place: string;

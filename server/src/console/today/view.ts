@@ -1,7 +1,8 @@
-import { type Signs, signsOf } from '@hitohi/core/rules/attendance';
+import { objectToNoShow, type Signs, signsOf } from '@hitohi/core/rules/attendance';
 import { atTrueTimes } from '@hitohi/core/rules/phoneClock';
 import type { ApplicationRecord } from '../../applications/record';
 import { jobAsOwed, toWorkDay } from '../../applications/view';
+import { ifSound } from '../../jobs/soundness';
 
 export function toSigns(record: ApplicationRecord): Signs {
   const hire = {
@@ -11,4 +12,9 @@ export function toSigns(record: ApplicationRecord): Signs {
     acknowledgedTerms: record.acknowledgedTerms,
   };
   return signsOf(hire, record.noShowAt !== null);
+}
+
+export function canFlagNoShow(record: ApplicationRecord, now: Date): boolean {
+  if (record.status !== 'hired' || record.noShowAt !== null || !ifSound(record.job)) return false;
+  return objectToNoShow(toSigns(record), now) === null;
 }
