@@ -9,6 +9,7 @@
 
   body {
     line-break: strict;
+    word-break: auto-phrase;
     @apply text-body wrap-break-word text-text antialiased;
   }
 
@@ -22,6 +23,10 @@
 
   :focus-visible {
     @apply outline-2 outline-offset-2;
+  }
+
+  summary {
+    @apply w-fit rounded-badge py-0.5 text-caption text-muted hover:text-text pointer-coarse:py-3;
   }
 
   ::placeholder {

@@ -121,3 +121,20 @@ test.for([
     expect(complaints).toEqual([]);
   },
 );
+
+test('E115 a page that crashes leaves the top bar, and Reload brings it back', async ({
+  agency,
+}) => {
+  const desk = await agency.openConsole({ path: '/settings' });
+  const tab = (name: string) => desk.page.getByRole('link', { name });
+  await expect(desk.button('Add coordinator')).toBeVisible();
+  await desk.page.route('**/console/assets/route-*.js', (route) => route.abort(), { times: 1 });
+  await tab('Pay').click();
+  await expect(desk.text(/^Something went wrong on this page/)).toBeVisible();
+
+  await tab('Settings').click();
+  await expect(desk.button('Add coordinator')).toBeVisible();
+  await desk.page.goBack();
+  await desk.button('Reload').click();
+  await expect(desk.text(/^Nothing to approve/)).toBeVisible();
+});

@@ -67,3 +67,17 @@ test('E131 a request that someone else paid meanwhile is named, and not paid aga
   await expect(desk.text('¥3,000')).toBeVisible();
   expect(await agency.sql('SELECT id FROM notices')).toHaveLength(2);
 });
+
+test('E132 Enter on a tick goes to the buttons, past the rows below', async ({ agency }) => {
+  await addRequests(agency, 'requested');
+  const desk = await agency.openConsole({ path: '/pay' });
+  await desk.labelled(/^Select Mori Aoi/).press('Space');
+  await expect(desk.text('Enter goes to the buttons')).toBeVisible();
+  await desk.page.keyboard.press('Enter');
+  await desk.page.keyboard.press('Enter');
+
+  await expect(desk.text('1 request approved.')).toBeVisible();
+  expect(await agency.sql("SELECT amount FROM pay_requests WHERE status = 'approved'")).toEqual([
+    { amount: 3000 },
+  ]);
+});

@@ -169,6 +169,38 @@ test('E146 an over-hire and nonsense from plain SQL are shown, and can be correc
   expect(await agency.sql('SELECT status FROM job_postings')).toEqual([{ status: 'full' }]);
 });
 
+test('E147 an impossible count of filled slots is corrected', async ({ agency }) => {
+  const job = await agency.addJob({ slotsTotal: 3 });
+  await agency.addApplication(await agency.addWorker(), job, { status: 'hired' });
+  await agency.sql('UPDATE job_postings SET slots_filled = -2');
+  const desk = await agency.openConsole({ path: `/postings/${job.id}?date=2027-02-30` });
+
+  await desk.button('Correct the count').click();
+  await desk.labelled('Hired outside the app').fill('1');
+  await desk.button('Save').click();
+  await expect(desk.labelled('Postings')).toContainText('2/3 filled');
+  await expect(desk.page.getByRole('alert')).toHaveCount(0);
+  expect(await agency.sql('SELECT slots_filled FROM job_postings')).toEqual([{ slots_filled: 2 }]);
+});
+
+test('E148 choosing a site replaces the old site’s details, but nothing that was typed', async ({
+  agency,
+}) => {
+  const job = await agency.addJob({ siteContact: 'Mr Sakamoto', bring: 'Gloves\nPen' });
+  const site = { id: 'bay', name_key: 'bay', site_name: 'Bay Hall', lat: 35.6, lng: 139.7 };
+  await agency.sql('INSERT INTO sites SET ?', { ...site, meeting_point: 'Lobby' });
+  const desk = await agency.openConsole({ path: `/postings/${job.id}` });
+
+  await desk.button('Edit').click();
+  await expect(desk.labelled('Items to bring')).toHaveValue('Gloves\nPen');
+  await desk.labelled('Meeting point').fill('Loading bay');
+  for (const name of ['Change', /^Bay Hall/, 'Save']) await desk.button(name).click();
+  await expect(desk.text('Saved.')).toBeVisible();
+  expect(await agency.sql('SELECT lat, meeting_point, site_contact FROM job_postings')).toEqual([
+    { lat: 35.6, meeting_point: 'Loading bay', site_contact: '' },
+  ]);
+});
+
 test('E150 a site is pinned by a station and a click, after a short link and a swap', async ({
   agency,
 }) => {

@@ -90,3 +90,14 @@ test('E182 a report is filed for a worker who sent none', async ({ agency }) => 
     { approved_end: japanInstant('2027-01-08', '06:00') },
   ]);
 });
+
+test('E183 a shift that nobody came to is flagged from its own report', async ({ agency }) => {
+  const { id } = await addHire(agency, { workDate: YESTERDAY });
+  const desk = await agency.openConsole({ path: `/reports/${id}?group=unreported` });
+  await desk.button('Flag as no-show').click();
+  await expect(desk.button('Undo no-show')).toBeVisible();
+  await desk.button('Close').click();
+
+  await expect(desk.text(/^No report is missing/)).toBeVisible();
+  expect(await agency.sql('SELECT id FROM applications WHERE no_show_at IS NULL')).toEqual([]);
+});

@@ -91,3 +91,14 @@ test('E172 another day’s unacknowledged changes are found by filters in the ad
   await desk.button('Back to today').click();
   await expect(desk.text(/^Nobody is hired for this day/)).toBeVisible();
 });
+
+test('E173 a dialog from a row’s menu gives the keyboard its place back', async ({ agency }) => {
+  await addHire(agency, { sitePhone: '' });
+  const desk = await agency.openConsole();
+  await desk.button('More for Mori Aoi').press('Enter');
+  await desk.text('Taps and report').press('Enter');
+  await expect(desk.text('No report yet')).toBeVisible();
+
+  await desk.page.keyboard.press('Escape');
+  await expect(desk.button('More for Mori Aoi').and(desk.page.locator(':focus'))).toBeVisible();
+});

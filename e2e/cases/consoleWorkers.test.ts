@@ -1,3 +1,6 @@
+import { blankChallenge } from '@hitohi/server/auth/challenge';
+import { openSession } from '@hitohi/server/auth/service';
+import { signInChallenges } from '@hitohi/server/db/schema/signIn';
 import { expect } from 'vitest';
 import { test } from '../harness/test';
 
@@ -91,4 +94,40 @@ test('E123 a suspension needs a reason, which the worker’s history keeps', asy
   await desk.button('Reinstate').click();
   await expect(desk.text('Mori Aoi can apply again.')).toBeVisible();
   expect(await agency.sql('SELECT suspended FROM workers')).toEqual([{ suspended: 0 }]);
+});
+
+test('E124 a lost phone is signed out, and a sign-in pause is lifted', async ({ agency }) => {
+  const { id, email: identifier } = await agency.addWorker({ pushToken: 'lost phone' });
+  await agency.server.store.write(async (unit) => openSession(unit, await unit.workers.find(id)));
+  const challenge = blankChallenge({ audience: 'worker', identifier }, agency.clock.now());
+  await agency.db.insert(signInChallenges).values({ ...challenge, wrongThatDay: 20 });
+  const desk = await agency.openConsole({ path: `/workers/${id}` });
+
+  await desk.button('Sign out lost phone').click();
+  await desk.button('Sign out').click();
+  await expect(desk.text('Not signed in')).toBeVisible();
+  expect(await agency.sql('SELECT push_token FROM workers')).toEqual([{ push_token: null }]);
+
+  await desk.button('Lift pause').click();
+  await expect(desk.text(/^Sign-in is paused/)).toBeHidden();
+  await desk.text('History').click();
+  await expect(desk.page.getByRole('tabpanel')).toContainText(/Pause lifted.*Signed out/s);
+});
+
+test('E125 arrows walk a list, and Tab goes from a card to its record', async ({ agency }) => {
+  for (const displayName of ['Abe Sora', 'Ito Mio', 'Sato Ren']) {
+    await agency.addWorker({ displayName, registrationNumber: displayName.charAt(0) });
+  }
+  const desk = await agency.openConsole({ path: '/workers' });
+  const { keyboard } = desk.page;
+  const focused = desk.page.locator(':focus');
+  await expect(desk.text('Sato Ren')).toBeVisible();
+
+  await desk.labelled('Show').press('Tab');
+  await keyboard.press('ArrowDown');
+  await expect(focused).toContainText('Ito Mio');
+  await keyboard.press('Enter');
+  await expect(desk.page.getByRole('heading', { name: 'Ito Mio' })).toBeVisible();
+  await keyboard.press('Tab');
+  await expect(focused).toContainText('Edit');
 });

@@ -47,7 +47,7 @@ export function Dialog({
             {children}
             <Radix.Close
               aria-label={t('close')}
-              className="absolute top-2.5 right-2.5 grid size-11 place-items-center rounded-control text-muted hover:text-text"
+              className="absolute top-2.5 right-2.5 grid size-11 place-items-center rounded-control text-muted -outline-offset-6 hover:text-text"
             >
               <X className="size-5" />
             </Radix.Close>

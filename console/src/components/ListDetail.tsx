@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { ChevronLeft, type LucideIcon } from 'lucide-react';
+import { Toolbar as Radix } from 'radix-ui';
 import type { ReactElement, ReactNode } from 'react';
 import { Link, type To, useLocation, useParams } from 'react-router';
 import { useCommonWords } from '../i18n/common';
@@ -43,7 +44,7 @@ export function ListDetail({
         </div>
       </div>
       {id ? (
-        <section key={id} className="flex flex-col gap-4 rounded-card lg:border lg:p-4">
+        <section key={id} data-record className="flex flex-col gap-4 rounded-card lg:border lg:p-4">
           <Link
             to={addressOf()}
             className="link -my-2 flex items-center gap-1 self-start py-2.5 lg:hidden"
@@ -62,6 +63,7 @@ export function ListDetail({
   );
 }
 
+/** One tab stop, in which arrows move, so that Tab goes from a card straight to its record. */
 export function ListCards({
   label,
   children,
@@ -70,9 +72,11 @@ export function ListCards({
   children: ReactNode;
 }): ReactElement {
   return (
-    <ul aria-label={label} className="flex flex-col gap-2">
-      {children}
-    </ul>
+    <Radix.Root orientation="vertical" loop={false}>
+      <ul aria-label={label} className="flex flex-col gap-2">
+        {children}
+      </ul>
+    </Radix.Root>
   );
 }
 
@@ -91,23 +95,25 @@ export function ListCard({ id, title, badge, caption, aside }: ListCardProps): R
   const addressOf = useRecordAddress();
   return (
     <li>
-      <Link
-        to={addressOf(id)}
-        aria-current={isOpen}
-        className={clsx(
-          'flex flex-col gap-0.5 rounded-card border p-3 transition-colors',
-          isOpen ? 'border-accent bg-accent-tint' : 'bg-surface hover:border-muted',
-        )}
-      >
-        <span className="flex items-center justify-between gap-2">
-          <span className="truncate font-bold">{title}</span>
-          {badge}
-        </span>
-        <span className="flex justify-between gap-2 text-caption text-muted">
-          <span className="truncate">{caption}</span>
-          <span className="shrink-0">{aside}</span>
-        </span>
-      </Link>
+      <Radix.Link asChild>
+        <Link
+          to={addressOf(id)}
+          aria-current={isOpen}
+          className={clsx(
+            'flex flex-col gap-0.5 rounded-card border p-3 transition-colors',
+            isOpen ? 'border-accent bg-accent-tint' : 'bg-surface hover:border-muted',
+          )}
+        >
+          <span className="flex items-center justify-between gap-2">
+            <span className="truncate font-bold">{title}</span>
+            {badge}
+          </span>
+          <span className="flex justify-between gap-2 text-caption text-muted">
+            <span className="truncate">{caption}</span>
+            <span className="shrink-0">{aside}</span>
+          </span>
+        </Link>
+      </Radix.Link>
     </li>
   );
 }
@@ -128,7 +134,7 @@ export function DetailHeading({
   return (
     <Toolbar actions={actions}>
       <div className="min-w-0">
-        <div className="flex flex-wrap items-center gap-x-2">
+        <div className="flex flex-wrap items-center gap-x-2 gap-y-1 pb-0.5">
           <h2 className="min-w-0 text-title font-bold">{title}</h2>
           {badges}
         </div>

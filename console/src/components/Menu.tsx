@@ -1,6 +1,10 @@
 import type { LucideIcon } from 'lucide-react';
 import { DropdownMenu as Radix } from 'radix-ui';
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useRef } from 'react';
+
+type Action = () => void;
+
+const ChooseContext = createContext<(action: Action) => void>(() => undefined);
 
 interface MenuProps {
   /** The button that opens it. */
@@ -10,29 +14,45 @@ interface MenuProps {
 
 /** Not modal, since that adds a style element, which the content policy forbids. */
 export function Menu({ trigger, children }: MenuProps): ReactElement {
+  const chosen = useRef<Action>(null);
+  function choose(action: Action): void {
+    chosen.current = action;
+  }
+  // Only now is the focus back on the trigger, where a dialog must return it in turn.
+  function runChosen(): void {
+    chosen.current?.();
+    chosen.current = null;
+  }
+
   return (
     <Radix.Root modal={false}>
       <Radix.Trigger asChild>{trigger}</Radix.Trigger>
       <Radix.Content
         align="end"
         collisionPadding={8}
+        onCloseAutoFocus={runChosen}
         className="z-30 w-64 rounded-card border bg-page p-1.5 text-start outline-none"
       >
-        {children}
+        <ChooseContext value={choose}>{children}</ChooseContext>
       </Radix.Content>
     </Radix.Root>
   );
 }
 
-export function MenuItem({
-  icon: Icon,
-  children,
-  ...item
-}: ComponentProps<typeof Radix.Item> & { icon: LucideIcon }): ReactElement {
+interface MenuItemProps {
+  icon: LucideIcon;
+  lang?: string;
+  onSelect: Action;
+  children: ReactNode;
+}
+
+export function MenuItem({ icon: Icon, lang, onSelect, children }: MenuItemProps): ReactElement {
+  const choose = use(ChooseContext);
   return (
     <Radix.Item
       className="flex min-h-10 cursor-pointer items-center gap-2.5 rounded-badge px-2.5 outline-none data-highlighted:bg-accent-tint pointer-coarse:min-h-11"
-      {...item}
+      lang={lang}
+      onSelect={() => choose(onSelect)}
     >
       <Icon className="size-4 shrink-0 text-muted" />
       {children}

@@ -9,10 +9,14 @@ interface PageProps {
 }
 
 export function Page({ title, subtitle, actions, children }: PageProps): ReactElement {
+  // On a narrow window an open record takes the place of its list, and of the list's buttons.
+  const buttons = actions && (
+    <div className="contents max-lg:group-has-data-record/page:hidden">{actions}</div>
+  );
   return (
-    <div className="flex flex-col gap-4">
+    <div className="group/page flex flex-col gap-4">
       <title>{`${title} · Hitohi`}</title>
-      <Toolbar actions={actions}>
+      <Toolbar actions={buttons}>
         <div className="min-w-0">
           <h1 className="text-title font-bold">{title}</h1>
           <p className="text-caption text-muted">{subtitle}</p>

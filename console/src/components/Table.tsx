@@ -1,8 +1,7 @@
 import { clsx } from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
+import type { MouseEvent, ReactElement, ReactNode } from 'react';
 import type { Selection } from '../hooks/useSelection';
 import { useCommonWords } from '../i18n/common';
-import { Toolbar } from './Page';
 import { TickAll, TickRow } from './TableTicks';
 
 export interface Column<Row> {
@@ -37,7 +36,12 @@ export function Table<Row extends { id: string }>({
   return (
     <div role="group" aria-label={label} tabIndex={0} className="relative overflow-x-auto">
       <table aria-label={label} className="w-full max-sm:table-fixed">
-        <thead className="text-caption whitespace-nowrap text-muted">
+        <thead
+          className={clsx(
+            'text-caption whitespace-nowrap text-muted',
+            !selection && 'max-sm:hidden',
+          )}
+        >
           <tr className={ROW}>
             {selection && (
               <td className="w-10">
@@ -92,31 +96,21 @@ export function Table<Row extends { id: string }>({
   );
 }
 
-interface SelectionBarProps {
-  count: number;
-  /** Follows the count: "1 selected · 1 slot left". */
-  note?: string | undefined;
-  /** The buttons. They are disabled while nothing is selected. */
-  children: ReactNode;
+/** The second click of a double click would land on the row that moves up. */
+function ignoreRepeat(event: MouseEvent): void {
+  if (event.detail < 2) return;
+  event.preventDefault();
+  event.stopPropagation();
 }
 
-/** Goes under a table, and stays in view while a long one scrolls. */
-export function SelectionBar({ count, note, children }: SelectionBarProps): ReactElement {
-  const t = useCommonWords();
-  const buttons = (
-    <fieldset disabled={count === 0} className="flex flex-wrap gap-2">
-      {children}
-    </fieldset>
-  );
+/** The buttons at the end of a row that leaves its list once it is decided. */
+export function RowButtons(fieldset: { disabled: boolean; children: ReactNode }): ReactElement {
   return (
-    <div className="sticky bottom-0 -my-3 bg-page py-3">
-      <Toolbar actions={buttons}>
-        <p role="status" className="text-caption text-muted">
-          {t('selected', { count })}
-          {note && ` · ${note}`}
-        </p>
-      </Toolbar>
-    </div>
+    <fieldset
+      className="flex items-center justify-end gap-x-4"
+      onClickCapture={ignoreRepeat}
+      {...fieldset}
+    />
   );
 }
 

@@ -1,22 +1,35 @@
 import { xorBy } from 'es-toolkit';
-import type { ReactElement, ReactNode } from 'react';
+import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import type { Selection } from '../hooks/useSelection';
 import { useCommonWords } from '../i18n/common';
 
 interface TickProps {
   label: string;
+  buttonsId: string;
   checked: boolean;
   mixed?: boolean;
   onChange: () => void;
 }
 
-function Tick({ label, mixed = false, ...input }: TickProps): ReactElement {
+function Tick({ label, buttonsId, mixed = false, ...input }: TickProps): ReactElement {
   const showMixed = (box: HTMLInputElement | null): void => {
     if (box) box.indeterminate = mixed;
   };
+  // Tab would first pass through every row below.
+  const goToButtons = ({ key }: KeyboardEvent): void => {
+    if (key === 'Enter')
+      document.getElementById(buttonsId)?.querySelector<HTMLElement>('button:last-child')?.focus();
+  };
   return (
     <label className="grid h-9 w-10 cursor-pointer place-items-center pointer-coarse:size-11">
-      <input ref={showMixed} type="checkbox" aria-label={label} className="size-4" {...input} />
+      <input
+        ref={showMixed}
+        type="checkbox"
+        aria-label={label}
+        className="size-4"
+        onKeyUp={goToButtons}
+        {...input}
+      />
     </label>
   );
 }
@@ -29,6 +42,7 @@ export function TickAll<Row>({ selection }: { selection: Selection<Row> }): Reac
     selectable.length > 0 && (
       <Tick
         label={t('selectAll')}
+        buttonsId={selection.buttonsId}
         checked={all}
         mixed={!all && selected.length > 0}
         onChange={() => select(all ? [] : selectable)}
@@ -50,6 +64,7 @@ export function TickRow<Row extends { id: string }>({
     selection.selectable.some(isRow) && (
       <Tick
         label={t('selectRow', { name: selection.nameOf(row) })}
+        buttonsId={selection.buttonsId}
         checked={selection.selected.some(isRow)}
         onChange={() => selection.select(xorBy(selection.selected, [row], ({ id }) => id))}
       />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useId, useState } from 'react';
 
 export interface Selection<Row> {
   /** The rows that get a checkbox. */
@@ -6,6 +6,8 @@ export interface Selection<Row> {
   selected: Row[];
   nameOf: (row: Row) => string;
   select: (rows: Row[]) => void;
+  /** The element that holds the buttons which act on the selection. */
+  buttonsId: string;
 }
 
 /** A row leaves the selection when a live refresh takes it out of `selectable`, or changes its key. */
@@ -15,7 +17,9 @@ export function useSelection<Row extends { id: string }>(
   keyOf: (row: Row) => string = (row) => row.id,
 ): Selection<Row> {
   const [keys, setKeys] = useState<ReadonlySet<string>>(new Set());
+  const buttonsId = useId();
   return {
+    buttonsId,
     selectable,
     selected: selectable.filter((row) => keys.has(keyOf(row))),
     nameOf,

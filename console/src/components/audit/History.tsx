@@ -9,6 +9,7 @@ import { usePages } from '../../data/usePages';
 import { useCommonWords } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { StatusBadge } from '../Badge';
+import { RecordLink, type RecordPage } from '../Links';
 import { Paged } from '../States';
 import { nameField, wordValue } from './fieldWording';
 import { ACTION_LABELS, SUBJECT_LABELS } from './labels';
@@ -28,9 +29,50 @@ export function Change({ change, isNew }: { change: FieldChange; isNew: boolean 
   );
 }
 
+const RECORD_PAGES: Partial<Record<AuditSubject, RecordPage>> = {
+  posting: 'postings',
+  site: 'sites',
+  report: 'reports',
+  worker: 'workers',
+};
+
+function RecordName({ entry: { subject, subjectId, label } }: { entry: AuditEntry }): ReactElement {
+  const page = RECORD_PAGES[subject];
+  return (
+    <span className="min-w-0">
+      <span className="text-muted">{SUBJECT_LABELS[subject][useLanguage()]}</span>{' '}
+      {page ? (
+        <RecordLink page={page} id={subjectId}>
+          {label}
+        </RecordLink>
+      ) : (
+        label
+      )}
+    </span>
+  );
+}
+
+function Particulars({ entry: { action, changes, reason } }: { entry: AuditEntry }): ReactElement {
+  const t = useCommonWords();
+  return (
+    <dl className="col-start-2 grid grid-cols-[minmax(0,1fr)] gap-x-4 gap-y-0.5 text-caption empty:hidden sm:grid-cols-[9rem_minmax(0,1fr)]">
+      {changes.map((change) => (
+        <Change key={change.field} change={change} isNew={action === 'added'} />
+      ))}
+      {reason && (
+        <>
+          <dt className="text-muted">{t('reason')}</dt>
+          <dd className="whitespace-pre-line">{reason}</dd>
+        </>
+      )}
+    </dl>
+  );
+}
+
 function Entry({ entry, namesRecord }: { entry: AuditEntry; namesRecord: boolean }): ReactElement {
   const t = useCommonWords();
-  const language = useLanguage();
+  // A new record lists every field, and an import adds hundreds of records.
+  const isFolded = namesRecord && entry.action === 'added';
   return (
     <li className="grid grid-cols-[3rem_minmax(0,1fr)] items-baseline gap-y-1.5 border-t py-2.5">
       <time dateTime={entry.at} className="text-caption text-muted">
@@ -38,25 +80,17 @@ function Entry({ entry, namesRecord }: { entry: AuditEntry; namesRecord: boolean
       </time>
       <p className="flex flex-wrap items-baseline gap-x-2">
         <StatusBadge label={ACTION_LABELS[entry.action]} />
-        {namesRecord && (
-          <span className="min-w-0">
-            <span className="text-muted">{SUBJECT_LABELS[entry.subject][language]}</span>{' '}
-            {entry.label}
-          </span>
-        )}
+        {namesRecord && <RecordName entry={entry} />}
         <span className="ml-auto min-w-0 text-caption text-muted">{entry.actorName}</span>
       </p>
-      <dl className="col-start-2 grid grid-cols-[minmax(0,1fr)] gap-x-4 gap-y-0.5 text-caption empty:hidden sm:grid-cols-[9rem_minmax(0,1fr)]">
-        {entry.changes.map((change) => (
-          <Change key={change.field} change={change} isNew={entry.action === 'added'} />
-        ))}
-        {entry.reason && (
-          <>
-            <dt className="text-muted">{t('reason')}</dt>
-            <dd className="whitespace-pre-line">{entry.reason}</dd>
-          </>
-        )}
-      </dl>
+      {isFolded ? (
+        <details className="col-start-2">
+          <summary>{t('details')}</summary>
+          <Particulars entry={entry} />
+        </details>
+      ) : (
+        <Particulars entry={entry} />
+      )}
     </li>
   );
 }

@@ -11,6 +11,7 @@ import {
   STANDING_LABELS,
 } from '@hitohi/core/wording/labels';
 import type { Phrase } from '@hitohi/core/wording/phrase';
+import { PENDING_LABEL } from '../../i18n/standings';
 
 type Labels = Partial<Record<string, Phrase>>;
 type Reader = (value: string, language: Language) => string;
@@ -35,7 +36,7 @@ const READERS: Partial<Record<string, Reader>> = {
     ...STANDING_LABELS,
     ...JOB_STATUS_LABELS,
     ...PAY_STATUS_LABELS,
-    pending: STANDING_LABELS.applied,
+    pending: PENDING_LABEL,
   }),
   category: oneOf(CATEGORY_LABELS),
   language: oneOf(LANGUAGE_LABELS),

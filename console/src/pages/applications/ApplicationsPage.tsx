@@ -6,16 +6,18 @@ import { SearchBox } from '../../components/SearchBox';
 import { Tabs } from '../../components/Tabs';
 import { useDateFilter } from '../../hooks/useDateFilter';
 import { useFilter } from '../../hooks/useFilter';
+import { useCommonWords } from '../../i18n/common';
 import { Queue } from './Queue';
 import { useWords } from './wording';
 
 export function ApplicationsPage(): ReactElement {
   const t = useWords();
+  const common = useCommonWords();
   const [q, setQ] = useFilter('q');
   const [date, setDate] = useDateFilter();
   const filters = (
     <>
-      <SearchBox label={t('search')} value={q} onChange={setQ} />
+      <SearchBox label={common('searchHires')} value={q} onChange={setQ} />
       <DateFilter value={date} onChange={setDate} />
     </>
   );

@@ -1,8 +1,8 @@
 import type { Candidate } from '@hitohi/core/contract/console/applications';
 import { objectToCancellingHire } from '@hitohi/core/rules/hiring';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import { SelectionBar } from '../../components/Table';
+import { SelectionBar } from '../../components/SelectionBar';
 import type { Selection } from '../../hooks/useSelection';
 import type { Decisions } from './useDecisions';
 import { useWords } from './wording';
@@ -29,16 +29,14 @@ interface DecisionBarProps {
   note?: string;
 }
 
-export function DecisionBar({
-  selection: { selectable, selected },
-  decide,
-  note,
-}: DecisionBarProps): ReactNode {
+export function DecisionBar({ selection, decide, note }: DecisionBarProps): ReactElement {
   const t = useWords();
-  if (selectable.length === 0) return null;
+  const { selected } = selection;
   return (
-    <SelectionBar count={selected.length} note={note}>
-      <Button onClick={() => decide.reject(selected)}>{t('reject')}</Button>
+    <SelectionBar selection={selection} note={note}>
+      <Button look="danger" onClick={() => decide.reject(selected)}>
+        {t('reject')}
+      </Button>
       <Button look="primary" busy={decide.isBusy} onClick={() => decide.hire(selected)}>
         {t('hire')}
       </Button>

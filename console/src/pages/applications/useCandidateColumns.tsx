@@ -2,8 +2,8 @@ import type { Candidate } from '@hitohi/core/contract/console/applications';
 import { STANDING_LABELS } from '@hitohi/core/wording/labels';
 import type { ReactElement, ReactNode } from 'react';
 import { Badge, StatusBadge } from '../../components/Badge';
+import { WorkerLink } from '../../components/Links';
 import type { Column } from '../../components/Table';
-import { WorkerLink } from '../../components/WorkerLinks';
 import { useCommonWords } from '../../i18n/common';
 import { useWords } from './wording';
 

@@ -1,11 +1,15 @@
 import { consoleApi } from '@hitohi/core/contract/console';
 import type { Candidate, PostingSummary } from '@hitohi/core/contract/console/applications';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { ChosenList } from '../../components/ChosenList';
 import { ConfirmDialog, ReasonDialog } from '../../components/ConfirmDialog';
 import { useToast } from '../../components/Toasts';
 import { useWrite } from '../../data/useWrite';
 import { useAction } from '../../hooks/useAction';
 import { type Bulk, useBulk } from '../../hooks/useBulk';
+import { useCommonWords } from '../../i18n/common';
+import { useLanguage } from '../../i18n/language';
+import { nameApplication, nameJob } from './postingSummary';
 import { useWords } from './wording';
 
 export interface Decisions {
@@ -22,16 +26,13 @@ interface Closable {
   onClose: () => void;
 }
 
-export function nameCandidate({ worker, job }: Candidate): string {
-  return `${worker.displayName} · ${job.title}`;
-}
-
 function RejectDialog({
   rows,
   run,
   onClose,
 }: Closable & Pick<Bulk<Candidate>, 'run'> & { rows: Candidate[] }): ReactElement {
   const t = useWords();
+  const language = useLanguage();
   const reject = useWrite(consoleApi.reject);
   const count = rows.length;
   return (
@@ -43,13 +44,13 @@ function RejectDialog({
       onConfirm={() => run(rows, (ids) => reject({ ids }), t('rejectDone', { count }))}
       onClose={onClose}
     >
-      <ul className="divide-y rounded-card border bg-surface px-3">
-        {rows.map((row) => (
-          <li key={row.id} className="truncate py-2">
-            {nameCandidate(row)}
-          </li>
-        ))}
-      </ul>
+      <ChosenList
+        rows={rows}
+        describe={({ worker, job }) => ({
+          name: worker.displayName,
+          caption: nameJob(job, language),
+        })}
+      />
     </ConfirmDialog>
   );
 }
@@ -78,6 +79,7 @@ function CancelHireDialog({
   onClose,
 }: Closable & { row: Candidate }): ReactElement {
   const t = useWords();
+  const common = useCommonWords();
   const toast = useToast();
   const cancel = useWrite(consoleApi.cancelHire);
   return (
@@ -85,7 +87,7 @@ function CancelHireDialog({
       destructive
       title={t('cancelHireTitle', { name: worker.displayName })}
       description={t('cancelHireBody', { title: job.title })}
-      hint={t('cancelHireHint')}
+      hint={common('seenByCoordinators')}
       submitLabel={t('cancelHire')}
       onConfirm={(reason) => cancel({ id, reason }).then(() => toast(t('cancelHireDone')))}
       onClose={onClose}
@@ -96,7 +98,7 @@ function CancelHireDialog({
 /** The decisions on applications. Those that cannot be undone ask first. */
 export function useDecisions(): Decisions {
   const t = useWords();
-  const bulk = useBulk(nameCandidate);
+  const bulk = useBulk<Candidate>(nameApplication);
   const hire = useWrite(consoleApi.hire);
   const hireOne = useAction(consoleApi.hireOne, t('hireDone', { count: 1 }));
   const [question, ask] = useState<ReactNode>(null);

@@ -1,14 +1,14 @@
+import { PENDING_LABEL } from '../../i18n/standings';
 import { wording } from '../../i18n/wording';
 
 export const useWords = wording('applications', {
   title: { en: 'Applications', ja: '応募' },
   subtitle: {
     en: 'One queue for every posting, the soonest job first',
-    ja: 'すべての案件への応募を、勤務日が近い順に表示します',
+    ja: '全案件の応募を勤務日が近い順に表示',
   },
-  search: { en: 'Worker, job or site', ja: 'スタッフ・案件名・勤務地' },
 
-  pending: { en: 'Pending', ja: '選考待ち' },
+  pending: PENDING_LABEL,
   hired: { en: 'Hired', ja: '採用' },
   rejected: { en: 'Rejected', ja: '不採用' },
   withdrawn: { en: 'Withdrawn', ja: '取り下げ' },
@@ -69,7 +69,7 @@ export const useWords = wording('applications', {
     en: 'They are told, and are free to take other work at that time. Nobody is left on standby.',
     ja: 'スタッフに通知され、同じ時間帯の別の案件に応募できるようになります。キャンセル待ちはいなくなります。',
   },
-  cancelHire: { en: 'Cancel hire', ja: '採用を取消' },
+  cancelHire: { en: 'Cancel hire', ja: '採用を取り消す' },
   cancelHireTitle: {
     en: 'Cancel the hire of {{name}}?',
     ja: '{{name}}さんの採用を取り消しますか？',
@@ -78,6 +78,5 @@ export const useWords = wording('applications', {
     en: 'They are told that they are no longer booked for {{title}}, and the slot is free again.',
     ja: '「{{title}}」の勤務がなくなったことを本人に通知し、枠を1つ空けます。',
   },
-  cancelHireHint: { en: 'Only coordinators see this.', ja: '理由は担当者にのみ表示されます。' },
   cancelHireDone: { en: 'The hire is cancelled.', ja: '採用を取り消しました。' },
 });

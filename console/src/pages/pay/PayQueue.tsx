@@ -5,8 +5,9 @@ import { awaitsCoordinator } from '@hitohi/core/rules/payStatus';
 import { Wallet } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { SelectionBar } from '../../components/SelectionBar';
 import { Paged } from '../../components/States';
-import { type Column, SelectionBar, Table } from '../../components/Table';
+import { type Column, RowButtons, Table } from '../../components/Table';
 import { usePages } from '../../data/usePages';
 import { useSelection } from '../../hooks/useSelection';
 import { formatTotal, nameRequest } from './requests';
@@ -26,7 +27,7 @@ export function PayQueue({ status }: { status: PayStatus }): ReactElement {
   const pages = usePages(consoleApi.listPayRequests, { status });
   const isWaiting = awaitsCoordinator(status);
   const selection = useSelection((isWaiting && pages.data) || [], nameRequest);
-  const { selectable, selected } = selection;
+  const { selected } = selection;
   const decide = usePayDecisions();
   const advance = status === 'requested' ? 'approve' : 'markPaid';
 
@@ -34,15 +35,14 @@ export function PayQueue({ status }: { status: PayStatus }): ReactElement {
   const buttons: Column<PayRow> = {
     align: 'end',
     cell: (row) => (
-      <fieldset disabled={decide.isBusy} className="flex justify-end gap-4 pl-4">
+      <RowButtons disabled={decide.isBusy}>
         <Button look="dangerLink" onClick={() => decide.refuse([row])}>
           {t('refuse')}
         </Button>
-        {/* The second click of a double click would land on the row that moves up. */}
-        <Button look="link" onClick={({ detail }) => detail < 2 && decide[advance]([row])}>
+        <Button look="link" onClick={() => decide[advance]([row])}>
           {t(advance)}
         </Button>
-      </fieldset>
+      </RowButtons>
     ),
   };
   const table = isWaiting ? { columns: [...columns, buttons], selection } : { columns };
@@ -52,19 +52,17 @@ export function PayQueue({ status }: { status: PayStatus }): ReactElement {
       <Paged pages={pages} empty={t(`${status}Empty`)} emptyIcon={Wallet}>
         {(rows) => <Table label={t(status)} rows={rows} {...table} />}
       </Paged>
-      {selectable.length > 0 && (
-        <SelectionBar
-          count={selected.length}
-          note={selected.length > 0 ? t('total', { amount: formatTotal(selected) }) : undefined}
-        >
-          <Button look="danger" onClick={() => decide.refuse(selected)}>
-            {t('refuse')}
-          </Button>
-          <Button look="primary" busy={decide.isBusy} onClick={() => decide[advance](selected)}>
-            {t(advance)}
-          </Button>
-        </SelectionBar>
-      )}
+      <SelectionBar
+        selection={selection}
+        note={selected.length > 0 ? t('total', { amount: formatTotal(selected) }) : undefined}
+      >
+        <Button look="danger" onClick={() => decide.refuse(selected)}>
+          {t('refuse')}
+        </Button>
+        <Button look="primary" busy={decide.isBusy} onClick={() => decide[advance](selected)}>
+          {t(advance)}
+        </Button>
+      </SelectionBar>
       {decide.dialogs}
     </>
   );

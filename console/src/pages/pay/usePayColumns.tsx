@@ -4,8 +4,8 @@ import { formatDateRange, formatMoment, formatYen } from '@hitohi/core/wording/f
 import { PAY_STATUS_LABELS } from '@hitohi/core/wording/labels';
 import type { ReactNode } from 'react';
 import { Badge, StatusBadge } from '../../components/Badge';
+import { WorkerLink } from '../../components/Links';
 import type { Column } from '../../components/Table';
-import { WorkerLink } from '../../components/WorkerLinks';
 import { useCommonWords } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { useWords } from './wording';

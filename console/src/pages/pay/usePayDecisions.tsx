@@ -2,9 +2,11 @@ import { consoleApi } from '@hitohi/core/contract/console';
 import type { PayRow } from '@hitohi/core/contract/console/pay';
 import { formatYen } from '@hitohi/core/wording/format';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { ChosenList } from '../../components/ChosenList';
 import { ConfirmDialog, ReasonDialog } from '../../components/ConfirmDialog';
 import { useWrite } from '../../data/useWrite';
 import { useBulk } from '../../hooks/useBulk';
+import { useCommonWords } from '../../i18n/common';
 import { formatTotal, nameRequest } from './requests';
 import { useWords } from './wording';
 
@@ -15,20 +17,20 @@ interface PayDecisions extends Record<'approve' | 'markPaid' | 'refuse', (rows: 
 
 function Amounts({ rows }: { rows: PayRow[] }): ReactElement {
   return (
-    <ul className="divide-y rounded-card border bg-surface px-3">
-      {rows.map(({ id, worker, amount }) => (
-        <li key={id} className="flex justify-between gap-3 py-2">
-          <span className="truncate">{worker.displayName}</span>
-          <b>{formatYen(amount)}</b>
-        </li>
-      ))}
-    </ul>
+    <ChosenList
+      rows={rows}
+      describe={({ worker, amount }) => ({
+        name: worker.displayName,
+        aside: <b>{formatYen(amount)}</b>,
+      })}
+    />
   );
 }
 
 /** The three decisions, for one request or many. The two that are final ask first. */
 export function usePayDecisions(): PayDecisions {
   const t = useWords();
+  const common = useCommonWords();
   const bulk = useBulk(nameRequest);
   const approve = useWrite(consoleApi.approvePay);
   const markPaid = useWrite(consoleApi.markPaid);
@@ -58,7 +60,7 @@ export function usePayDecisions(): PayDecisions {
           destructive
           title={t('refuseTitle', { count })}
           description={t('refuseBody')}
-          hint={t('refuseHint')}
+          hint={common('seenByWorker')}
           submitLabel={t('refuse')}
           onConfirm={(reason) =>
             bulk.run(refusing, (ids) => refuse({ ids, reason }), t('refuseDone', { count }))

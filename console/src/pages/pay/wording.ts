@@ -4,7 +4,7 @@ export const useWords = wording('pay', {
   title: { en: 'Pay', ja: '週払い' },
   subtitle: {
     en: 'Approve weekly pay requests, then mark them as paid after the bank run',
-    ja: '週払いの申請を承認し、振込が終わったら振込済みにします',
+    ja: '週払い申請の承認・振込の記録',
   },
   requested: { en: 'To approve', ja: '承認待ち' },
   approved: { en: 'To pay', ja: '振込待ち' },
@@ -53,7 +53,6 @@ export const useWords = wording('pay', {
     en: 'The amount goes back to the worker’s limit for that week.',
     ja: '却下した金額は、その週の申請可能額に戻ります。',
   },
-  refuseHint: { en: 'The worker sees this.', ja: '理由はスタッフに通知されます。' },
   refuseDone_one: { en: '{{count}} request refused.', ja: '{{count}}件を却下しました。' },
   refuseDone_other: { en: '{{count}} requests refused.', ja: '{{count}}件を却下しました。' },
 });

@@ -36,6 +36,7 @@ export function CopyDialog({
     },
   });
   const { state, handleChange } = useField({ form, name: 'dates' });
+  const count = state.value.length;
   const [error]: unknown[] = state.meta.errors;
 
   return (
@@ -44,7 +45,7 @@ export function CopyDialog({
       width="medium"
       title={t('copy')}
       description={t('copyBody')}
-      submitLabel={t('copyConfirm', { count: state.value.length })}
+      submitLabel={count > 0 ? t('copyConfirm', { count }) : t('copyNone')}
       onClose={onClose}
     >
       <div className="relative grid gap-x-6 gap-y-2 sm:grid-cols-2">

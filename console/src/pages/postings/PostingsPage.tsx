@@ -11,6 +11,7 @@ import { Select } from '../../components/Select';
 import { SheetButtons } from '../../components/sheets/SheetButtons';
 import { useDateFilter } from '../../hooks/useDateFilter';
 import { useChoiceFilter, useFilter } from '../../hooks/useFilter';
+import { useCommonWords } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { CreateDialog } from './editing/PostingDialogs';
 import { PostingDetail } from './PostingDetail';
@@ -19,6 +20,7 @@ import { useWords } from './wording';
 
 export function PostingsPage(): ReactElement {
   const t = useWords();
+  const common = useCommonWords();
   const language = useLanguage();
   const [q, setQ] = useFilter('q');
   const [date, setDate] = useDateFilter();
@@ -32,7 +34,7 @@ export function PostingsPage(): ReactElement {
   const filters = (
     <>
       <SearchBox label={t('search')} value={q} onChange={setQ} />
-      <Select aria-label={t('show')} options={groups} value={group} onChange={setGroup} />
+      <Select aria-label={common('show')} options={groups} value={group} onChange={setGroup} />
       <DateFilter value={date} onChange={setDate} />
     </>
   );

@@ -8,7 +8,6 @@ export const useWords = wording('postings', {
   },
   create: { en: 'New posting', ja: '案件を作成' },
   search: { en: 'Title or site', ja: '案件名・勤務地' },
-  show: { en: 'Show', ja: '絞り込み' },
   upcoming: { en: 'Upcoming', ja: '本日以降' },
   past: { en: 'Past', ja: '過去' },
   noneYet: {
@@ -62,6 +61,7 @@ export const useWords = wording('postings', {
   },
   earlierMonth: { en: 'Earlier month', ja: '前の月' },
   laterMonth: { en: 'Later month', ja: '次の月' },
+  copyNone: { en: 'Publish copies', ja: '公開する' },
   copyConfirm_one: { en: 'Publish {{count}} copy', ja: '{{count}}件を公開する' },
   copyConfirm_other: { en: 'Publish {{count}} copies', ja: '{{count}}件を公開する' },
   copied_one: { en: '{{count}} copy published.', ja: '{{count}}件を公開しました。' },

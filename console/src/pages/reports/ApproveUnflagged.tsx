@@ -1,16 +1,16 @@
 import { consoleApi } from '@hitohi/core/contract/console';
 import type { Timesheet } from '@hitohi/core/contract/console/reports';
-import { formatDate } from '@hitohi/core/wording/format';
 import { useMutation } from '@tanstack/react-query';
 import { CheckCheck } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { ChosenList } from '../../components/ChosenList';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { TwoLines } from '../../components/Table';
 import { useToast } from '../../components/Toasts';
 import { call } from '../../data/api';
 import { usePages } from '../../data/usePages';
 import { useLanguage } from '../../i18n/language';
+import { nameJob } from '../applications/postingSummary';
 import { WorkedCell } from './TimeCells';
 import { useApproval } from './useApproval';
 import { useWords } from './wording';
@@ -27,20 +27,14 @@ async function readUnflagged(filters: Filters, after = ''): Promise<Timesheet[]>
 function Times({ sheets }: { sheets: Timesheet[] }): ReactElement {
   const language = useLanguage();
   return (
-    <ul className="divide-y rounded-card border bg-surface px-3">
-      {sheets.map(({ id, worker, job, report }) => (
-        <li key={id} className="flex justify-between gap-3 py-2">
-          <span className="min-w-0">
-            <TwoLines caption={`${formatDate(job.workDate, language)} · ${job.title}`}>
-              {worker.displayName}
-            </TwoLines>
-          </span>
-          <span className="shrink-0 text-end">
-            <WorkedCell times={report} />
-          </span>
-        </li>
-      ))}
-    </ul>
+    <ChosenList
+      rows={sheets}
+      describe={({ worker, job, report }) => ({
+        name: worker.displayName,
+        caption: nameJob(job, language),
+        aside: <WorkedCell times={report} />,
+      })}
+    />
   );
 }
 

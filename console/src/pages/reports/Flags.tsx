@@ -7,6 +7,7 @@ import { formatDuration } from '@hitohi/core/wording/format';
 import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
+import { RecordLink } from '../../components/Links';
 import { useLanguage } from '../../i18n/language';
 import { useWords } from './wording';
 
@@ -32,7 +33,11 @@ export function Flags({ sheet }: { sheet: Timesheet }): ReactNode {
   }
 
   const badges = compact([
-    job.nonsense && badge('red', t('brokenPosting')),
+    job.nonsense && (
+      <RecordLink key="posting" page="postings" id={job.id}>
+        {badge('red', t('brokenPosting'))}
+      </RecordLink>
+    ),
     sheet.noShow && badge('red', t('flaggedNoShow')),
     !report && sheet.status !== 'hired' && flagBadge('cancelled_hire'),
     ...flags.map(flagBadge),

@@ -7,6 +7,7 @@ import { useNavigate, useParams } from 'react-router';
 import { History } from '../../components/audit/History';
 import { Button } from '../../components/Button';
 import { Dialog, DialogButtons } from '../../components/Dialog';
+import { PhoneLink } from '../../components/Links';
 import { useRecordAddress } from '../../components/ListDetail';
 import { Loaded } from '../../components/States';
 import { useRead } from '../../data/useRead';
@@ -28,7 +29,12 @@ function Decisions({ sheet }: { sheet: Timesheet }): ReactElement {
   const { report } = sheet;
   return (
     <DialogButtons>
-      {sheet.noShow && <Button onClick={noShow.toggle}>{noShow.label}</Button>}
+      <span className="mr-auto self-center empty:hidden">
+        <PhoneLink phone={sheet.worker.phone} />
+      </span>
+      {(sheet.noShow || sheet.canFlagNoShow) && (
+        <Button onClick={noShow.toggle}>{noShow.label}</Button>
+      )}
       <Button disabled={sheet.job.nonsense !== null} onClick={() => setTyping(true)}>
         {t(report ? 'amend' : 'file')}
       </Button>
@@ -67,7 +73,7 @@ function TimesheetDialog({ id }: { id: string }): ReactElement {
             {!timesheet.job.nonsense && <Comparison sheet={timesheet} />}
             <Evidence sheet={timesheet} versions={versions} />
             <details>
-              <summary className="text-caption font-bold">{common('history')}</summary>
+              <summary>{common('history')}</summary>
               <History recordId={id} />
             </details>
             <Decisions sheet={timesheet} />

@@ -9,12 +9,14 @@ import { type ReactElement, useState } from 'react';
 import { Link } from 'react-router';
 import { Button } from '../../components/Button';
 import { useRecordAddress } from '../../components/ListDetail';
+import { SelectionBar } from '../../components/SelectionBar';
 import { Paged } from '../../components/States';
-import { type Column, SelectionBar, Table } from '../../components/Table';
+import { type Column, RowButtons, Table } from '../../components/Table';
 import { usePages } from '../../data/usePages';
 import { useSelection } from '../../hooks/useSelection';
+import { nameApplication } from '../applications/postingSummary';
 import { TimesDialog } from './TimesDialog';
-import { nameTimesheet, useApproval } from './useApproval';
+import { useApproval } from './useApproval';
 import { useReportColumns } from './useReportColumns';
 import { useWords } from './wording';
 
@@ -32,7 +34,7 @@ export function ReportQueue({ group, date, q }: ReportQueueProps): ReactElement 
   // Keyed by version, so that a report loses its tick when its worker corrects it.
   const selection = useSelection(
     (isWaiting && pages.data) || [],
-    nameTimesheet,
+    nameApplication,
     (row) => row.version,
   );
   const approval = useApproval();
@@ -41,13 +43,12 @@ export function ReportQueue({ group, date, q }: ReportQueueProps): ReactElement 
   const buttons: Column<Timesheet> = {
     align: 'end',
     cell: (row) => (
-      <fieldset disabled={approval.isBusy} className="flex items-center justify-end gap-4">
+      <RowButtons disabled={approval.isBusy}>
         <Link to={addressOf(row.id)} preventScrollReset className="link">
           {t('open')}
         </Link>
-        {/* The second click of a double click would land on the row that moves up. */}
         {isWaiting && (
-          <Button look="link" onClick={({ detail }) => detail < 2 && approval.start([row])}>
+          <Button look="link" onClick={() => approval.start([row])}>
             {t('approve')}
           </Button>
         )}
@@ -56,7 +57,7 @@ export function ReportQueue({ group, date, q }: ReportQueueProps): ReactElement 
             {t('file')}
           </Button>
         )}
-      </fieldset>
+      </RowButtons>
     ),
   };
   const columns = [...useReportColumns(group), buttons];
@@ -83,13 +84,11 @@ export function ReportQueue({ group, date, q }: ReportQueueProps): ReactElement 
           {t(`${group}Reach`, { days: RECENT_DAYS })}
         </p>
       )}
-      {selection.selectable.length > 0 && (
-        <SelectionBar count={selection.selected.length}>
-          <Button busy={approval.isBusy} onClick={() => approval.start(selection.selected)}>
-            {t('approveSelected')}
-          </Button>
-        </SelectionBar>
-      )}
+      <SelectionBar selection={selection}>
+        <Button busy={approval.isBusy} onClick={() => approval.start(selection.selected)}>
+          {t('approveSelected')}
+        </Button>
+      </SelectionBar>
       {filing && <TimesDialog opened={filing} onClose={() => setFiling(null)} />}
       {approval.result}
     </>

@@ -6,6 +6,7 @@ import { SearchBox } from '../../components/SearchBox';
 import { Tabs } from '../../components/Tabs';
 import { useDateFilter } from '../../hooks/useDateFilter';
 import { useFilter } from '../../hooks/useFilter';
+import { useCommonWords } from '../../i18n/common';
 import { ApproveUnflagged } from './ApproveUnflagged';
 import { OpenTimesheet } from './OpenTimesheet';
 import { ReportQueue } from './ReportQueue';
@@ -13,6 +14,7 @@ import { useWords } from './wording';
 
 export function ReportsPage(): ReactElement {
   const t = useWords();
+  const common = useCommonWords();
   const [date, setDate] = useDateFilter();
   const [q, setQ] = useFilter('q');
   const tabs = REPORT_GROUPS.map((group) => ({
@@ -22,7 +24,7 @@ export function ReportsPage(): ReactElement {
   }));
   const actions = (
     <>
-      <SearchBox label={t('search')} value={q} onChange={setQ} />
+      <SearchBox label={common('searchHires')} value={q} onChange={setQ} />
       <DateFilter value={date} onChange={setDate} />
       <ApproveUnflagged date={date} q={q} />
     </>

@@ -110,7 +110,12 @@ export function TimesDialog({ opened, onClose }: TimesDialogProps): ReactElement
             })
           : '—'}
       </output>
-      <TextAreaField form={form} name="reason" label={common('reason')} hint={t('reasonHint')} />
+      <TextAreaField
+        form={form}
+        name="reason"
+        label={common('reason')}
+        hint={common('seenByWorker')}
+      />
     </FormDialog>
   );
 }

@@ -3,6 +3,7 @@ import type { BulkResult } from '@hitohi/core/contract/console/bulk';
 import type { Timesheet } from '@hitohi/core/contract/console/reports';
 import { useWrite } from '../../data/useWrite';
 import { type Bulk, useBulk } from '../../hooks/useBulk';
+import { nameApplication } from '../applications/postingSummary';
 import { useWords } from './wording';
 
 interface Approval extends Pick<Bulk<Timesheet>, 'isBusy' | 'result'> {
@@ -10,14 +11,10 @@ interface Approval extends Pick<Bulk<Timesheet>, 'isBusy' | 'result'> {
   run: (sheets: Timesheet[]) => Promise<void>;
 }
 
-export function nameTimesheet({ worker, job }: Timesheet): string {
-  return `${worker.displayName} · ${job.title}`;
-}
-
 /** Approves reports as they were drawn. The server refuses any that has changed since. */
 export function useApproval(): Approval {
   const t = useWords();
-  const bulk = useBulk(nameTimesheet);
+  const bulk = useBulk<Timesheet>(nameApplication);
   const approve = useWrite(consoleApi.approveReports);
   const done = (sheets: Timesheet[]): string => t('approveDone', { count: sheets.length });
   const sender =

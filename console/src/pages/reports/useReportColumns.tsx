@@ -1,10 +1,10 @@
 import type { ReportGroup, Timesheet } from '@hitohi/core/contract/console/reports';
-import { formatDate } from '@hitohi/core/wording/format';
+import { PhoneLink, WorkerLink } from '../../components/Links';
 import { type Column, TwoLines } from '../../components/Table';
-import { PhoneLink, WorkerLink } from '../../components/WorkerLinks';
 import { useCommonWords } from '../../i18n/common';
 import { useFieldLabels } from '../../i18n/fields';
 import { useLanguage } from '../../i18n/language';
+import { nameJob } from '../applications/postingSummary';
 import { Flags } from './Flags';
 import { ScheduledCell, TappedCell, WorkedCell } from './TimeCells';
 import { useWords } from './wording';
@@ -15,8 +15,6 @@ export function useReportColumns(group: ReportGroup): Column<Timesheet>[] {
   const fields = useFieldLabels();
   const language = useLanguage();
 
-  const nameJob = ({ job }: Timesheet): string =>
-    job.nonsense ? job.title : `${formatDate(job.workDate, language)} · ${job.title}`;
   const reported: Column<Timesheet> = {
     heading: t('reported'),
     cell: ({ report }) => <WorkedCell times={report} />,
@@ -26,7 +24,7 @@ export function useReportColumns(group: ReportGroup): Column<Timesheet>[] {
     unreported: [
       {
         heading: fields('phone'),
-        cell: ({ worker }) => worker.phone && <PhoneLink phone={worker.phone} />,
+        cell: ({ worker }) => <PhoneLink phone={worker.phone} />,
       },
     ],
     approved: [
@@ -43,7 +41,7 @@ export function useReportColumns(group: ReportGroup): Column<Timesheet>[] {
       heading: common('worker'),
       wraps: true,
       cell: (row) => (
-        <TwoLines caption={nameJob(row)}>
+        <TwoLines caption={nameJob(row.job, language)}>
           <WorkerLink worker={row.worker} />
         </TwoLines>
       ),

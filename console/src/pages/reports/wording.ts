@@ -4,9 +4,8 @@ export const useWords = wording('reports', {
   title: { en: 'Reports', ja: '勤務報告' },
   subtitle: {
     en: 'Compare scheduled, tapped and reported times, then approve or amend',
-    ja: '予定・打刻・報告の時間を見比べて、承認または修正します',
+    ja: '予定・打刻・報告の照合と、承認・修正',
   },
-  search: { en: 'Worker, job or site', ja: 'スタッフ・案件・勤務地' },
   waiting: { en: 'To approve', ja: '承認待ち' },
   unreported: { en: 'Not reported', ja: '未提出' },
   approved: { en: 'Approved', ja: '承認済み' },
@@ -77,7 +76,7 @@ export const useWords = wording('reports', {
   approveSelected: { en: 'Approve selected', ja: '選択した報告を承認' },
   approveDone_one: { en: '{{count}} report approved.', ja: '{{count}}件を承認しました。' },
   approveDone_other: { en: '{{count}} reports approved.', ja: '{{count}}件を承認しました。' },
-  approveAll: { en: 'Approve all unflagged', ja: '確認事項なしを一括承認' },
+  approveAll: { en: 'Approve all unflagged', ja: '確認事項のない報告を一括承認' },
   approveAllTitle_one: {
     en: 'Approve {{count}} report?',
     ja: '{{count}}件の勤務報告を承認しますか？',
@@ -103,7 +102,6 @@ export const useWords = wording('reports', {
   fileTitle: { en: 'File a report for {{name}}', ja: '{{name}}さんの勤務報告を代理入力' },
   fileConfirm: { en: 'File and approve', ja: '入力して承認' },
   fileDone: { en: 'Filed. {{name}} has been told.', ja: '入力し、{{name}}さんに通知しました。' },
-  reasonHint: { en: 'The worker sees this.', ja: '理由はスタッフに通知されます。' },
   outcome: { en: '{{time}} worked · {{pay}}', ja: '実働{{time}} · {{pay}}' },
   changedMeanwhile: {
     en: 'This report changed while you were typing. It now says {{times}}.',

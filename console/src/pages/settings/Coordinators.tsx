@@ -10,6 +10,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Toolbar } from '../../components/Page';
 import { Loaded } from '../../components/States';
 import { type Column, Table } from '../../components/Table';
+import { useToast } from '../../components/Toasts';
 import { useCoordinator } from '../../data/session';
 import { useRead } from '../../data/useRead';
 import { useWrite } from '../../data/useWrite';
@@ -59,6 +60,7 @@ function CoordinatorTable({ coordinators, onRemove }: CoordinatorTableProps): Re
 export function Coordinators(): ReactElement {
   const t = useWords();
   const me = useCoordinator();
+  const toast = useToast();
   const mayChange = me.role === 'administrator';
   const query = useRead(consoleApi.listCoordinators, {});
   const remove = useWrite(consoleApi.removeCoordinator);
@@ -87,7 +89,7 @@ export function Coordinators(): ReactElement {
           title={t('removeTitle', { name: leaving.name })}
           description={t(leaving.id === me.id ? 'removeSelfBody' : 'removeBody')}
           submitLabel={t('remove')}
-          onConfirm={() => remove({ id: leaving.id })}
+          onConfirm={() => remove({ id: leaving.id }).then(() => toast(t('removed', leaving)))}
           onClose={() => setLeaving(null)}
         />
       )}

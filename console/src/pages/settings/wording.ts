@@ -26,6 +26,7 @@ export const useWords = wording('settings', {
   },
   remove: { en: 'Remove', ja: '削除' },
   removeTitle: { en: 'Remove {{name}}?', ja: '{{name}}さんを削除しますか？' },
+  removed: { en: '{{name}} is removed.', ja: '{{name}}さんを削除しました。' },
   removeBody: {
     en: 'They are signed out at once. What they did stays in the audit log.',
     ja: 'ただちにログアウトされます。これまでの操作は操作履歴に残ります。',

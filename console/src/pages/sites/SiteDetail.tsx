@@ -8,11 +8,11 @@ import { History } from '../../components/audit/History';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Fact, Facts } from '../../components/Facts';
+import { PhoneLink } from '../../components/Links';
 import { DetailHeading, useRecordAddress } from '../../components/ListDetail';
 import { Loaded } from '../../components/States';
 import { Tabs } from '../../components/Tabs';
 import { useToast } from '../../components/Toasts';
-import { PhoneLink } from '../../components/WorkerLinks';
 import { useRead } from '../../data/useRead';
 import { useWrite } from '../../data/useWrite';
 import { useCommonWords } from '../../i18n/common';
@@ -70,9 +70,7 @@ function SiteFacts({ site }: { site: Site }): ReactElement {
         <Fact label={t('position')}>{formatPosition(site)}</Fact>
         <Fact label={labelOf('meetingPoint')}>{site.meetingPoint}</Fact>
         <Fact label={labelOf('siteContact')}>{site.siteContact}</Fact>
-        <Fact label={labelOf('sitePhone')}>
-          {site.sitePhone && <PhoneLink phone={site.sitePhone} />}
-        </Fact>
+        <Fact label={labelOf('sitePhone')}>{<PhoneLink phone={site.sitePhone} />}</Fact>
       </Facts>
       <Link to={`/postings?${search}`} className="link self-start">
         {t('seePostings')}
@@ -96,7 +94,7 @@ export function SiteDetail({ id }: { id: string }): ReactElement {
           <Repinning id={id} />
           <Tabs
             tabs={[
-              { name: 'details', label: t('details'), content: <SiteFacts site={site} /> },
+              { name: 'details', label: common('details'), content: <SiteFacts site={site} /> },
               { name: 'history', label: common('history'), content: <History recordId={id} /> },
             ]}
           />

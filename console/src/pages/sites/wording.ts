@@ -4,7 +4,7 @@ export const useWords = wording('sites', {
   title: { en: 'Sites', ja: '勤務地' },
   subtitle: {
     en: 'Pin each place once, then pick it for any posting',
-    ja: '一度登録しておけば、案件の作成時に選ぶだけで使えます',
+    ja: '案件の作成時に選べる勤務地の登録・編集',
   },
   add: { en: 'New site', ja: '勤務地を追加' },
   search: { en: 'Site name or address', ja: '勤務地名・住所' },
@@ -21,7 +21,6 @@ export const useWords = wording('sites', {
     ja: '勤務地を選ぶと、地図と登録情報が表示されます。',
   },
 
-  details: { en: 'Details', ja: '登録情報' },
   seePostings: { en: 'See postings at this site', ja: 'この勤務地の案件を見る' },
   map: { en: 'Map of the site', ja: '勤務地の地図' },
   noMap: {

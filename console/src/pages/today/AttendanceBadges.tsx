@@ -4,8 +4,8 @@ import type { ToneName } from '@hitohi/core/theme';
 import { japanTime } from '@hitohi/core/time/japan';
 import { formatDuration } from '@hitohi/core/wording/format';
 import type { ReactElement } from 'react';
-import { Link } from 'react-router';
 import { Badge } from '../../components/Badge';
+import { RecordLink } from '../../components/Links';
 import { useLanguage } from '../../i18n/language';
 import { BadgeRow } from '../reports/Flags';
 import { useWords as useReportWords } from '../reports/wording';
@@ -44,13 +44,9 @@ export function AttendanceBadges({ row }: { row: BoardRow }): ReactElement {
       <Badge tone={tone}>{detailed && detail ? t(detailed, { detail }) : t(state)}</Badge>
       {row.noShow && state !== 'no_show' && <Badge tone="red">{reports('flaggedNoShow')}</Badge>}
       {changes.length > 0 && (
-        <Link
-          to={`/postings/${encodeURIComponent(row.job.id)}?tab=terms`}
-          title={changes.join('\n')}
-          className="flex rounded-badge *:hover:underline"
-        >
+        <RecordLink page="postings" id={row.job.id} tab="terms" title={changes.join('\n')}>
           <Badge tone="orange">{t('unacknowledged')}</Badge>
-        </Link>
+        </RecordLink>
       )}
       {row.wrongClock && <Badge tone="slate">{reports('wrong_clock')}</Badge>}
     </BadgeRow>

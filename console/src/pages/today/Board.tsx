@@ -2,9 +2,8 @@ import type { BoardRow } from '@hitohi/core/contract/console/today';
 import { formatDate, formatHours } from '@hitohi/core/wording/format';
 import { uniqBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
-import { Link } from 'react-router';
+import { PhoneLink, PostingLink, WorkerLink } from '../../components/Links';
 import { type Column, Table, TwoLines } from '../../components/Table';
-import { PhoneLink, WorkerLink } from '../../components/WorkerLinks';
 import { useCommonWords } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { AttendanceBadges } from './AttendanceBadges';
@@ -37,12 +36,7 @@ export function Board({ date, rows }: { date: string; rows: BoardRow[] }): React
       wraps: true,
       cell: ({ job }) => (
         <TwoLines caption={job.siteName}>
-          <Link
-            to={`/postings/${encodeURIComponent(job.id)}`}
-            className="rounded-badge hover:underline"
-          >
-            {job.title}
-          </Link>
+          <PostingLink job={job} />
         </TwoLines>
       ),
     },
@@ -53,7 +47,7 @@ export function Board({ date, rows }: { date: string; rows: BoardRow[] }): React
     { heading: t('state'), cell: (row) => <AttendanceBadges row={row} /> },
     {
       heading: t('phone'),
-      cell: ({ worker }) => worker.phone && <PhoneLink phone={worker.phone} />,
+      cell: ({ worker }) => <PhoneLink phone={worker.phone} />,
     },
     { align: 'end', cell: (row) => <RowActions row={row} onReplace={() => setReplacing(row)} /> },
   ];

@@ -21,7 +21,11 @@ export function DayTotals({ figures }: { figures: DayFigures | undefined }): Rea
         value={count('noReport')}
         alarming={Boolean(figures?.noReport)}
       />
-      <Figure label={t('unfilled')} value={count('unfilled')} />
+      <Figure
+        label={t('unfilled')}
+        value={count('unfilled')}
+        to={figures?.unfilled ? `/postings?group=open&date=${figures.date}` : undefined}
+      />
     </Figures>
   );
 }

@@ -7,9 +7,9 @@ import { type ReactElement, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Dialog, DialogButtons } from '../../components/Dialog';
+import { PhoneLink } from '../../components/Links';
 import { Paged } from '../../components/States';
 import { useToast } from '../../components/Toasts';
-import { PhoneLink } from '../../components/WorkerLinks';
 import { usePages } from '../../data/usePages';
 import { useWrite } from '../../data/useWrite';
 import { useCommonWords } from '../../i18n/common';
@@ -43,7 +43,7 @@ function Standby({ candidate, isChosen, onChoose }: StandbyProps): ReactElement 
           {problem && <span className="text-caption text-danger">{problem}</span>}
         </span>
       </label>
-      <span className="relative">{worker.phone && <PhoneLink phone={worker.phone} />}</span>
+      <span className="relative">{<PhoneLink phone={worker.phone} />}</span>
     </div>
   );
 }

@@ -14,9 +14,9 @@ import { usePages } from '../../data/usePages';
 import { useRead } from '../../data/useRead';
 import { useDateFilter } from '../../hooks/useDateFilter';
 import { useChoiceFilter, useFilter } from '../../hooks/useFilter';
+import { useCommonWords } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { OpenTimesheet } from '../reports/OpenTimesheet';
-import { useWords as useReportWords } from '../reports/wording';
 import { Board } from './Board';
 import { DayTotals } from './DayTotals';
 import { useWords } from './wording';
@@ -26,7 +26,7 @@ const REFRESH_EVERY_MS = 15_000;
 
 export function TodayPage(): ReactElement {
   const t = useWords();
-  const reports = useReportWords();
+  const common = useCommonWords();
   const language = useLanguage();
   const [date, setDate] = useDateFilter();
   const [q, setQ] = useFilter('q');
@@ -46,8 +46,8 @@ export function TodayPage(): ReactElement {
   const groups = BOARD_GROUPS.map((value) => ({ value, label: t(value) }));
   const filters = (
     <>
-      <SearchBox label={reports('search')} value={q} onChange={setQ} />
-      <Select aria-label={t('show')} options={groups} value={group} onChange={setGroup} />
+      <SearchBox label={common('searchHires')} value={q} onChange={setQ} />
+      <Select aria-label={common('show')} options={groups} value={group} onChange={setGroup} />
       <DateFilter value={date} today={today} onChange={setDate} />
     </>
   );

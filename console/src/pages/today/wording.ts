@@ -7,7 +7,6 @@ export const useWords = wording('today', {
     en: 'updates live · those needing attention first',
     ja: '自動更新 · 対応が必要なスタッフから表示',
   },
-  show: { en: 'Show', ja: '表示するスタッフ' },
   nobody: {
     en: 'Nobody is hired for this day. Choose another date, or hire from Applications.',
     ja: 'この日に勤務するスタッフはいません。別の日付を選ぶか、応募者を採用してください。',
@@ -52,7 +51,7 @@ export const useWords = wording('today', {
   replaceTitle: { en: 'Replace {{name}}', ja: '{{name}}さんの代わりを手配' },
   replaceBody: {
     en: 'This cancels the hire of {{name}} and hires the applicant that you choose. Both are told. Call first, to be sure that they can come.',
-    ja: '{{name}}さんの採用を取り消し、選んだ応募者を採用します。2人に通知が届きます。勤務できるかどうか、先に電話で確認してください。',
+    ja: '{{name}}さんの採用を取り消し、選んだ応募者を採用します。双方に通知が届きます。勤務できるかどうか、先に電話で確認してください。',
   },
   standby: { en: 'On standby', ja: 'キャンセル待ち' },
   noStandby: {

@@ -3,6 +3,7 @@ import type { RegisteredWorker } from '@hitohi/core/contract/console/workers';
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button';
 import { ReasonDialog } from '../../components/ConfirmDialog';
+import { useToast } from '../../components/Toasts';
 import { useWrite } from '../../data/useWrite';
 import { useAction } from '../../hooks/useAction';
 import { useCommonWords } from '../../i18n/common';
@@ -12,6 +13,7 @@ import { EditDialog } from './WorkerDialogs';
 export function WorkerActions({ worker }: { worker: RegisteredWorker }): ReactElement {
   const t = useWords();
   const common = useCommonWords();
+  const toast = useToast();
   const { id, displayName: name } = worker;
   const [dialog, open] = useState<'edit' | 'suspend' | null>(null);
   const suspend = useWrite(consoleApi.suspendWorker);
@@ -35,9 +37,11 @@ export function WorkerActions({ worker }: { worker: RegisteredWorker }): ReactEl
           destructive
           title={t('suspendTitle', { name })}
           description={t('suspendBody')}
-          hint={t('suspendHint')}
+          hint={common('seenByCoordinators')}
           submitLabel={t('suspend')}
-          onConfirm={(reason) => suspend({ id, reason })}
+          onConfirm={(reason) =>
+            suspend({ id, reason }).then(() => toast(t('suspendDone', { name })))
+          }
           onClose={() => open(null)}
         />
       )}

@@ -52,7 +52,7 @@ function OpenFile({ file }: { file: WorkerFile }): ReactElement {
       {file.signInPaused && <PauseBanner worker={worker} />}
       <Tabs
         tabs={[
-          { name: 'details', label: t('details'), content: <WorkerFacts file={file} /> },
+          { name: 'details', label: common('details'), content: <WorkerFacts file={file} /> },
           { name: 'jobs', label: t('jobs'), content: <WorkerJobs id={worker.id} /> },
           { name: 'pay', label: t('pay'), content: <WorkerPay workerId={worker.id} /> },
           { name: 'history', label: common('history'), content: <History recordId={worker.id} /> },

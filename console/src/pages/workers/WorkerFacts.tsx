@@ -7,8 +7,8 @@ import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Fact, Facts } from '../../components/Facts';
 import { Figure, Figures } from '../../components/Figures';
+import { PhoneLink } from '../../components/Links';
 import { useToast } from '../../components/Toasts';
-import { PhoneLink } from '../../components/WorkerLinks';
 import { useWrite } from '../../data/useWrite';
 import { useFieldLabels } from '../../i18n/fields';
 import { useLanguage } from '../../i18n/language';
@@ -56,7 +56,7 @@ export function WorkerFacts({ file }: { file: WorkerFile }): ReactElement {
         <Figure label={t('noShows')} value={record.noShows} alarming={record.noShows > 0} />
       </Figures>
       <Facts>
-        <Fact label={labelOf('phone')}>{phone && <PhoneLink phone={phone} />}</Fact>
+        <Fact label={labelOf('phone')}>{<PhoneLink phone={phone} />}</Fact>
         <Fact label={labelOf('email')}>{email}</Fact>
         <Fact label={labelOf('language')}>{LANGUAGE_LABELS[worker.language][language]}</Fact>
         <Fact label={labelOf('weeklyPayEligible')}>

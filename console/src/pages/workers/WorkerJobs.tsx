@@ -6,13 +6,14 @@ import { formatDate, formatDuration, formatHours, formatYen } from '@hitohi/core
 import { STANDING_LABELS } from '@hitohi/core/wording/labels';
 import { CalendarDays } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
-import { Link } from 'react-router';
 import { Badge, StatusBadge } from '../../components/Badge';
+import { PostingLink, RecordLink } from '../../components/Links';
 import { Paged } from '../../components/States';
 import { type Column, Table, TwoLines } from '../../components/Table';
 import { usePages } from '../../data/usePages';
 import { useCommonWords } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
+import { PENDING_LABEL } from '../../i18n/standings';
 import { useWords } from './wording';
 
 type WorkerJob = Output<ConsoleApi['listWorkerJobs']>['items'][number];
@@ -22,6 +23,23 @@ function Earnings({ row }: { row: WorkerJob }): ReactNode {
   if (!row.report || !earnsPay(row)) return null;
   const { pay, minutes } = reportedPay(row.job, row.report);
   return <TwoLines caption={formatDuration(minutes, language)}>{formatYen(pay)}</TwoLines>;
+}
+
+/** A hire's badge opens its taps and report. */
+function Standing({ row, now }: { row: WorkerJob; now: Date }): ReactElement {
+  const t = useWords();
+  const standing = standingOf(row, now);
+  const badge = row.noShow ? (
+    <Badge tone="red">{t('noShow')}</Badge>
+  ) : (
+    <StatusBadge label={standing === 'applied' ? PENDING_LABEL : STANDING_LABELS[standing]} />
+  );
+  if (row.status !== 'hired' && !row.noShow && !row.report) return badge;
+  return (
+    <RecordLink page="reports" id={row.id}>
+      {badge}
+    </RecordLink>
+  );
 }
 
 export function WorkerJobs({ id }: { id: string }): ReactElement {
@@ -45,26 +63,11 @@ export function WorkerJobs({ id }: { id: string }): ReactElement {
       wraps: true,
       cell: ({ job }) => (
         <TwoLines caption={job.siteName}>
-          <Link to={`/postings/${encodeURIComponent(job.id)}`} className="link">
-            {job.title}
-          </Link>
+          <PostingLink job={job} />
         </TwoLines>
       ),
     },
-    {
-      heading: common('status'),
-      cell: (row) =>
-        row.noShow ? (
-          <Link
-            to={`/reports/${encodeURIComponent(row.id)}`}
-            className="rounded-badge *:hover:underline"
-          >
-            <Badge tone="red">{t('noShow')}</Badge>
-          </Link>
-        ) : (
-          <StatusBadge label={STANDING_LABELS[standingOf(row, readAt)]} />
-        ),
-    },
+    { heading: common('status'), cell: (row) => <Standing row={row} now={readAt} /> },
     { heading: t('estimatedPay'), align: 'end', cell: (row) => <Earnings row={row} /> },
   ];
 

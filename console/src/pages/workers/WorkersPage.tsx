@@ -12,6 +12,7 @@ import { SheetButtons } from '../../components/sheets/SheetButtons';
 import { Paged } from '../../components/States';
 import { usePages } from '../../data/usePages';
 import { useChoiceFilter, useFilter } from '../../hooks/useFilter';
+import { useCommonWords } from '../../i18n/common';
 import { useWords } from './wording';
 import { WorkerBadges } from './WorkerBadges';
 import { WorkerDetail } from './WorkerDetail';
@@ -19,6 +20,7 @@ import { RegisterDialog } from './WorkerDialogs';
 
 export function WorkersPage(): ReactElement {
   const t = useWords();
+  const common = useCommonWords();
   const [q, setQ] = useFilter('q');
   const [group, setGroup] = useChoiceFilter('group', WORKER_GROUPS);
   const [isRegistering, setRegistering] = useState(false);
@@ -28,7 +30,7 @@ export function WorkersPage(): ReactElement {
   const filters = (
     <>
       <SearchBox label={t('search')} value={q} onChange={setQ} />
-      <Select aria-label={t('show')} options={groups} value={group} onChange={setGroup} />
+      <Select aria-label={common('show')} options={groups} value={group} onChange={setGroup} />
     </>
   );
   const list = (

@@ -8,7 +8,6 @@ export const useWords = wording('workers', {
   },
   register: { en: 'Register worker', ja: 'スタッフを登録' },
   search: { en: 'Name, number or contact', ja: '氏名・番号・連絡先' },
-  show: { en: 'Show', ja: '絞り込み' },
   all: { en: 'All', ja: 'すべて' },
   weekly_pay: { en: 'Weekly pay', ja: '週払い対象' },
   suspended: { en: 'Suspended', ja: '応募停止中' },
@@ -27,7 +26,6 @@ export const useWords = wording('workers', {
   },
 
   registeredOn: { en: 'Registered {{date}}', ja: '{{date}} 登録' },
-  details: { en: 'Details', ja: '登録情報' },
   pay: { en: 'Weekly pay', ja: '週払い' },
   jobs: { en: 'Jobs', ja: '応募・勤務' },
   shiftsDone: { en: 'Shifts done', ja: '勤務回数' },
@@ -80,7 +78,7 @@ export const useWords = wording('workers', {
     en: 'They cannot apply for new jobs. They keep the jobs they have, and can still report and see their pay.',
     ja: '新しい案件に応募できなくなります。採用済みの案件はそのままで、勤務報告と給与の確認は引き続き行えます。',
   },
-  suspendHint: { en: 'Only coordinators see this.', ja: '理由は担当者にのみ表示されます。' },
+  suspendDone: { en: '{{name}} is suspended.', ja: '{{name}}さんの応募を停止しました。' },
   reinstate: { en: 'Reinstate', ja: '停止を解除' },
   reinstated: { en: '{{name}} can apply again.', ja: '{{name}}さんの応募停止を解除しました。' },
 
@@ -101,7 +99,7 @@ export const useWords = wording('workers', {
   },
   hoursCapHint: {
     en: 'In any seven days; 28 for a foreign student.',
-    ja: '連続する7日間の時間数。留学生は28です。',
+    ja: '連続する7日間の上限。留学生は28時間です。',
   },
   languageHint: { en: 'For the notices that they receive.', ja: 'お知らせはこの言語で届きます。' },
   mayRequestPay: { en: 'Can request weekly pay', ja: '週払いの対象にする' },

@@ -68,8 +68,8 @@ export function PostingFormFields({ form }: InForm): ReactElement {
         </FieldRow>
         <TextAreaField {...field('description')} optional />
         <FieldRow>
-          <TextField {...field('dressCode')} optional />
-          <TextField {...field('bring')} optional />
+          <TextAreaField {...field('dressCode')} rows={2} optional />
+          <TextAreaField {...field('bring')} rows={2} optional />
         </FieldRow>
         <TextField {...field('code')} optional />
       </div>

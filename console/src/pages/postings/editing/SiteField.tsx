@@ -10,17 +10,22 @@ import { whereIs } from '../../sites/whereIs';
 import type { TypedPosting } from './typedPosting';
 import { useWords } from './wording';
 
-/** Choosing a site copies its fields into the form. */
+/** Choosing a site copies its fields into the form, except over what has been typed there. */
 export function SiteField({ form }: { form: CheckedForm<TypedPosting> }): ReactElement {
   const t = useWords();
   const label = useFieldLabels()('siteName');
   const group = useRef<HTMLDivElement>(null);
   const [isChanging, setChanging] = useState(false);
   const typed = useStore(form.store, ({ values }) => values);
+  const [copied, setCopied] = useState<TypedPosting | Site>(typed);
   const isMissing = useField({ form, name: 'siteName' }).state.meta.errors.length > 0;
 
   function choose(site: Site): void {
-    for (const name of SITE_FIELDS) form.setFieldValue(name, String(site[name]));
+    const untouched = SITE_FIELDS.filter((name) =>
+      ['', String(copied[name])].includes(typed[name]),
+    );
+    for (const name of untouched) form.setFieldValue(name, String(site[name]));
+    setCopied(site);
     setChanging(false);
     // The chosen row is about to go, and the keyboard's place would go with it.
     requestAnimationFrame(() => group.current?.focus());

@@ -26,9 +26,7 @@ function EndedApplications({ id }: { id: string }): ReactNode {
   if (!pages.data?.length) return null;
   return (
     <details>
-      <summary className="w-fit rounded-badge py-1 text-caption text-muted hover:text-text">
-        {t('ended')}
-      </summary>
+      <summary>{t('ended')}</summary>
       <Paged pages={pages} empty="">
         {(rows) => <Table label={t('ended')} columns={columns} rows={rows} />}
       </Paged>

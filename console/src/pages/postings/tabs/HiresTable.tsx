@@ -1,7 +1,7 @@
 import type { Hire } from '@hitohi/core/contract/console/postings';
 import type { ReactElement } from 'react';
+import { PhoneLink, WorkerLink } from '../../../components/Links';
 import { type Column, Table } from '../../../components/Table';
-import { PhoneLink, WorkerLink } from '../../../components/WorkerLinks';
 import { useCommonWords } from '../../../i18n/common';
 import { useFieldLabels } from '../../../i18n/fields';
 
@@ -24,7 +24,7 @@ export function HiresTable({ label, hires, about }: HiresTableProps): ReactEleme
     about,
     {
       heading: labelOf('phone'),
-      cell: ({ worker: { phone } }) => phone && <PhoneLink phone={phone} />,
+      cell: ({ worker: { phone } }) => <PhoneLink phone={phone} />,
     },
   ];
   return <Table label={label} columns={columns} rows={hires} />;

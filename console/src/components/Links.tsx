@@ -1,0 +1,58 @@
+import type { WorkerName } from '@hitohi/core/contract/console/workers';
+import { formatMobile } from '@hitohi/core/text/contact';
+import type { ReactElement, ReactNode } from 'react';
+import { Link } from 'react-router';
+
+export type RecordPage = 'postings' | 'reports' | 'sites' | 'workers';
+
+interface RecordLinkProps {
+  page: RecordPage;
+  id: string;
+  tab?: string;
+  title?: string;
+  /** Its name, or a badge. */
+  children: ReactNode;
+}
+
+/** Opens a record. It keeps the text's colour, which leaves blue for what a row can do. */
+export function RecordLink({ page, id, tab, ...link }: RecordLinkProps): ReactElement {
+  return (
+    <Link
+      to={{ pathname: `/${page}/${encodeURIComponent(id)}`, search: tab && `?tab=${tab}` }}
+      className="rounded-badge text-text outline-offset-0 hover:underline hover:*:underline"
+      {...link}
+    />
+  );
+}
+
+export function PostingLink({ job }: { job: { id: string; title: string } }): ReactElement {
+  return (
+    <RecordLink page="postings" id={job.id}>
+      {job.title}
+    </RecordLink>
+  );
+}
+
+export function WorkerLink({ worker }: { worker: WorkerName }): ReactElement {
+  return (
+    <RecordLink page="workers" id={worker.id}>
+      {/* One long name must not widen its column for every row. */}
+      <span className="inline-block max-w-52">
+        {worker.displayName}{' '}
+        <span className="text-caption whitespace-nowrap text-muted">
+          {worker.registrationNumber}
+        </span>
+      </span>
+    </RecordLink>
+  );
+}
+
+export function PhoneLink({ phone }: { phone: string | null }): ReactNode {
+  return (
+    phone && (
+      <a href={`tel:${phone}`} className="link whitespace-nowrap">
+        {formatMobile(phone)}
+      </a>
+    )
+  );
+}
