@@ -23,6 +23,7 @@ export function readWith<Value>(
       addIssue({ message: say(problem) });
       return NEVER;
     }),
+    v.description(problem.en),
   );
 }
 
@@ -42,6 +43,7 @@ export function text(max: number): Field<string> {
       (value) => countCharacters(value) <= max,
       say({ en: `Use at most ${most} characters.`, ja: `${most}文字以内で入力してください。` }),
     ),
+    v.metadata({ maxLength: max }),
   );
 }
 
@@ -95,6 +97,7 @@ export function between<Typed>(
         ja: `${least}〜${most}の範囲で入力してください。`,
       }),
     ),
+    v.metadata({ minimum: min, maximum: max }),
   );
 }
 

@@ -1,4 +1,3 @@
-import type { say } from '@hitohi/core/contract/check';
 import { Candidate, PostingSummary } from '@hitohi/core/contract/console/applications';
 import { AuditEntry, FieldChange } from '@hitohi/core/contract/console/audit';
 import { BulkResult } from '@hitohi/core/contract/console/bulk';
@@ -24,11 +23,6 @@ import {
 } from '@valibot/to-json-schema';
 import { omit } from 'es-toolkit';
 import type * as v from 'valibot';
-
-interface Worded {
-  type: string;
-  message?: ReturnType<typeof say>;
-}
 
 /** Written out once, and referred to wherever they appear. */
 const NAMED = {
@@ -67,24 +61,13 @@ function orNull(schema: JsonSchema): JsonSchema {
   return { ...inner, ...outer, type: [...new Set([inner.type, 'null' as const].flat())] };
 }
 
-/** A limit or a format is checked by a function, so only its message can say what it is. */
-function explained(schema: JsonSchema, { message }: Worded): JsonSchema {
-  return message ? { ...schema, description: message({ lang: 'en' }) } : schema;
-}
-
 const CONVERSION: ConversionConfig = {
   target: 'draft-2020-12',
   // A field takes many spellings and gives one clean form, which is the one to describe.
   typeMode: 'output',
-  ignoreActions: ['transform', 'raw_transform', 'normalize'],
-  overrideAction({ valibotAction: action, jsonSchema }) {
-    if (action.type === 'check') return explained(jsonSchema, action);
-    return action.type === 'safe_integer' ? omit(jsonSchema, ['minimum', 'maximum']) : null;
-  },
+  ignoreActions: ['transform', 'raw_transform', 'normalize', 'check'],
   overrideRef: ({ referenceId }) => `#/components/schemas/${referenceId}`,
-  overrideSchema({ valibotSchema, jsonSchema }) {
-    const { type } = valibotSchema;
-    if (type === 'string') return explained(jsonSchema, valibotSchema);
+  overrideSchema({ valibotSchema: { type }, jsonSchema }) {
     if (type === 'nullable' || type === 'nullish') return orNull(jsonSchema);
     const isBlankList = jsonSchema.type === 'array' && jsonSchema.default === '';
     return isBlankList ? { ...jsonSchema, default: [] } : null;
