@@ -29,9 +29,6 @@ async function capture({ page }: Screen): Promise<Buffer> {
 
 async function capturePhones(agency: Agency): Promise<Buffer[]> {
   const phone = await agency.openPhone({ ...PHONE, worker: IN_ENGLISH });
-  await phone.button(/^Dates/).click();
-  await Promise.all([phone.page.waitForResponse(/to=2027-01-10/), phone.button('Weekend').click()]);
-  await phone.button('Weekend').waitFor({ state: 'detached' });
   await resultRows(phone).first().waitFor();
   const search = await capture(phone);
 
