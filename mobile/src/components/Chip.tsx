@@ -6,6 +6,7 @@ import { Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useCramped } from './useCramped';
+import { useNarrow } from './useNarrow';
 
 interface Props {
   label: string;
@@ -14,7 +15,7 @@ interface Props {
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
   icon?: IconName;
-  /** Shows its icon alone under large text, where its label would cover or crush its neighbours. */
+  /** Shows its icon alone where room is short, so that it neither covers nor crushes its neighbours. */
   folds?: boolean;
   trailingIcon?: IconName;
   /** For a screen reader, where the label alone says too little. */
@@ -32,7 +33,8 @@ export function Chip({
   spoken = label,
 }: Props): ReactElement {
   const styles = useStyles();
-  const folded = useCramped() && folds;
+  const narrow = useNarrow();
+  const folded = (useCramped() || narrow) && folds;
   const ink = selected ? 'accent' : 'text';
   return (
     <Tappable
@@ -42,7 +44,11 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <Row gap="xs" justify="center" style={[styles.pill, selected && styles.selected]}>
+      <Row
+        gap="xs"
+        justify="center"
+        style={[styles.pill, narrow && styles.tight, selected && styles.selected]}
+      >
         {icon && <Icon name={icon} size={folded ? 'lg' : 'sm'} ink={ink} />}
         {!folded && (
           <Text size="caption" bold={selected} ink={ink}>
@@ -65,5 +71,6 @@ const useStyles = themed((colours) => ({
     borderColor: colours.border,
     backgroundColor: colours.page,
   },
+  tight: { paddingHorizontal: SPACE.sm },
   selected: { borderColor: colours.accent, backgroundColor: colours.accentTint },
 }));

@@ -5,7 +5,7 @@ import { formatDate, formatHours, formatYen } from '@hitohi/core/wording/format'
 import { CATEGORY_LABELS } from '@hitohi/core/wording/labels';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLanguage } from '../i18n/language';
 import { Badge } from './Badge';
 import { Card } from './Card';
@@ -14,6 +14,7 @@ import { IconTile } from './IconTile';
 import { Row, Stack } from './Layout';
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
+import { useNarrow } from './useNarrow';
 
 const CATEGORY_ICONS: Record<JobCategory, IconName> = {
   event_staff: 'megaphone',
@@ -23,9 +24,6 @@ const CATEGORY_ICONS: Record<JobCategory, IconName> = {
   office_work: 'desktop',
   other: 'briefcase',
 };
-
-/** On a narrower phone the tile would put most titles on two lines. */
-const WIDTH_FOR_TILE = 360;
 
 type Shown = 'title' | 'category' | 'startTime' | 'endTime' | 'hourlyWage';
 
@@ -47,7 +45,7 @@ export const JobCard = memo(function JobCard(job: Props): ReactElement {
   const language = useLanguage();
   const when = [job.date && formatDate(job.date, language), formatHours(job, language)];
   const what = [CATEGORY_LABELS[job.category][language], job.place];
-  const hasRoomForTile = useWindowDimensions().width >= WIDTH_FOR_TILE;
+  const hasRoomForTile = !useNarrow();
   const wage = (
     <Text bold ink="accent">
       {formatYen(job.hourlyWage)}
@@ -82,6 +80,6 @@ export const JobCard = memo(function JobCard(job: Props): ReactElement {
 
 const styles = StyleSheet.create({
   line: { rowGap: 0 },
-  // As tall as a badge, which goes on a line of its own sooner than break these words.
-  caption: { flexGrow: 1, paddingVertical: 2 },
+  // As tall as a badge, which goes on a line of its own if it would leave the words less than this.
+  caption: { flexGrow: 1, flexBasis: '48%', paddingVertical: 2 },
 });

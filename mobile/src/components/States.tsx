@@ -52,7 +52,7 @@ interface FailureProps {
 }
 
 /** In place of content that could not be loaded. */
-export function ErrorState({ error, onRetry }: FailureProps): ReactElement {
+function ErrorState({ error, onRetry }: FailureProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState icon="alert-circle-outline" tone="slate" message={explain(error)}>

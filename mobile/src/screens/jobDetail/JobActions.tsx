@@ -18,7 +18,7 @@ import { useLinks } from '../../hooks/useLinks';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { useLanguage } from '../../i18n/language';
-import type { Navigation } from '../../navigation/params';
+import { BACK_IF_OPEN, type Navigation } from '../../navigation/params';
 import { Decision } from '../myJob/Decision';
 import type { JobNowProps } from '../myJob/props';
 import { Hindrance } from './Hindrance';
@@ -82,7 +82,7 @@ function Hired({ application, now }: JobNowProps): ReactElement {
         <Button
           grow
           label={t('openMyJob')}
-          onPress={() => navigation.navigate('MyJob', { jobId: application.jobId }, { pop: true })}
+          onPress={() => navigation.navigate('MyJob', { jobId: application.jobId }, BACK_IF_OPEN)}
         />
       </Columns>
     </>

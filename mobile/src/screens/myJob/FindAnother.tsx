@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import type { Navigation } from '../../navigation/params';
+import { BACK_IF_OPEN, type Navigation } from '../../navigation/params';
 
 /** The way on from a job that has come to nothing. */
 export function FindAnother(): ReactElement {
@@ -12,7 +12,7 @@ export function FindAnother(): ReactElement {
     <Button
       icon="search"
       label={t('findAnother')}
-      onPress={() => navigation.navigate('Tabs', { screen: 'Search' }, { pop: true })}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Search' }, BACK_IF_OPEN)}
     />
   );
 }

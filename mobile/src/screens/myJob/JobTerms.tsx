@@ -12,10 +12,10 @@ import { Text } from '../../components/Text';
 import { useLanguage } from '../../i18n/language';
 import type { JobProps } from './props';
 
-const TIME_AND_PAY = ['shift', 'break', 'wage', 'allowance'] as const;
+const TIME_AND_PAY = ['shift', 'break', 'wage'] as const;
 const PLACE = ['site', 'address', 'meetingTime', 'meetingPoint'] as const;
 const WORK = ['dressCode', 'bring', 'description'] as const;
-const ALL = [...TIME_AND_PAY, ...PLACE, ...WORK];
+const ALL = [...TIME_AND_PAY, 'allowance', ...PLACE, ...WORK] as const;
 
 /** The terms as they are now. Those at the moment of hire open from here, also offline. */
 export function JobTerms({ application }: JobProps): ReactElement {
@@ -32,7 +32,7 @@ export function JobTerms({ application }: JobProps): ReactElement {
     <Card title={t('terms')}>
       <TermRows terms={job} topics={TIME_AND_PAY} />
       <FactRow icon="wallet-outline" label={t('jobDetail:estimatedTotal')} value={total} />
-      <TermRows terms={job} topics={rest} />
+      <TermRows terms={job} topics={['allowance', ...rest]} />
       <FactRow icon="chatbubble-outline" label={t('yourMessage')} value={message} />
       {agreedTerms && (
         <>

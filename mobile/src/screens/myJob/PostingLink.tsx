@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import type { Navigation } from '../../navigation/params';
+import { BACK_IF_OPEN, type Navigation } from '../../navigation/params';
 
 export function PostingLink({ jobId }: { jobId: string }): ReactElement {
   const { t } = useTranslation('myJob');
@@ -11,7 +11,7 @@ export function PostingLink({ jobId }: { jobId: string }): ReactElement {
     <Button
       kind="secondary"
       label={t('seePosting')}
-      onPress={() => navigation.navigate('JobDetail', { jobId }, { pop: true })}
+      onPress={() => navigation.navigate('JobDetail', { jobId }, BACK_IF_OPEN)}
     />
   );
 }

@@ -18,13 +18,7 @@ export function MapButtons({ pannedTo, onFindPlace }: Props): ReactElement {
   const choose = useChoose();
   return (
     <Row wrap justify="between" style={styles.buttons}>
-      <Chip
-        folds
-        icon="train-outline"
-        label={t('place')}
-        spoken={t('findPlace')}
-        onPress={onFindPlace}
-      />
+      <Chip folds icon="search" label={t('place')} spoken={t('findPlace')} onPress={onFindPlace} />
       {pannedTo && (
         <Chip
           selected
