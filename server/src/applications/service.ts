@@ -10,10 +10,10 @@ import {
 import { objectToDates } from '@hitohi/core/rules/search';
 import { objectToStaleTerms, termsOf } from '@hitohi/core/rules/terms';
 import { ifSound } from '../jobs/soundness';
-import { found, ownedBy, refuseConflict, refuseInput } from '../refusal';
+import { found, refuseConflict, refuseInput } from '../refusal';
 import { changeApplication } from '../settlement/service';
 import type { Unit } from '../store/store';
-import { lockApplication } from './locking';
+import { lockOwnApplication } from './locking';
 import { newApplicationRow } from './record';
 import type { ApplicationFilter } from './repository';
 import { jobAsOwed, toApplication } from './view';
@@ -69,7 +69,7 @@ export async function withdrawApplication(
   workerId: string,
   { id }: Input<WorkerApi['withdrawApplication']>,
 ): OneApplication {
-  const record = ownedBy(workerId, await lockApplication(unit, id));
+  const record = await lockOwnApplication(unit, workerId, id);
   if (record.status !== 'withdrawn') refuseConflict(objectToWithdrawing(record));
   const withdrawn = await changeApplication(unit, record, { status: 'withdrawn' });
   return { application: toApplication(withdrawn, unit.now) };
@@ -80,7 +80,7 @@ export async function acknowledgeChanges(
   workerId: string,
   { id, seenTerms }: Input<WorkerApi['acknowledgeChanges']>,
 ): OneApplication {
-  const record = ownedBy(workerId, await lockApplication(unit, id));
+  const record = await lockOwnApplication(unit, workerId, id);
   if (record.status !== 'hired') return { application: toApplication(record, unit.now) };
 
   const acknowledgedTerms = termsOf(jobAsOwed(record));

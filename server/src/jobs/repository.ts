@@ -13,7 +13,7 @@ export interface JobRepository {
   update: (id: string, changes: Partial<JobRow>) => Promise<void>;
 }
 
-const JOB_BUSY = objection(
+export const JOB_BUSY = objection(
   'job_busy',
   'The agency is updating this job. Try again in a moment.',
   'このお仕事の情報を更新中です。少し待ってからもう一度お試しください。',

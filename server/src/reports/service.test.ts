@@ -106,6 +106,16 @@ describe('a report', () => {
     });
   });
 
+  it('is put off, not refused, while another tool has left nonsense in the posting', async () => {
+    const hire = await newHire();
+    const setLatitude = (lat) =>
+      db.$client.query('UPDATE job_postings SET lat = ? WHERE id = ?', [lat, hire.jobId]);
+    await setLatitude(139);
+    await expect(report(hire, '17:05')).rejects.toMatchObject({ status: 503 });
+    await setLatitude(35);
+    expect((await report(hire, '17:05')).application.reportState).toBe('completed');
+  });
+
   it('can be corrected until it is approved, with every version kept', async () => {
     const hire = await newHire();
     await report(hire, '17:05');

@@ -9,10 +9,10 @@ import {
   type WorkDay,
 } from '@hitohi/core/rules/steps';
 import { sortBy } from 'es-toolkit';
-import { lockApplication } from '../applications/locking';
+import { lockOwnApplication } from '../applications/locking';
 import type { ApplicationRecord } from '../applications/record';
 import { toApplication } from '../applications/view';
-import { ownedBy, refuseConflict, refuseInput } from '../refusal';
+import { refuseConflict, refuseInput } from '../refusal';
 import { changeApplication } from '../settlement/service';
 import type { Unit } from '../store/store';
 import { fileReport, tapColumns, wasHired } from './filing';
@@ -40,7 +40,7 @@ export async function recordStep(
   workerId: string,
   { id, ...tap }: Input<WorkerApi['recordStep']>,
 ): Promise<Output<WorkerApi['recordStep']>> {
-  const record = ownedBy(workerId, await lockApplication(unit, id));
+  const record = await lockOwnApplication(unit, workerId, id);
   const day = dayAtTap(record, tap.at);
   const isRepeat = day.steps.some(
     ({ step, at }) => step === tap.step && (at === tap.at || step === 'arrived'),
@@ -72,7 +72,7 @@ export async function submitReport(
   workerId: string,
   { id, at, confirmed, ...reported }: Input<WorkerApi['submitReport']>,
 ): Promise<Output<WorkerApi['submitReport']>> {
-  const record = ownedBy(workerId, await lockApplication(unit, id));
+  const record = await lockOwnApplication(unit, workerId, id);
 
   let { report } = record;
   if (!report || !sameTimes(report, reported) || report.comment !== reported.comment) {
