@@ -95,3 +95,21 @@ export function listPinnedElsewhere(
     .from(jobPostings, { forceIndex: 'job_postings_start' })
     .where(and(gte(workDate, from), inArray(siteName, names), ne(status, 'cancelled'), differs));
 }
+
+/** Those of these dates on which another standing posting has this one's title, site and start. */
+export async function listDatesWithTwin(
+  db: Database,
+  job: JobRow,
+  dates: string[],
+): Promise<string[]> {
+  const isTwin = and(
+    eq(startTime, job.startTime),
+    eq(title, job.title),
+    eq(siteName, job.siteName),
+  );
+  const twins = await db
+    .select({ workDate })
+    .from(jobPostings, { forceIndex: 'job_postings_start' })
+    .where(and(inArray(workDate, dates), isTwin, ne(status, 'cancelled'), ne(id, job.id)));
+  return twins.map((twin) => twin.workDate);
+}

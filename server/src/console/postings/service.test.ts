@@ -181,7 +181,7 @@ it('lets open and full follow the slots, while closed stays closed', async () =>
   await expect(edit(job, { slotsTotal: 1 })).rejects.toMatchObject({ code: 'fewer_than_filled' });
 });
 
-it('copies to all of the dates or to none', async () => {
+it('copies to all of the dates or to none, and to no date twice', async () => {
   const { id } = await addJob({
     title: 'Tasting stand',
     code: 'T-1',
@@ -192,6 +192,9 @@ it('copies to all of the dates or to none', async () => {
     call(consoleApi.copyPosting, { id, dates: ['2027-01-20', '2027-01-02'] }),
   ).rejects.toThrow('Sat 2 Jan');
   await call(consoleApi.copyPosting, { id, dates: ['2027-01-12', '2027-01-11', '2027-01-12'] });
+  await expect(
+    call(consoleApi.copyPosting, { id, dates: ['2027-01-12', '2027-01-13'] }),
+  ).rejects.toMatchObject({ fields: { dates: expect.stringContaining('posted for Tue 12 Jan.') } });
   expect(
     (await call(consoleApi.listPostings, { q: 'tasting', group: 'open' })).items,
   ).toMatchObject([

@@ -1,17 +1,18 @@
 import type { ConsoleApi } from '@hitohi/core/contract/console';
 import type { Input, Output } from '@hitohi/core/contract/route';
 import { copyTo } from '@hitohi/core/rules/drafting';
-import { objection } from '@hitohi/core/rules/objection';
+import { objection, type Objection } from '@hitohi/core/rules/objection';
 import { formatDate } from '@hitohi/core/wording/format';
 import { inEachLanguage } from '@hitohi/core/wording/phrase';
 import { wordChanges } from '@hitohi/core/wording/terms';
-import { uniqBy } from 'es-toolkit';
+import { intersection, uniqBy } from 'es-toolkit';
 import { lockSoundJob } from '../../jobs/locking';
 import { ifSound } from '../../jobs/soundness';
 import { found, refuseConflict } from '../../refusal';
 import { refuseAll } from '../planning';
 import type { ConsoleUnit } from '../unit';
 import { type PlannedPosting, planPostings } from './plan';
+import { listDatesWithTwin } from './repository';
 import { versionOf } from './view';
 import { writePostings } from './write';
 
@@ -22,6 +23,20 @@ const STALE_EDIT = objection(
   'Someone else changed this posting while you were editing it. Check their changes, then save again.',
   '編集中にこの案件がほかで変更されました。変更内容を確認してから、もう一度保存してください。',
 );
+
+function alreadyCopiedTo(dates: string[]): Objection {
+  const { en, ja } = inEachLanguage((language) =>
+    new Intl.ListFormat(language).format(dates.map((date) => formatDate(date, language))),
+  );
+  return {
+    ...objection(
+      'already_copied',
+      `This job is already posted for ${en}. To take more people, add slots there.`,
+      `${ja}には同じ案件がすでにあります。増員する場合は、その案件の募集人数を変更してください。`,
+    ),
+    field: 'dates',
+  };
+}
 
 export async function createPosting(
   unit: ConsoleUnit,
@@ -64,6 +79,9 @@ export async function copyPosting(
   { id, dates }: Input<ConsoleApi['copyPosting']>,
 ): Promise<Output<ConsoleApi['copyPosting']>> {
   const original = await lockSoundJob(unit, id);
+  const taken = intersection(dates, await listDatesWithTwin(unit.db, original, dates));
+  if (taken.length > 0) refuseAll([alreadyCopiedTo(taken)], unit.language);
+
   const plan = await planPostings(
     unit,
     dates.map((date) => ({ id: null, edits: copyTo(date, original, unit.now) })),

@@ -168,7 +168,7 @@ export const CONSOLE_CALLS: ValidCalls<ConsoleApi> = {
   createPosting: () => jobFields(TOMORROW),
   previewEdit: edit,
   editPosting: edit,
-  copyPosting: plus(job(), { dates: ['2027-01-10'] }),
+  copyPosting: plus((stage) => job({ title: randomUUID() })(stage), { dates: ['2027-01-10'] }),
   recordOutsideHires: plus(job({ title: 'Filled outside' }), { count: 1 }),
   closePosting: staffedJob,
   reopenPosting: job({ status: 'closed' }),
