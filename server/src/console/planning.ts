@@ -1,4 +1,5 @@
 /** Postings and sites are saved in two steps: a plan, which is also the preview, and its writing. */
+import type { FieldErrors } from '@hitohi/core/contract/check';
 import type { Language } from '@hitohi/core/enums';
 import type { Objection } from '@hitohi/core/rules/objection';
 import { groupBy, isEqual, mapValues, pickBy } from 'es-toolkit';
@@ -30,15 +31,18 @@ export function changedValues<Fields extends Record<string, unknown>>({
   return { id, values: pickBy(after, (value, name) => value !== before?.[name]) };
 }
 
+export function byField(objections: Objection[], language: Language): FieldErrors {
+  return mapValues(
+    groupBy(objections, ({ field = 'body' }) => field),
+    (atField) => atField.map(({ message }) => message[language]).join(' '),
+  );
+}
+
 /** A 409 that puts every objection beside its field. */
 export function refuseAll(objections: Objection[], language: Language): void {
   const [first] = objections;
   if (!first) return;
-  const fields = mapValues(
-    groupBy(objections, ({ field = 'body' }) => field),
-    (atField) => atField.map(({ message }) => message[language]).join(' '),
-  );
-  throw new Refusal(409, first, { fields });
+  throw new Refusal(409, first, { fields: byField(objections, language) });
 }
 
 /** A unique key decides when another coordinator takes a name or code after the plan was made. */

@@ -29,13 +29,6 @@ export function listWorkers(db: Database): Promise<WorkerRow[]> {
   return db.select().from(workers).orderBy(workers.registrationNumber);
 }
 
-export async function lockWorkers(db: Database, ids: string[]): Promise<void> {
-  const { id, displayName } = workers;
-  await inBatches(ids.toSorted(), (batch) =>
-    db.select({ displayName }).from(workers).where(inArray(id, batch)).orderBy(id).for('update'),
-  );
-}
-
 export function listSites(db: Database): Promise<SiteRow[]> {
   return db.select().from(sites).orderBy(sites.nameKey);
 }

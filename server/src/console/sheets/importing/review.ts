@@ -2,9 +2,9 @@
 import { type Checked, type FieldErrors, REQUIRED } from '@hitohi/core/contract/check';
 import { SHEET_FIELDS } from '@hitohi/core/contract/console/sheetFields';
 import type { SheetKind } from '@hitohi/core/contract/console/sheets';
-import type { Language } from '@hitohi/core/enums';
 import { objection, type Objection } from '@hitohi/core/rules/objection';
-import { groupBy, mapValues, zip } from 'es-toolkit';
+import { zip } from 'es-toolkit';
+import { byField } from '../../planning';
 import type { ConsoleUnit } from '../../unit';
 import type { Importer, PlannedRecord, SaveRequest } from './importer';
 import { requestFor } from './request';
@@ -26,13 +26,6 @@ function repeats(row: number): Objection {
     'repeated_row',
     `This is already in row ${row}. Keep only one of them.`,
     `${row}行目と重複しています。どちらか1行にしてください。`,
-  );
-}
-
-function byField(objections: Objection[], language: Language): FieldErrors {
-  return mapValues(
-    groupBy(objections, ({ field = '' }) => field),
-    (atField) => atField.map(({ message }) => message[language]).join(' '),
   );
 }
 

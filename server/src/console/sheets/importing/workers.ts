@@ -4,12 +4,13 @@ import { objectToRegistration, takenBy, UNIQUE_FIELDS } from '@hitohi/core/rules
 import { compact } from 'es-toolkit';
 import * as v from 'valibot';
 import { found } from '../../../refusal';
+import { lockWorkers } from '../../applications/repository';
 import { outcomeOf, type Planned, unlessTaken } from '../../planning';
 import type { ConsoleUnit } from '../../unit';
 import { saveRegistrations } from '../../workers/registrations';
 import { toRegistration } from '../../workers/view';
 import { withoutApostrophe } from '../files/apostrophe';
-import { listWorkers, lockWorkers } from '../repository';
+import { listWorkers } from '../repository';
 import type { Importer, Match, SaveRequest } from './importer';
 import { codeIn, distrustCodes } from './keys';
 import type { Cells } from './table';
