@@ -32,6 +32,8 @@ test('E190 pasted workers are saved only once their errors are corrected', async
   expect(await agency.sql('SELECT id FROM workers')).toEqual([]);
 
   await desk.button('Choose again').click();
+  await desk.button('Cancel').click();
+  await desk.button('Keep editing').click();
   await expect(desk.page.getByLabel('Or paste cells')).toHaveValue(cells);
   await choose(desk, `${cells}9000000002`);
   await desk.button('Save 2 rows').click();

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useCommonWords } from '../../i18n/common';
 import { Button } from '../Button';
 import { Dialog, DialogButtons } from '../Dialog';
+import { DiscardDialog } from '../form/DiscardGuard';
 import { Empty } from '../States';
 import { useToast } from '../Toasts';
 import { ChooseFile } from './ChooseFile';
@@ -26,13 +27,15 @@ export function ImportDialog({ kind, onClose }: ImportDialogProps): ReactElement
     onClose();
   });
   const isSaving = state.step === 'working' && state.isSaving;
+  const [isAsking, setAsking] = useState(false);
+  const close = (): void => (pasted.trim() === '' ? onClose() : setAsking(true));
 
   return (
     <Dialog
       title={t(`${kind}Title`)}
       description={state.step === 'choosing' ? t(`${kind}Match`) : undefined}
       width="wide"
-      onClose={isSaving ? () => toast(t('keepOpen'), 'failure') : onClose}
+      onClose={isSaving ? () => toast(t('keepOpen'), 'failure') : close}
     >
       {state.step === 'choosing' ? (
         <ChooseFile
@@ -40,7 +43,7 @@ export function ImportDialog({ kind, onClose }: ImportDialogProps): ReactElement
           pasted={pasted}
           onPaste={setPasted}
           onChoose={preview}
-          onCancel={onClose}
+          onCancel={close}
         />
       ) : (
         <p className="-mt-2 flex items-center gap-2 text-muted">
@@ -50,7 +53,7 @@ export function ImportDialog({ kind, onClose }: ImportDialogProps): ReactElement
       )}
       {state.step === 'working' && <Progress {...state} />}
       {state.step === 'previewing' && (
-        <ImportPreview kind={kind} {...state} onBack={startOver} onClose={onClose} />
+        <ImportPreview kind={kind} {...state} onBack={startOver} onClose={close} />
       )}
       {state.step === 'failed' && (
         <>
@@ -63,6 +66,7 @@ export function ImportDialog({ kind, onClose }: ImportDialogProps): ReactElement
           </DialogButtons>
         </>
       )}
+      {isAsking && <DiscardDialog onKeep={() => setAsking(false)} onDiscard={onClose} />}
     </Dialog>
   );
 }

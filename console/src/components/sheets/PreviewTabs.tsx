@@ -51,7 +51,7 @@ export function PreviewTabs({ kind, report }: PreviewProps): ReactElement {
   const parts = PARTS.filter((part) => part !== 'notified' || kind === 'postings');
   return (
     <Tabs.Root defaultValue={BY_URGENCY.find((part) => report[part].count > 0)}>
-      <Tabs.List className="grid grid-cols-[repeat(auto-fit,minmax(5rem,1fr))] gap-2">
+      <Tabs.List className="flex flex-wrap gap-2 *:grow *:basis-20">
         {parts.map((part) => (
           <CountTab key={part} part={part} count={report[part].count} />
         ))}

@@ -62,7 +62,7 @@ export const useImportWords = wording('import', {
 
   hasErrors: {
     en: 'Nothing has been saved. Correct the errors, then choose the file again.',
-    ja: '未保存です。エラーを修正して、選び直してください。',
+    ja: 'まだ保存されていません。エラーを直して、選び直してください。',
   },
   stale: {
     en: 'The records changed after your preview, so nothing was saved. Check this new preview.',

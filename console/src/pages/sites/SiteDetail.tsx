@@ -80,7 +80,6 @@ function SiteFacts({ site }: { site: Site }): ReactElement {
 }
 
 export function SiteDetail({ id }: { id: string }): ReactElement {
-  const t = useWords();
   const common = useCommonWords();
   return (
     <Loaded query={useRead(consoleApi.getSite, { id })}>
