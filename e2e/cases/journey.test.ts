@@ -20,7 +20,13 @@ test('E01 a worker signs in, finds a job, is hired by plain SQL, and reports', a
     phone
       .button(/^Fri 8 Jan/)
       .getByTestId(/^dot-/)
-      .evaluateAll((dots) => dots.map((dot) => getComputedStyle(dot).backgroundColor));
+      .evaluateAll((dots) =>
+        dots.map((dot) => {
+          const { borderWidth, borderColor, backgroundColor } = getComputedStyle(dot);
+          // The dot for "applied" is a ring.
+          return borderWidth === '0px' ? backgroundColor : borderColor;
+        }),
+      );
 
   await phone.signIn('aoi@example.com');
   await phone.button('Allow location').click();
