@@ -62,7 +62,6 @@ export const PUSH_PLATFORMS = ['ios', 'android'] as const;
 export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
 
 export const RADII_KM = [1, 3, 5, 10, 20] as const;
-export type RadiusKm = (typeof RADII_KM)[number];
 
 /** The calendar's dots: blue, green, orange and grey. */
 export const DAY_MARKS = ['applied', 'hired', 'report_pending', 'completed'] as const;

@@ -20,7 +20,7 @@ export interface HttpRequest {
 /** Sends JSON and resolves with whatever came back, whatever its status. */
 export type Transport = (request: HttpRequest) => Promise<{ status: number; data: unknown }>;
 
-export interface CallOptions {
+interface CallOptions {
   /** The same key on a retry makes the server repeat its answer instead of the work. */
   idempotencyKey?: string;
   /** The key may have been sent before, so the answer may be as old as that first try. */

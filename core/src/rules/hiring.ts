@@ -17,7 +17,7 @@ export interface TitledBooking extends Booking {
 }
 
 /** A job among the worker's applications, at least those on `datesAround(job)`. */
-export interface Diary {
+interface Diary {
   job: JobSummary;
   bookings: readonly TitledBooking[];
 }

@@ -16,16 +16,14 @@ async function workerWhoEarned8000() {
     'hired',
   );
   const [actualStart, actualEnd] = ['09:00', '15:00'].map((time) => at(time).toISOString());
-  await db
-    .insert(workReports)
-    .values({
-      id,
-      applicationId: id,
-      actualStart,
-      actualEnd,
-      breakMinutes: 60,
-      submittedAt: actualEnd,
-    });
+  await db.insert(workReports).values({
+    id,
+    applicationId: id,
+    actualStart,
+    actualEnd,
+    breakMinutes: 60,
+    submittedAt: actualEnd,
+  });
   return workerId;
 }
 

@@ -24,8 +24,7 @@ import type { ConsoleUnit } from '../unit';
 import { readImpact } from './impact';
 import { findByCodes, lockPostings } from './repository';
 
-type PostingRequest =
-  { id: null; edits: PostingInput } | { id: string; edits: PostingEdits };
+type PostingRequest = { id: null; edits: PostingInput } | { id: string; edits: PostingEdits };
 
 export interface PlannedPosting extends Planned<PostingFields> {
   told: WorkerName[];
