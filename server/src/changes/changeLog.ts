@@ -5,6 +5,7 @@
 import { and, eq, gt, isNull, lt, lte, sql } from 'drizzle-orm';
 import { takeWhile } from 'es-toolkit';
 import type { Database } from '../db/connection';
+import { prepared } from '../db/prepared';
 import { changeLog, changeMarks } from '../db/schema/changes';
 import type { Change } from './change';
 
@@ -17,8 +18,34 @@ export interface Entry extends Change {
   seq: number;
 }
 
+const markByName = prepared((db) =>
+  db
+    .select()
+    .from(changeMarks)
+    .where(eq(changeMarks.name, sql.placeholder('name'))),
+);
+
+const markWithUnstamped = prepared((db) =>
+  db
+    .select({ last: changeMarks.seq, id: changeLog.id })
+    .from(changeMarks)
+    .leftJoin(changeLog, isNull(changeLog.seq))
+    .where(eq(changeMarks.name, 'stamped'))
+    .limit(BATCH_SIZE),
+);
+
+const batchAfter = prepared((db) => {
+  const { kind, rowId, workerId } = changeLog;
+  return db
+    .select({ seq: sql`${changeLog.seq}`.mapWith(Number), kind, id: rowId, workerId })
+    .from(changeLog)
+    .where(gt(changeLog.seq, sql.placeholder('seq')))
+    .orderBy(changeLog.seq)
+    .limit(BATCH_SIZE);
+});
+
 export async function readMark(db: Database, name: Mark): Promise<number> {
-  const [mark] = await db.select().from(changeMarks).where(eq(changeMarks.name, name));
+  const [mark] = await markByName(db).execute({ name });
   return mark?.seq ?? 0;
 }
 
@@ -35,12 +62,7 @@ export async function markSettled(db: Database, seq: number): Promise<void> {
  * it waits for no open transaction, and a server that dies leaves no lock behind.
  */
 export async function stamp(db: Database): Promise<number> {
-  const rows = await db
-    .select({ last: changeMarks.seq, id: changeLog.id })
-    .from(changeMarks)
-    .leftJoin(changeLog, isNull(changeLog.seq))
-    .where(eq(changeMarks.name, 'stamped'))
-    .limit(BATCH_SIZE);
+  const rows = await markWithUnstamped(db).execute();
   const last = rows[0]?.last ?? 0;
   const ids = rows.flatMap((row) => row.id ?? []).sort((first, second) => first - second);
   if (ids.length === 0) return last;
@@ -55,13 +77,7 @@ export async function stamp(db: Database): Promise<number> {
 }
 
 export function entriesAfter(db: Database, seq: number): Promise<Entry[]> {
-  const { kind, rowId, workerId } = changeLog;
-  return db
-    .select({ seq: sql`${changeLog.seq}`.mapWith(Number), kind, id: rowId, workerId })
-    .from(changeLog)
-    .where(gt(changeLog.seq, seq))
-    .orderBy(changeLog.seq)
-    .limit(BATCH_SIZE);
+  return batchAfter(db).execute({ seq });
 }
 
 /**

@@ -7,6 +7,8 @@ import { watchedSockets } from './sockets';
 export type Database = MySql2Database;
 export type PooledDatabase = Database & { $client: Pool };
 
+export const NAMING = { casing: 'snake_case' } as const;
+
 /** Below a client's timeout, so that a row locked by another tool gives a 503 and not a hang. */
 const LOCK_WAIT_SECONDS = 8;
 /** For work on which no phone is waiting. */
@@ -39,5 +41,5 @@ export function connect(databaseUrl: string, lockWaitSeconds = LOCK_WAIT_SECONDS
       connection.query(setting, (error) => error && connection.destroy());
     }
   });
-  return drizzle({ client, casing: 'snake_case' });
+  return drizzle({ client, ...NAMING });
 }

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection';
+import { given, prepared } from '../db/prepared';
 import { type IdempotencyKeyRow, idempotencyKeys } from '../db/schema/idempotencyKeys';
 
 export interface IdempotencyRepository {
@@ -8,10 +9,27 @@ export interface IdempotencyRepository {
   keepAnswer: (id: string, answer: unknown) => Promise<void>;
 }
 
+const insertIfNew = prepared((db) =>
+  db
+    .insert(idempotencyKeys)
+    .ignore()
+    .values({
+      id: sql.placeholder('id'),
+      requestHash: sql.placeholder('requestHash'),
+      createdAt: sql.placeholder('createdAt'),
+    }),
+);
+const setAnswer = prepared((db) =>
+  db
+    .update(idempotencyKeys)
+    .set({ answer: given('answer', idempotencyKeys.answer) })
+    .where(eq(idempotencyKeys.id, sql.placeholder('id'))),
+);
+
 export function idempotencyRepository(db: Database): IdempotencyRepository {
   return {
     async claim(row) {
-      const [{ affectedRows }] = await db.insert(idempotencyKeys).ignore().values(row);
+      const [{ affectedRows }] = await insertIfNew(db).execute(row);
       if (affectedRows > 0) return undefined;
       const [earlier] = await db
         .select()
@@ -20,7 +38,7 @@ export function idempotencyRepository(db: Database): IdempotencyRepository {
       return earlier;
     },
     async keepAnswer(id, answer) {
-      await db.update(idempotencyKeys).set({ answer }).where(eq(idempotencyKeys.id, id));
+      await setAnswer(db).execute({ id, answer });
     },
   };
 }

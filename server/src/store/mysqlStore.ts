@@ -4,8 +4,9 @@ import { alertRepository } from '../alerts/repository';
 import { applicationRepository } from '../applications/repository';
 import { challengeRepository, sessionRepository } from '../auth/repository';
 import { calendarFeedRepository } from '../calendar/repository';
-import type { Database } from '../db/connection';
+import type { Database, PooledDatabase } from '../db/connection';
 import { errorCodeOf } from '../db/errors';
+import { inTransaction } from '../db/transaction';
 import { idempotencyRepository } from '../idempotency/repository';
 import { jobRepository } from '../jobs/repository';
 import { noticeRepository } from '../notices/repository';
@@ -31,7 +32,7 @@ const AFTER_DEADLOCK = {
 /** Fewer than the pool holds, so that a crowd at one lock leaves connections for those who read. */
 const MOST_WRITING = 7;
 
-export function createMysqlStore(pool: Database, clock: Clock): MysqlStore {
+export function createMysqlStore(pool: PooledDatabase, clock: Clock): MysqlStore {
   const heldPostings = new Set<string>();
   const writing = new Semaphore(MOST_WRITING);
   const unitOn = (db: Database): MysqlUnit => ({
@@ -55,7 +56,7 @@ export function createMysqlStore(pool: Database, clock: Clock): MysqlStore {
     async write(work) {
       await writing.acquire();
       try {
-        return await retry(() => pool.transaction((db) => work(unitOn(db))), AFTER_DEADLOCK);
+        return await retry(() => inTransaction(pool, (db) => work(unitOn(db))), AFTER_DEADLOCK);
       } finally {
         writing.release();
       }

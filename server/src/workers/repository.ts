@@ -1,6 +1,7 @@
 import { isEmail } from '@hitohi/core/text/contact';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection';
+import { prepared } from '../db/prepared';
 import { type WorkerRow, workers } from '../db/schema/workers';
 
 export interface WorkerRepository {
@@ -16,6 +17,14 @@ export interface WorkerRepository {
 }
 
 export const NO_PUSH = { pushToken: null, pushPlatform: null, pushSessionId: null };
+
+const lockById = prepared((db) =>
+  db
+    .select()
+    .from(workers)
+    .where(eq(workers.id, sql.placeholder('id')))
+    .for('update'),
+);
 
 export function workerRepository(db: Database): WorkerRepository {
   return {
@@ -37,7 +46,7 @@ export function workerRepository(db: Database): WorkerRepository {
       return bySubject;
     },
     async lock(id) {
-      const [worker] = await db.select().from(workers).where(eq(workers.id, id)).for('update');
+      const [worker] = await lockById(db).execute({ id });
       return worker;
     },
     async update(id, changes) {
