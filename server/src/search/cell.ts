@@ -3,8 +3,8 @@ import type { BBox } from 'rbush';
 import type { Listing } from './listing';
 import { FINGERPRINT_LENGTH, fingerprintOf, type Fingerprints } from './sieve';
 
-/** About 3 km. A power of two, so that no point is rounded out of its cell. */
-const SIDE_DEGREES = 1 / 32;
+/** About 1.5 km. A power of two, so that no point is rounded out of its cell. */
+const SIDE_DEGREES = 1 / 64;
 
 export function cellCentreOf({ lat, lng }: Point): Point {
   const snap = (degrees: number): number =>

@@ -18,7 +18,7 @@ export interface Listing extends Pick<JobSummary, Compared> {
   closesAt: number;
   text: string;
   /**
-   * The summary's JSON without its closing brace, a character for each UTF-8 byte. Encoding costs
+   * The summary's JSON up to its distance's value, a character for each UTF-8 byte. Encoding costs
    * more than searching, and this form is copied into an answer as it is.
    */
   encoded: string;
@@ -49,7 +49,7 @@ export function toListing(job: JobPosting): Listing {
     hourlyWage: job.hourlyWage,
     closesAt: applicationsCloseAt(job).getTime(),
     text: searchableText(job),
-    encoded: Buffer.from(summary.slice(0, -1)).toString('latin1'),
+    encoded: Buffer.from(`${summary.slice(0, -1)},"distanceKm":`).toString('latin1'),
   };
 }
 
@@ -66,6 +66,10 @@ export function filterOf(search: JobSearch, now: Date): (listing: Listing) => bo
 
 /** The body of the answer to a search. */
 export function encodeFindings({ hits, truncated }: Findings): Buffer {
-  const jobs = hits.map((hit) => `${hit.listing.encoded},"distanceKm":${hit.distanceKm}}`);
-  return Buffer.from(`{"jobs":[${jobs.join(',')}],"truncated":${truncated}}`, 'latin1');
+  // Appended, not joined, so that the text is copied only once.
+  let body = '{"jobs":[';
+  hits.forEach(({ listing, distanceKm }, place) => {
+    body += `${place > 0 ? ',' : ''}${listing.encoded}${distanceKm}}`;
+  });
+  return Buffer.from(`${body}],"truncated":${truncated}}`, 'latin1');
 }

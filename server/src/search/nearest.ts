@@ -1,13 +1,14 @@
 import { distanceKm, isWithinRadius } from '@hitohi/core/rules/geo';
 import { bySoonest, type JobSearch, MAX_RESULTS } from '@hitohi/core/rules/search';
 import { clamp } from 'es-toolkit';
+import quickselect from 'quickselect';
 import type RBush from 'rbush';
 import { boxAround } from './box';
 import type { Cell } from './cell';
 import { filterOf, type Findings, type Hit } from './listing';
 import { placeAt, sieveOf } from './sieve';
 
-const FIRST_RING_KM = 1.5;
+const FIRST_RING_KM = 1;
 
 /** Aims a little past the radius that would fill the answer, were postings spread evenly. */
 function nextRing(inner: number, found: number): number {
@@ -43,5 +44,7 @@ export function findNearest(cells: RBush<Cell>, search: JobSearch, now: Date): F
     collectRing(inner, outer);
     inner = outer;
   }
-  return { hits: hits.sort(byNearest).slice(0, MAX_RESULTS), truncated: hits.length > MAX_RESULTS };
+  const truncated = hits.length > MAX_RESULTS;
+  if (truncated) quickselect(hits, MAX_RESULTS, 0, hits.length - 1, byNearest);
+  return { hits: hits.slice(0, MAX_RESULTS).sort(byNearest), truncated };
 }
