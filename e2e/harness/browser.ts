@@ -10,6 +10,30 @@ const USUAL_PLACES = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+/** Chromium heeds only the last such list, so this one repeats what matters here of Playwright's. */
+const DISABLED_FEATURES = [
+  // Each window would start renderers for an address bar and a toolbar that nobody sees.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // These call out.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These upset automation.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'PaintHolding',
+  'TcpPortRandomizationWin',
+];
+
 function findChromium(): string {
   const { CHROMIUM_PATH } = process.env;
   for (const place of CHROMIUM_PATH ? [CHROMIUM_PATH] : USUAL_PLACES) {
@@ -24,6 +48,7 @@ export function launchBrowser(): Promise<Browser> {
     executablePath: findChromium(),
     // Playwright turns background networking off. With these, no name but loopback resolves either.
     args: [
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       '--disable-gpu',
       '--disable-quic',
       '--no-proxy-server',
