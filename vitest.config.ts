@@ -3,10 +3,18 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    // Tests mostly wait, so every core gets one. More than four could pass MySQL's 151 connections.
-    maxWorkers: Math.min(4, availableParallelism()),
+    // A spare worker runs while another waits. More than four could pass MySQL's 151 connections.
+    maxWorkers: Math.min(4, availableParallelism() + 1),
+    // No project isolates its files: each would spend seconds importing the same modules again.
     projects: [
-      { test: { name: 'core', include: ['{core,atlas}/**/*.test.ts'], testTimeout: 60_000 } },
+      {
+        test: {
+          name: 'core',
+          include: ['{core,atlas}/**/*.test.ts'],
+          isolate: false,
+          testTimeout: 60_000,
+        },
+      },
       '*/vitest.config.{ts,mts}',
     ],
   },

@@ -7,6 +7,7 @@ import { startSession } from '@hitohi/server/console/access/service';
 import { codeIn } from '@hitohi/server/delivery/__fixtures__/inbox';
 import { found } from '@hitohi/server/refusal';
 import { toWorker } from '@hitohi/server/workers/view';
+import { compact, uniq } from 'es-toolkit';
 import type { Browser } from 'playwright-core';
 import { type Backend, startBackend } from './backend';
 import { launchBrowser } from './browser';
@@ -14,7 +15,7 @@ import { buildConsole, buildPhoneApp } from './builds';
 import { SharedClock, START_TIME } from './clock';
 import { Phone, signedInStorage } from './phone';
 import { Records } from './records';
-import { openPage, Screen, type ScreenOptions } from './screen';
+import { openPage, Screen, SCREEN_OPTIONS, type ScreenOptions } from './screen';
 
 interface PhoneOptions extends ScreenOptions, Partial<PhoneSettings> {
   /** Signed in already, and past the primer and prompts unless `prompted` is false. */
@@ -33,6 +34,8 @@ interface ConsoleOptions extends ScreenOptions {
 /** One whole installation: the server, its database, and the phones and consoles that use it. */
 export class Agency extends Records {
   readonly screens: Screen[] = [];
+  /** Wiped and kept between tests: the app starts twice as fast where it has been compiled. */
+  private usualPhone: Phone | null = null;
 
   private constructor(
     readonly server: Backend,
@@ -58,19 +61,12 @@ export class Agency extends Records {
 
   async openPhone({ worker, storage, ...options }: PhoneOptions = {}): Promise<Phone> {
     await Promise.all([buildPhoneApp(), this.settled()]);
-    const { url, siteUrl, store } = this.server;
-    const network = await openFrontDoor({ host: LOOPBACK, port: 0 }, (request) =>
-      /^\/(phone|dev)\//.test(request.url ?? '')
-        ? { target: siteUrl }
-        : { target: url, needsSignal: true },
-    );
-    const page = await openPage(this.browser, this.clock, { width: 390, height: 844, ...options });
-    const phone = new Phone(page, { network, nextCode: () => this.nextCode() });
+    const phone = await this.takePhone(options);
     this.screens.push(phone);
 
     const { prompted = worker !== undefined } = options;
     if (worker) {
-      const session = await store.write(async (unit) => {
+      const session = await this.server.store.write(async (unit) => {
         const row = found(await unit.workers.find(worker.id));
         return { token: await openSession(unit, row), worker: toWorker(row) };
       });
@@ -103,7 +99,12 @@ export class Agency extends Records {
 
   /** Back to no pages, no rows, no messages and the starting time. */
   async reset(): Promise<void> {
-    await Promise.all(this.screens.splice(0).map((screen) => screen.close()));
+    const { usualPhone } = this;
+    await Promise.all(
+      this.screens
+        .splice(0)
+        .map((screen) => (screen === usualPhone ? usualPhone.wipe() : screen.close())),
+    );
     const { mailbox, gateway, relay } = this.server.carriers;
     for (const inbox of [mailbox, gateway, relay]) inbox.setCondition('working');
     await this.deleteEveryRow();
@@ -114,7 +115,26 @@ export class Agency extends Records {
   }
 
   async close(): Promise<void> {
-    await Promise.all(this.screens.splice(0).map((screen) => screen.close()));
+    const screens = compact(uniq([...this.screens, this.usualPhone]));
+    await Promise.all(screens.map((screen) => screen.close()));
     await Promise.all([this.browser.close(), this.server.close()]);
+  }
+
+  private async takePhone(options: ScreenOptions): Promise<Phone> {
+    const isUsual = SCREEN_OPTIONS.every((name) => options[name] === undefined);
+    const isTaken = this.screens.some((screen) => screen === this.usualPhone);
+    if (!isUsual || isTaken) return this.newPhone(options);
+    return (this.usualPhone ??= await this.newPhone({}));
+  }
+
+  private async newPhone(options: ScreenOptions): Promise<Phone> {
+    const { url, siteUrl } = this.server;
+    const network = await openFrontDoor({ host: LOOPBACK, port: 0 }, (request) =>
+      /^\/(phone|dev)\//.test(request.url ?? '')
+        ? { target: siteUrl }
+        : { target: url, needsSignal: true },
+    );
+    const page = await openPage(this.browser, this.clock, { width: 390, height: 844, ...options });
+    return new Phone(page, { network, nextCode: () => this.nextCode() });
   }
 }

@@ -2,6 +2,7 @@ import type { Worker } from '@hitohi/core/entities/worker';
 import type { FrontDoor } from '@hitohi/dev/standIns/frontDoor';
 import type { Signal } from '@hitohi/dev/standIns/signal';
 import { PHONE_PATH, type PhoneSettings, settingsFragment } from '@hitohi/dev-phone/protocol';
+import { without } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 import { Screen } from './screen';
 
@@ -21,7 +22,7 @@ export class Phone extends Screen {
 
   /** Starts the app from cold. */
   async start(settings: Partial<PhoneSettings>): Promise<void> {
-    await this.page.goto('about:blank');
+    await this.quit();
     await this.page.goto(this.parts.network.url + PHONE_PATH + settingsFragment(settings));
   }
 
@@ -70,8 +71,27 @@ export class Phone extends Screen {
 
   /** Closes the app, and writes to its storage. */
   async writeStorage(entries: Record<string, string>): Promise<void> {
-    await this.page.goto(`${this.parts.network.url}${PHONE_PATH}metadata.json`);
+    await this.quit();
     await this.page.evaluate((given) => void Object.assign(localStorage, given), entries);
+  }
+
+  /** Closes the app, and undoes whatever a test has done to the page, its storage or its network. */
+  async wipe(): Promise<void> {
+    const { page } = this;
+    const context = page.context();
+    await Promise.all(without(context.pages(), page).map((other) => other.close()));
+    await this.quit();
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await page.evaluate(() => localStorage.clear());
+    this.parts.network.setSignal('online');
+    this.parts.network.stopLosingReplies();
+    this.errors.length = 0;
+  }
+
+  /** Leaves for a page of the same origin, from which the storage is still in reach. */
+  private async quit(): Promise<void> {
+    const emptyPage = `${this.parts.network.url}${PHONE_PATH}metadata.json`;
+    if (this.page.url() !== emptyPage) await this.page.goto(emptyPage);
   }
 
   override async close(): Promise<void> {

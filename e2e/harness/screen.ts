@@ -19,6 +19,16 @@ export interface ScreenOptions {
   clockErrorMinutes?: number;
 }
 
+export const SCREEN_OPTIONS = [
+  'width',
+  'height',
+  'scale',
+  'language',
+  'colourScheme',
+  'timeZone',
+  'clockErrorMinutes',
+] as const satisfies (keyof ScreenOptions)[];
+
 /** A page with storage and cookies of its own. */
 export async function openPage(
   browser: Browser,
@@ -36,9 +46,12 @@ export async function openPage(
   context.setDefaultTimeout(PATIENCE_MS);
   const page = await context.newPage();
 
+  let lastScript: { dispose: () => Promise<void> } | undefined;
   async function followClock(): Promise<void> {
     const script = clock.pageScript(clockErrorMinutes * millisecondsInMinute);
-    await context.addInitScript(script);
+    const outdated = lastScript;
+    lastScript = await context.addInitScript(script);
+    await outdated?.dispose();
     await Promise.all(context.pages().map((open) => open.evaluate(script)));
   }
   await followClock();
@@ -74,7 +87,9 @@ export class Screen {
 
   /** What axe finds serious or critical, one line for each element. */
   async accessibilityProblems(): Promise<string[]> {
-    const { violations } = await new AxeBuilder({ page: this.page }).analyze();
+    // The other mode opens a page for each check, to reach frames of other origins. There are none.
+    const axe = new AxeBuilder({ page: this.page }).setLegacyMode();
+    const { violations } = await axe.options({ resultTypes: ['violations'] }).analyze();
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`));

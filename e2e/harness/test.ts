@@ -7,14 +7,25 @@ import { locatorMatchers } from './matchers';
 
 expect.extend(locatorMatchers);
 
-/** A file's tests share one server and browser. Each test gets them empty, at the starting time. */
+/** Tests share a server and a browser. Each test gets them empty, at the starting time. */
 export const test = plainTest
-  .extend('environment', { scope: 'file' }, (): Record<string, string> => ({}))
-  .extend('agencyOfFile', { scope: 'file' }, async ({ environment }, { onCleanup }) => {
-    const agency = await Agency.start(environment);
+  .extend('usualEnvironment', { scope: 'worker' }, (): Record<string, string> => ({}))
+  .extend('environment', { scope: 'file' }, ({ usualEnvironment }) => usualEnvironment)
+  .extend('usualAgency', { scope: 'worker' }, async ({ usualEnvironment }, { onCleanup }) => {
+    const agency = await Agency.start(usualEnvironment);
     onCleanup(() => agency.close());
     return agency;
   })
+  .extend(
+    'agencyOfFile',
+    { scope: 'file' },
+    async ({ environment, usualAgency }, { onCleanup }) => {
+      if (Object.keys(environment).length === 0) return usualAgency;
+      const agency = await Agency.start(environment);
+      onCleanup(() => agency.close());
+      return agency;
+    },
+  )
   .extend('agency', ({ agencyOfFile: agency, task }, { onCleanup }) => {
     onCleanup(async () => {
       const errors = agency.screens.flatMap((screen) => screen.errors);

@@ -25,6 +25,7 @@ export interface FrontDoor {
   setSignal: (signal: Signal) => void;
   /** The next request to match, as `POST /path`, is carried out, but its reply never arrives. */
   loseNextReply: (pattern: RegExp) => void;
+  stopLosingReplies: () => void;
   close: () => void;
 }
 
@@ -87,6 +88,7 @@ export async function openFrontDoor(
       }
     },
     loseNextReply: (pattern) => void doomed.add(pattern),
+    stopLosingReplies: () => doomed.clear(),
     close() {
       server.close();
       for (const socket of sockets) socket.destroy();
