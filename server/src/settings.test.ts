@@ -56,5 +56,10 @@ it('asks for TRUST_PROXY unless the public address is on loopback', () => {
 });
 
 it('gives a command its database with nothing else set', () => {
-  expect(readDatabaseUrl({ DATABASE_URL: EXAMPLE.DATABASE_URL })).toBe(EXAMPLE.DATABASE_URL);
+  const DATABASE_URL = 'mysql://hitohi:password@db.example/hitohi';
+  expect(readDatabaseUrl({ DATABASE_URL })).toBe(DATABASE_URL);
+});
+
+it('lets a database on loopback hand over its key, so that a password needs no TLS there', () => {
+  expect(readDatabaseUrl(EXAMPLE)).toBe(`${EXAMPLE.DATABASE_URL}?allowPublicKeyRetrieval=true`);
 });

@@ -12,6 +12,13 @@ export function isLoopback(url: string): boolean {
   return /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
 }
 
+/** MySQL 8.4 takes a password only over TLS or under its own key, which is safe to ask for on loopback. */
+export function trustingLoopback(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  if (isLoopback(databaseUrl)) url.searchParams.set('allowPublicKeyRetrieval', 'true');
+  return url.href;
+}
+
 function address(schemes: string[], advice: string, isRight = (url: URL) => url.host !== ''): Text {
   const isUsable = (url: URL): boolean => schemes.includes(url.protocol) && isRight(url);
   return v.pipe(
@@ -25,8 +32,11 @@ const hasNoLogin = (url: URL): boolean => url.username === '' && url.password ==
 const secret = v.pipe(v.string(), v.minLength(32, 'must be 32 characters or more'));
 
 const DatabaseEnvironment = v.object({
-  DATABASE_URL: address(['mysql:'], 'like mysql://user:password@host:3306/database', (url) =>
-    /^\/[^/]+$/.test(url.pathname),
+  DATABASE_URL: v.pipe(
+    address(['mysql:'], 'like mysql://user:password@host:3306/database', (url) =>
+      /^\/[^/]+$/.test(url.pathname),
+    ),
+    v.transform(trustingLoopback),
   ),
 });
 

@@ -1,7 +1,7 @@
 import { connect } from '@hitohi/server/db/connection';
 import { errorCodeOf, withoutParameters } from '@hitohi/server/db/errors';
 import { migrate } from '@hitohi/server/db/migrate';
-import { isLoopback } from '@hitohi/server/settings';
+import { trustingLoopback } from '@hitohi/server/settings';
 import { StartupProblem } from '@hitohi/server/startupProblem';
 import { compact } from 'es-toolkit';
 import { createConnection } from 'mysql2/promise';
@@ -22,10 +22,7 @@ function urlOf(database: string): string {
   if (!given.startsWith('mysql://') || !URL.canParse(given)) {
     throw new StartupProblem(`The MySQL server's address cannot be read: ${SET_ADDRESS}.`);
   }
-  const url = Object.assign(new URL(given), { pathname: `/${database}` });
-  // MySQL 8.4 takes a password only over TLS or under its own key, which is safe to ask for here.
-  if (isLoopback(given)) url.searchParams.set('allowPublicKeyRetrieval', 'true');
-  return url.href;
+  return trustingLoopback(Object.assign(new URL(given), { pathname: `/${database}` }).href);
 }
 
 export function databaseUrlOf(options: Which): string {
