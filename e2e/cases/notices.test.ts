@@ -273,3 +273,14 @@ test('E98 a notice about the job being reported asks before it leaves the form',
   await expect(phone.labelled('Break minutes')).toHaveValue('45');
   await expect.poll(() => unreadIn(agency)).toEqual([]);
 });
+
+test('E99 details that come with a hire leave its banner showing', async ({ agency }) => {
+  const phone = await applicant(agency);
+  await agency.sql("UPDATE job_postings SET pre_work_details = 'Gate 3'");
+  await hire(agency);
+
+  await expect(banners(phone).filter({ hasText: 'You are hired' })).toBeVisible();
+  await expect(tab(phone, 'Notifications, 2 unread')).toBeVisible();
+  expect(await banners(phone).filter({ hasText: 'Gate 3' }).count()).toBe(0);
+  expect(await unreadIn(agency)).toHaveLength(2);
+});

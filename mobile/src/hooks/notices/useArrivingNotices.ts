@@ -10,6 +10,9 @@ import { useAppData } from '../useAppData';
 import { useLiveEvents } from '../useLive';
 import { useOpenNotice } from './useOpenNotice';
 
+/** Pre-work details that follow a hire this closely came with it, and must not cover its banner. */
+const WITH_THE_HIRE_MS = 1000;
+
 /** Lists and announces each new notice once, whether the socket, a push or both bring it. */
 export function useArrivingNotices(): void {
   const { push } = useDevice();
@@ -17,10 +20,15 @@ export function useArrivingNotices(): void {
   const { mutedNotices } = useWorker();
   const open = useOpenNotice();
   const announced = useRef(new Set<string>());
+  const hiredAt = useRef(-Infinity);
 
   function announce({ title, body, data }: PushMessage): void {
     if (announced.current.has(data.noticeId) || mutedNotices.includes(data.type)) return;
     announced.current.add(data.noticeId);
+
+    const now = performance.now();
+    if (data.type === 'hired') hiredAt.current = now;
+    if (data.type === 'pre_work_details' && now - hiredAt.current < WITH_THE_HIRE_MS) return;
     showToast(title, {
       detail: body,
       icon: NOTICE_LOOKS[data.type].icon,
