@@ -14,7 +14,8 @@ export function pageOfSites(
   db: Database,
   { q, after }: Input<ConsoleApi['listSites']>,
 ): Promise<Page<SiteRow>> {
-  return readPage(db.select().from(sites), {
+  // Left to itself, MySQL sorts a table of a few thousand rows whole for each page.
+  return readPage(db.select().from(sites, { forceIndex: 'sites_name_key' }), {
     where: holdsKeyword(q, sites.siteName, sites.address),
     orderBy: [sites.nameKey],
     keyOf: (site) => [site.nameKey],

@@ -10,6 +10,7 @@ import { formatMobile } from '@hitohi/core/text/contact';
 import { fold, foldedWords } from '@hitohi/core/text/fold';
 import { compact } from '@hitohi/core/text/typed';
 import { Mutex, sortBy } from 'es-toolkit';
+import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 import { readMark } from '../../changes/changeLog';
 import type { Database } from '../../db/connection';
 import { listChangedAfter } from '../changed';
@@ -42,19 +43,43 @@ function toEntry(worker: SearchableWorker): Entry {
   return { worker, text: parts.map((part) => runTogether(fold(part ?? ''))).join('\n') };
 }
 
+const numberOf = ({ worker }: Entry): string => worker.registrationNumber;
+
+/** After an import, sorting everyone again is quicker than moving each into place. */
+const MOST_REPLACED = 2000;
+
 export function createDirectory(): Directory {
   const oneAtATime = new Mutex();
   let entries: Entry[] = [];
+  let byId = new Map<string, Entry>();
   let readUpTo: number | null = null;
+
+  function load(workers: SearchableWorker[]): void {
+    entries = sortBy(workers.map(toEntry), [numberOf]);
+    byId = new Map(entries.map((entry) => [entry.worker.id, entry]));
+  }
+
+  function remove(id: string): void {
+    const entry = byId.get(id);
+    if (entry) entries.splice(entries.indexOf(entry), 1);
+    byId.delete(id);
+  }
+
+  function add(worker: SearchableWorker): void {
+    const entry = toEntry(worker);
+    entries.splice(sortedIndexBy(entries, entry, numberOf), 0, entry);
+    byId.set(worker.id, entry);
+  }
 
   async function catchUp(db: Database): Promise<void> {
     const stamped = await readMark(db, 'stamped');
     const changed = readUpTo === null ? null : await listChangedAfter(db, 'worker', readUpTo);
-    if (changed?.length !== 0) {
-      const stale = new Set(changed);
-      const kept = changed ? entries.filter(({ worker }) => !stale.has(worker.id)) : [];
-      const fresh = (await listSearchable(db, changed ?? undefined)).map(toEntry);
-      entries = sortBy([...kept, ...fresh], [({ worker }) => worker.registrationNumber]);
+    if (!changed || changed.length > MOST_REPLACED) {
+      load(await listSearchable(db));
+    } else if (changed.length > 0) {
+      const fresh = await listSearchable(db, changed);
+      changed.forEach(remove);
+      fresh.forEach(add);
     }
     readUpTo = stamped;
   }
