@@ -21,6 +21,8 @@ const config = createTamagui({
   themes: { plain: {} },
 });
 
+export const TOAST_MS = 5000;
+
 /** Under the header, so that a toast covers neither the way back nor a screen's main action. */
 const TOP = HEADER_HEIGHT + SPACE.sm;
 
@@ -93,7 +95,7 @@ export function Toasts({ offline }: { offline: boolean }): ReactElement {
   const offset = { top: TOP + (offline ? OFFLINE_BANNER_HEIGHT : 0), left: 0, right: 0 };
   return (
     <TamaguiProvider config={config} defaultTheme="plain">
-      <Toast position="top-center" duration={5000} visibleToasts={1}>
+      <Toast position="top-center" duration={TOAST_MS} visibleToasts={1}>
         <Toast.Viewport portalToRoot={false} width="100%" offset={offset} label={t('messages')}>
           <Toast.List renderItem={renderToast} />
         </Toast.Viewport>

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { NOTICE_LOOKS } from '../../components/noticeLooks';
-import { clearToasts, showToast } from '../../components/Toasts';
+import { clearToasts, showToast, TOAST_MS } from '../../components/Toasts';
 import { INBOX, type Inbox, withNotice } from '../../data/notices/inbox';
 import { patchQueries } from '../../data/queries';
 import { useDevice } from '../../device/context';
@@ -9,9 +9,6 @@ import { useWorker } from '../account/useWorker';
 import { useAppData } from '../useAppData';
 import { useLiveEvents } from '../useLive';
 import { useOpenNotice } from './useOpenNotice';
-
-/** Pre-work details that follow a hire this closely came with it, and must not cover its banner. */
-const WITH_THE_HIRE_MS = 1000;
 
 /** Lists and announces each new notice once, whether the socket, a push or both bring it. */
 export function useArrivingNotices(): void {
@@ -26,9 +23,10 @@ export function useArrivingNotices(): void {
     if (announced.current.has(data.noticeId) || mutedNotices.includes(data.type)) return;
     announced.current.add(data.noticeId);
 
+    // Details often come with a hire, and must not cover its banner.
     const now = performance.now();
     if (data.type === 'hired') hiredAt.current = now;
-    if (data.type === 'pre_work_details' && now - hiredAt.current < WITH_THE_HIRE_MS) return;
+    if (data.type === 'pre_work_details' && now - hiredAt.current < TOAST_MS) return;
     showToast(title, {
       detail: body,
       icon: NOTICE_LOOKS[data.type].icon,
