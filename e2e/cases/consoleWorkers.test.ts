@@ -2,9 +2,9 @@ import { blankChallenge } from '@hitohi/server/auth/challenge';
 import { openSession } from '@hitohi/server/auth/service';
 import { signInChallenges } from '@hitohi/server/db/schema/signIn';
 import { expect } from 'vitest';
-import { test } from '../harness/test';
+import { testWith } from '../harness/test';
 
-test.override('environment', { SMS_GATEWAY_URL: '' });
+const test = testWith({ SMS_GATEWAY_URL: '' });
 
 test('E120 registering names each fault at its field, and a lost reply registers nobody twice', async ({
   agency,

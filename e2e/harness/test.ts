@@ -1,33 +1,28 @@
 import { join } from 'node:path';
 import { kebabCase } from 'es-toolkit';
-import { expect, test as plainTest } from 'vitest';
+import { expect, test as plainTest, type TestAPI } from 'vitest';
 import { Agency } from './agency';
 import { RUNS } from './builds';
 import { locatorMatchers } from './matchers';
 
 expect.extend(locatorMatchers);
 
-/** Tests share a server and a browser. Each test gets them empty, at the starting time. */
-export const test = plainTest
-  .extend('usualEnvironment', { scope: 'worker' }, (): Record<string, string> => ({}))
-  .extend('environment', { scope: 'file' }, ({ usualEnvironment }) => usualEnvironment)
-  .extend('usualAgency', { scope: 'worker' }, async ({ usualEnvironment }, { onCleanup }) => {
-    const agency = await Agency.start(usualEnvironment);
-    onCleanup(() => agency.close());
-    return agency;
-  })
-  .extend(
-    'agencyOfFile',
-    { scope: 'file' },
-    async ({ environment, usualAgency }, { onCleanup }) => {
-      if (Object.keys(environment).length === 0) return usualAgency;
-      const agency = await Agency.start(environment);
-      onCleanup(() => agency.close());
-      return agency;
-    },
-  )
-  .extend('agency', ({ agencyOfFile: agency, task }, { onCleanup }) => {
-    onCleanup(async () => {
+function sharingAgency(
+  scope: 'worker' | 'file',
+  given: Record<string, string>,
+): TestAPI<{ agency: Agency }> {
+  return plainTest.extend<{ environment: typeof given; shared: Agency; agency: Agency }>({
+    environment: [given, { scope }],
+    shared: [
+      async ({ environment }, run) => {
+        const agency = await Agency.start(environment);
+        await run(agency);
+        await agency.close();
+      },
+      { scope },
+    ],
+    agency: async ({ shared: agency, task }, run) => {
+      await run(agency);
       const errors = agency.screens.flatMap((screen) => screen.errors);
       if (task.result?.state === 'fail' || errors.length > 0) {
         const path = join(RUNS, 'failures', kebabCase(task.name).slice(0, 60));
@@ -38,6 +33,14 @@ export const test = plainTest
       }
       await agency.reset();
       expect(errors, 'uncaught errors in a page').toEqual([]);
-    });
-    return agency;
+    },
   });
+}
+
+/** Tests share a server and a browser. Each test gets them empty, at the starting time. */
+export const test = sharingAgency('worker', {});
+
+/** For a file that needs a server with other settings. `test.override` would outlast the file. */
+export function testWith(environment: Record<string, string>): typeof test {
+  return sharingAgency('file', environment);
+}
