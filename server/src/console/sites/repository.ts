@@ -14,8 +14,9 @@ export function pageOfSites(
   db: Database,
   { q, after }: Input<ConsoleApi['listSites']>,
 ): Promise<Page<SiteRow>> {
-  // Left to itself, MySQL sorts a table of a few thousand rows whole for each page.
-  return readPage(db.select().from(sites, { forceIndex: 'sites_name_key' }), {
+  // Left to itself, MySQL sorts a table of a few thousand rows whole for each page. That is only
+  // the quicker way with a keyword, which may have to read every row.
+  return readPage(db.select().from(sites, q ? {} : { forceIndex: 'sites_name_key' }), {
     where: holdsKeyword(q, sites.siteName, sites.address),
     orderBy: [sites.nameKey],
     keyOf: (site) => [site.nameKey],

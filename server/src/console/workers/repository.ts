@@ -66,8 +66,8 @@ export async function readTrackRecords(
       upcoming: countWhere(and(eq(status, 'hired'), gt(shiftStart, now.toISOString()))),
       noShows: count(noShowAt),
     })
-    .from(applications)
-    .where(inArray(workerId, workerIds))
+    .from(applications, { forceIndex: 'applications_record' })
+    .where(and(inArray(workerId, workerIds), inArray(status, ['hired', 'cancelled_by_agency'])))
     .groupBy(workerId);
   const records = new Map(rows.map(({ workerId: id, ...record }) => [id, record]));
   return (id) => records.get(id) ?? NO_RECORD;
