@@ -73,7 +73,7 @@ export function Paged<Item>({ pages, empty, emptyIcon, children }: PagedProps<It
         <div className="flex flex-col items-center gap-2 py-2">
           {pages.isFetchNextPageError && (
             <p role="alert" className="text-caption text-danger">
-              {pages.error.message}
+              {pages.error?.message}
             </p>
           )}
           <Button busy={pages.isFetchingNextPage} onClick={() => void pages.fetchNextPage()}>

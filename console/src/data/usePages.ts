@@ -5,6 +5,7 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { differenceBy } from 'es-toolkit';
 import type * as v from 'valibot';
 import { useLanguage } from '../i18n/language';
 import { call } from './api';
@@ -14,12 +15,15 @@ interface PagedRoute extends Route {
 }
 
 /** `data` is the items of every page that has been shown so far. */
-export type Pages<Item> = UseInfiniteQueryResult<Item[]>;
+export type Pages<Item> = Pick<
+  UseInfiniteQueryResult<Item[]>,
+  'data' | 'error' | 'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'
+> & { refetch: () => unknown; fetchNextPage: () => unknown };
 
 export function usePages<R extends PagedRoute>(
   route: R,
   filters: RawInput<R>,
-): Pages<Output<R>['items'][number]> {
+): UseInfiniteQueryResult<Output<R>['items'][number][]> {
   return useInfiniteQuery({
     queryKey: [route.path, 'pages', filters, useLanguage()],
     queryFn: ({ pageParam }) => call(route, { ...filters, after: pageParam }),
@@ -28,4 +32,16 @@ export function usePages<R extends PagedRoute>(
     select: ({ pages }) => pages.flatMap((page) => page.items),
     placeholderData: keepPreviousData,
   });
+}
+
+/** Two lists as one: the second begins where the first ends. */
+export function chained<Item extends { id: string }>(
+  first: Pages<Item>,
+  second: Pages<Item>,
+): Pages<Item> {
+  if (!first.data || first.hasNextPage) return first;
+  if (!second.data) return second;
+  // They are read apart, so an item that has just moved to the second is briefly in both.
+  const earlier = differenceBy(first.data, second.data, ({ id }) => id);
+  return { ...second, data: [...earlier, ...second.data] };
 }

@@ -150,6 +150,7 @@ it('shows an over-hire in the console, where a coordinator can undo it', async (
   const open = () => desk(consoleApi.getPosting, { id: jobId });
   await expect.poll(open).toMatchObject({ posting: { slotsFilled: 2, slotsTotal: 1 } });
 
-  await desk(consoleApi.cancelHire, { id: (await open()).hires[1].id, reason: 'One too many' });
+  const { items: hires } = await desk(consoleApi.listHires, { id: jobId });
+  await desk(consoleApi.cancelHire, { id: hires[1].id, reason: 'One too many' });
   await expectSoundBooks(db);
 });

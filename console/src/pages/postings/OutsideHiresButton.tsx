@@ -12,7 +12,7 @@ import { useCommonWords } from '../../i18n/common';
 import { useWords } from './wording';
 
 export function countOutsideHires({ posting, hires }: PostingFile): number {
-  return Math.max(0, posting.slotsFilled - hires.length);
+  return Math.max(0, posting.slotsFilled - hires.all);
 }
 
 function CountDialog({ file, onClose }: { file: PostingFile; onClose: () => void }): ReactElement {
@@ -21,7 +21,7 @@ function CountDialog({ file, onClose }: { file: PostingFile; onClose: () => void
   const toast = useToast();
   const record = useWrite(consoleApi.recordOutsideHires);
   const { id, slotsTotal } = file.posting;
-  const hired = file.hires.length;
+  const hired = file.hires.all;
   const form = useCheckedForm({
     initial: { count: String(countOutsideHires(file)) },
     schema: OutsideHires,

@@ -27,11 +27,10 @@ function OpenFile({ file }: { file: PostingFile }): ReactElement {
   const language = useLanguage();
   const { posting, hires } = file;
   const wage = t('perHour', { wage: formatYen(posting.hourlyWage) });
-  const behind = hires.filter(({ unacknowledged }) => unacknowledged.length > 0).length;
   const termsLabel = (
     <>
       {t('terms')}
-      {behind > 0 && <Badge tone="orange">{behind}</Badge>}
+      {hires.unacknowledged > 0 && <Badge tone="orange">{hires.unacknowledged}</Badge>}
     </>
   );
   return (

@@ -11,7 +11,7 @@ export function Warnings({ file }: { file: PostingFile }): ReactElement {
   const t = useWords();
   const language = useLanguage();
   const { nonsense, slotsFilled, slotsTotal, status, cancelReason: reason } = file.posting;
-  const hired = file.hires.length;
+  const hired = file.hires.all;
   const recount = <OutsideHiresButton file={file}>{t('recount')}</OutsideHiresButton>;
   return (
     <>

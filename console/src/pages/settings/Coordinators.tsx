@@ -8,11 +8,11 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Toolbar } from '../../components/Page';
-import { Loaded } from '../../components/States';
+import { Paged } from '../../components/States';
 import { type Column, Table } from '../../components/Table';
 import { useToast } from '../../components/Toasts';
 import { useCoordinator } from '../../data/session';
-import { useRead } from '../../data/useRead';
+import { usePages } from '../../data/usePages';
 import { useWrite } from '../../data/useWrite';
 import { useFieldLabels } from '../../i18n/fields';
 import { useLanguage } from '../../i18n/language';
@@ -47,7 +47,7 @@ function CoordinatorTable({ coordinators, onRemove }: CoordinatorTableProps): Re
     columns.push({
       align: 'end',
       cell: (row) =>
-        !objectToRemoving(row, coordinators) && (
+        !objectToRemoving(row, [me, ...coordinators]) && (
           <Button look="dangerLink" onClick={() => onRemove(row)}>
             {t('remove')}
           </Button>
@@ -62,7 +62,7 @@ export function Coordinators(): ReactElement {
   const me = useCoordinator();
   const toast = useToast();
   const mayChange = me.role === 'administrator';
-  const query = useRead(consoleApi.listCoordinators, {});
+  const pages = usePages(consoleApi.listCoordinators, {});
   const remove = useWrite(consoleApi.removeCoordinator);
   const [isAdding, setAdding] = useState(false);
   const [leaving, setLeaving] = useState<Coordinator | null>(null);
@@ -77,11 +77,11 @@ export function Coordinators(): ReactElement {
       <Toolbar actions={mayChange && add}>
         <p className="text-muted">{t('coordinatorsLead')}</p>
       </Toolbar>
-      <Loaded query={query}>
-        {({ coordinators }) => (
+      <Paged pages={pages} empty="">
+        {(coordinators) => (
           <CoordinatorTable coordinators={coordinators} onRemove={mayChange ? setLeaving : null} />
         )}
-      </Loaded>
+      </Paged>
       {isAdding && <AddCoordinatorDialog onClose={() => setAdding(false)} />}
       {leaving && (
         <ConfirmDialog

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import * as field from '../fields';
 import type { Route } from '../route';
+import { pageFields, pageOf } from './paging';
 
 /** An administrator can also add and remove coordinators, and change the agency's settings. */
 export const ROLES = ['coordinator', 'administrator'] as const;
@@ -19,8 +20,8 @@ export const coordinatorRoutes = {
     method: 'GET',
     path: '/console/api/coordinators',
     access: 'coordinator',
-    input: v.object({}),
-    output: v.object({ coordinators: v.array(Coordinator) }),
+    input: v.object(pageFields),
+    output: pageOf(Coordinator),
   },
   addCoordinator: {
     method: 'POST',

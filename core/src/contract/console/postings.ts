@@ -45,7 +45,20 @@ export const Hire = v.object({
 });
 export type Hire = v.InferOutput<typeof Hire>;
 
-export const PostingFile = v.object({ posting: Posting, hires: v.array(Hire) });
+/** `read` and `unread` are about the pre-work details. */
+const HIRE_GROUPS = [
+  'all',
+  'unread',
+  'read',
+  'unacknowledged',
+  'betterPaid',
+  'unreported',
+] as const;
+
+const HireCounts = v.object(v.entriesFromList(HIRE_GROUPS, v.number()));
+export type HireCounts = v.InferOutput<typeof HireCounts>;
+
+export const PostingFile = v.object({ posting: Posting, hires: HireCounts });
 export type PostingFile = v.InferOutput<typeof PostingFile>;
 
 const byId = v.object({ id: field.id });
@@ -88,6 +101,18 @@ export const postingRoutes = {
     access: 'coordinator',
     input: byId,
     output: PostingFile,
+  },
+  /** The first to apply first. */
+  listHires: {
+    method: 'GET',
+    path: '/console/api/postings/:id/hires',
+    access: 'coordinator',
+    input: v.object({
+      id: field.id,
+      group: v.optional(v.picklist(HIRE_GROUPS), 'all'),
+      ...pageFields,
+    }),
+    output: pageOf(Hire),
   },
   createPosting: {
     method: 'POST',

@@ -16,11 +16,13 @@ import { readTrackRecords } from '../workers/repository';
 import { readObstacles } from './bookings';
 import { pageOfApplicants, pageOfQueue } from './repository';
 
-/** Reads the workers behind these applications, and gives the function that presents one. */
+/** Fills a page of application ids with the applications and the workers behind them. */
 export async function readCandidates(
   unit: ConsoleUnit,
-  records: ApplicationRecord[],
-): Promise<(record: ApplicationRecord) => Candidate> {
+  page: Page<{ id: string }>,
+): Promise<Page<Candidate>> {
+  const ids = page.items.map(({ id }) => id);
+  const records = await readRecords(unit.db, inArray(applications.id, ids));
   const workerIds = uniq(records.map(({ workerId }) => workerId));
   const workers = await unit.workers.findMany(workerIds);
   const [trackRecordOf, obstacleTo] = await Promise.all([
@@ -28,7 +30,7 @@ export async function readCandidates(
     readObstacles(unit, records, workers),
   ]);
   const workerOf = lookUpIn(workers);
-  return (record) => {
+  const items = inOrderOf(ids, records).map((record) => {
     const obstacle = record.status === 'pending' ? obstacleTo(record) : null;
     return {
       ...record,
@@ -38,26 +40,20 @@ export async function readCandidates(
       record: trackRecordOf(record.workerId),
       obstacle: obstacle && { code: obstacle.code, message: obstacle.message[unit.language] },
     };
-  };
-}
-
-async function present(unit: ConsoleUnit, page: Page<{ id: string }>): Promise<Page<Candidate>> {
-  const ids = page.items.map(({ id }) => id);
-  const records = await readRecords(unit.db, inArray(applications.id, ids));
-  const toCandidate = await readCandidates(unit, records);
-  return { ...page, items: inOrderOf(ids, records).map(toCandidate) };
+  });
+  return { ...page, items };
 }
 
 export async function listApplications(
   unit: ConsoleUnit,
   filter: Input<ConsoleApi['listApplications']>,
 ): Promise<Page<Candidate>> {
-  return present(unit, await pageOfQueue(unit.db, filter, japanDate(unit.now)));
+  return readCandidates(unit, await pageOfQueue(unit.db, filter, japanDate(unit.now)));
 }
 
 export async function listApplicants(
   unit: ConsoleUnit,
   filter: Input<ConsoleApi['listApplicants']>,
 ): Promise<Page<Candidate>> {
-  return present(unit, await pageOfApplicants(unit.db, filter));
+  return readCandidates(unit, await pageOfApplicants(unit.db, filter));
 }

@@ -53,19 +53,34 @@ export function pageOfQueue(
   });
 }
 
-export function pageOfApplicants(
+function pageAsApplied(
   db: Database,
-  { group, after, ...posting }: Input<ConsoleApi['listApplicants']>,
+  where: SQL | undefined,
+  after: string | undefined,
 ): Promise<Page<{ id: string }>> {
   return readPage(db.select({ id, createdAt }).from(applications), {
-    where: and(
-      eq(jobId, posting.id),
-      group === 'waiting' ? eq(status, 'pending') : notInArray(status, ['pending', 'hired']),
-    ),
+    where,
     orderBy: [createdAt, id],
     keyOf: (row) => [row.createdAt, row.id],
     after,
   });
+}
+
+export function pageOfApplicants(
+  db: Database,
+  { group, after, ...posting }: Input<ConsoleApi['listApplicants']>,
+): Promise<Page<{ id: string }>> {
+  const inGroup =
+    group === 'waiting' ? eq(status, 'pending') : notInArray(status, ['pending', 'hired']);
+  return pageAsApplied(db, and(eq(jobId, posting.id), inGroup), after);
+}
+
+export function pageAmong(
+  db: Database,
+  ids: string[],
+  after: string | undefined,
+): Promise<Page<{ id: string }>> {
+  return pageAsApplied(db, inArray(id, ids), after);
 }
 
 /** The applications to these postings, even to one that holds nonsense. */

@@ -1,11 +1,18 @@
+import type { Page } from '@hitohi/core/contract/console/paging';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { type CoordinatorRow, coordinators } from '../../db/schema/coordinators';
+import { readPage } from '../paging';
 
 export const isServing = isNull(coordinators.removedAt);
 
-export function listServing(db: Database): Promise<CoordinatorRow[]> {
-  return db.select().from(coordinators).where(isServing).orderBy(coordinators.id);
+export function pageOfServing(db: Database, after?: string): Promise<Page<CoordinatorRow>> {
+  return readPage(db.select().from(coordinators), {
+    where: isServing,
+    orderBy: [coordinators.id],
+    keyOf: ({ id }) => [id],
+    after,
+  });
 }
 
 export async function findServing(

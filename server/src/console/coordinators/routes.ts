@@ -1,9 +1,10 @@
 import { consoleApi } from '@hitohi/core/contract/console';
 import type { ConsoleRouter } from '../router';
-import { addCoordinator, listCoordinators, removeCoordinator } from './service';
+import { pageOfServing } from './repository';
+import { addCoordinator, removeCoordinator } from './service';
 
 export function serveCoordinators(router: ConsoleRouter): void {
-  router.read(consoleApi.listCoordinators, listCoordinators);
+  router.read(consoleApi.listCoordinators, ({ db }, { after }) => pageOfServing(db, after));
   router.write(consoleApi.addCoordinator, addCoordinator);
   router.write(consoleApi.removeCoordinator, removeCoordinator);
 }

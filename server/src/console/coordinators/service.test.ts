@@ -2,11 +2,13 @@ import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { consoleApi } from '@hitohi/core/contract/console';
+import { PAGE_SIZE } from '@hitohi/core/contract/console/paging';
+import { intersectionBy, range } from 'es-toolkit';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '../../__fixtures__/testServer';
 import { coordinators } from '../../db/schema/coordinators';
 import { signInCoordinator } from '../__fixtures__/coordinator';
-import { listServing } from './repository';
+import { pageOfServing } from './repository';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -18,7 +20,7 @@ it('keeps the last administrator, also when two remove each other at once', asyn
     one.call(consoleApi.removeCoordinator, { id: two.coordinator.id }),
     two.call(consoleApi.removeCoordinator, { id: one.coordinator.id }),
   ]);
-  const [{ id }, ...others] = await listServing(server.db);
+  const [{ id }, ...others] = (await pageOfServing(server.db)).items;
   expect(others).toEqual([]);
 
   const { call } = id === one.coordinator.id ? one : two;
@@ -44,6 +46,23 @@ it('adds a removed coordinator again without reviving their old sign-in', async 
   expect(items.map(({ action }) => action)).toEqual(['added', 'removed']);
 });
 
+it('lists the serving coordinators a page at a time', async () => {
+  const { call } = await signInCoordinator(server);
+  await server.db.insert(coordinators).values(
+    range(PAGE_SIZE + 3).map((n) => ({
+      id: `c-${n}`,
+      name: `Colleague ${n}`,
+      email: `c${n}@aoba.example`,
+      role: 'coordinator',
+      removedAt: n === 0 ? server.clock.now().toISOString() : null,
+    })),
+  );
+  const first = await call(consoleApi.listCoordinators, {});
+  const second = await call(consoleApi.listCoordinators, { after: first.next });
+  expect([first.items.length, second.items.length, second.next]).toEqual([PAGE_SIZE, 3, null]);
+  expect(intersectionBy(first.items, second.items, ({ id }) => id)).toEqual([]);
+});
+
 it('logs who changed the minimum wage, when, from what and to what', async () => {
   const { call } = await signInCoordinator(server, { name: 'Ueda Rin' });
   await call(consoleApi.updateSettings, { minimumWage: '１，３００円' });
@@ -67,7 +86,7 @@ describe('coordinator:add', () => {
 
   it('adds an administrator, whether or not the name is quoted', async () => {
     await run('Haru@Aoba.example', '工藤', '晴');
-    expect(await listServing(server.db)).toMatchObject([
+    expect((await pageOfServing(server.db)).items).toMatchObject([
       { email: 'haru@aoba.example', name: '工藤 晴', role: 'administrator' },
     ]);
   });

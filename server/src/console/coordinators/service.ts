@@ -6,7 +6,7 @@ import { found, refuseConflict } from '../../refusal';
 import { deleteSessionsOf } from '../access/repository';
 import { audit, changesBetween } from '../audit/service';
 import type { ConsoleUnit } from '../unit';
-import { listServing, lockEveryone, saveCoordinator } from './repository';
+import { lockEveryone, saveCoordinator } from './repository';
 
 const ALREADY_ADDED = {
   ...objection(
@@ -16,12 +16,6 @@ const ALREADY_ADDED = {
   ),
   field: 'email',
 };
-
-export async function listCoordinators(
-  unit: ConsoleUnit,
-): Promise<Output<ConsoleApi['listCoordinators']>> {
-  return { coordinators: await listServing(unit.db) };
-}
 
 /** Someone who was removed comes back under their old id. */
 export async function addCoordinator(

@@ -5,9 +5,9 @@ import type { SiteFields } from '@hitohi/core/contract/console/sites';
 import type { Input } from '@hitohi/core/contract/route';
 import { plusDays } from '@hitohi/core/time/dates';
 import { and, count, eq, gte, inArray, lt, ne, or, type SQL } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
 import type { Database } from '../../db/connection';
-import { applications } from '../../db/schema/applications';
+import { type ApplicationRow, applications } from '../../db/schema/applications';
 import { jobPostings, type JobRow } from '../../db/schema/jobPostings';
 import { notices } from '../../db/schema/notices';
 import { inBatches } from '../batches';
@@ -48,6 +48,24 @@ export async function countWaiting(db: Database, jobIds: string[]): Promise<Map<
     .where(and(inArray(applications.jobId, jobIds), eq(applications.status, 'pending')))
     .groupBy(applications.jobId);
   return new Map(rows.map(({ jobId, waiting }) => [jobId, waiting]));
+}
+
+const HIRE_COLUMNS = [
+  'id',
+  'workerId',
+  'status',
+  'reportState',
+  'acknowledgedTerms',
+  'hiredWage',
+] as const;
+
+export type HireRow = Pick<ApplicationRow, (typeof HIRE_COLUMNS)[number]>;
+
+export function listHireRows(db: Database, jobId: string): Promise<HireRow[]> {
+  return db
+    .select(pick(applications, HIRE_COLUMNS))
+    .from(applications, { forceIndex: 'applications_job' })
+    .where(and(eq(applications.jobId, jobId), eq(applications.status, 'hired')));
 }
 
 /** When each worker read the last pre-work details that they were sent. */

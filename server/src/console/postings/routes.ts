@@ -1,5 +1,6 @@
 import { consoleApi } from '@hitohi/core/contract/console';
 import type { ConsoleRouter } from '../router';
+import { listHires } from './hires';
 import { getPosting, listPostings } from './reading';
 import { copyPosting, createPosting, editPosting, previewEdit } from './service';
 import { recordOutsideHires } from './slots';
@@ -8,6 +9,7 @@ import { changeStatus, previewCancellation } from './status';
 export function servePostings(router: ConsoleRouter): void {
   router.read(consoleApi.listPostings, listPostings);
   router.read(consoleApi.getPosting, getPosting);
+  router.read(consoleApi.listHires, listHires);
   router.read(consoleApi.previewEdit, previewEdit);
   router.read(consoleApi.previewCancellation, previewCancellation);
   router.write(consoleApi.createPosting, createPosting);

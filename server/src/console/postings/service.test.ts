@@ -1,4 +1,5 @@
 import { consoleApi } from '@hitohi/core/contract/console';
+import { PAGE_SIZE } from '@hitohi/core/contract/console/paging';
 import { PostingEdits, PostingInput } from '@hitohi/core/contract/console/postingFields';
 import { workerApi } from '@hitohi/core/contract/worker';
 import { estimatedPay } from '@hitohi/core/rules/pay';
@@ -9,7 +10,7 @@ import { range } from 'es-toolkit';
 import * as v from 'valibot';
 import { afterAll, expect, it } from 'vitest';
 import { startTestServer } from '../../__fixtures__/testServer';
-import { insertJob, jobFields } from '../../db/__fixtures__/rows';
+import { insertApplication, insertJob, insertWorker, jobFields } from '../../db/__fixtures__/rows';
 import { jobPostings } from '../../db/schema/jobPostings';
 import { signInCoordinator } from '../__fixtures__/coordinator';
 import { addApplicant } from '../__fixtures__/hiring';
@@ -29,6 +30,7 @@ const AFTERNOON = { startTime: '13:00', endTime: '17:00', breakMinutes: 0 };
 const addJob = (fields = {}) => insertJob(db, { workDate: '2027-01-09', ...fields });
 const applicant = (displayName = 'Mori Aoi') => addApplicant(server, call, { displayName });
 const fileOf = ({ id }) => call(consoleApi.getPosting, { id });
+const hiresOf = async ({ id }, group?) => (await call(consoleApi.listHires, { id, group })).items;
 const send = async (route, { id }, edits) =>
   call(route, { id, version: (await fileOf({ id })).posting.version, ...edits });
 const edit = (job, edits) => send(consoleApi.editPosting, job, edits);
@@ -156,13 +158,43 @@ it('shows who has read the latest details and acknowledged a change', async () =
   const id = await worker.getHiredFor(job);
   await worker.phone(workerApi.readNotices, { jobId: job.id });
   await edit(job, { meetingPoint: 'Lobby', hourlyWage: 1300 });
-  expect((await fileOf(job)).hires).toMatchObject([
+  expect(await hiresOf(job)).toMatchObject([
     { detailsReadAt: expect.any(String), hourlyWage: 1500, unacknowledged: [{ after: 'Lobby' }] },
   ]);
 
   await worker.phone(workerApi.acknowledgeChanges, { id });
   await edit(job, { preWorkDetails: 'Gate 2' });
-  expect((await fileOf(job)).hires).toMatchObject([{ detailsReadAt: null, unacknowledged: [] }]);
+  expect(await hiresOf(job)).toMatchObject([{ detailsReadAt: null, unacknowledged: [] }]);
+});
+
+it('counts every hire, and lists each group a page at a time', async () => {
+  const job = await addJob({ slotsTotal: 60, preWorkDetails: 'Gate 1' });
+  const ids = await Promise.all(
+    range(PAGE_SIZE + 1).map(async () => {
+      const { id: workerId } = await insertWorker(db);
+      return (await insertApplication(db, { workerId, jobId: job.id })).id;
+    }),
+  );
+  await call(consoleApi.hire, { ids });
+  await edit(job, { meetingPoint: 'Lobby', hourlyWage: 1300 });
+  const latecomer = await applicant();
+  const lastId = await latecomer.getHiredFor(job);
+  await latecomer.phone(workerApi.readNotices, { jobId: job.id });
+
+  expect((await fileOf(job)).hires).toEqual({
+    all: 52,
+    unread: 51,
+    read: 1,
+    unacknowledged: 51,
+    betterPaid: 51,
+    unreported: 52,
+  });
+  expect(await hiresOf(job, 'read')).toMatchObject([{ id: lastId, hourlyWage: 1300 }]);
+  const filter = { id: job.id, group: 'unacknowledged' };
+  const first = await call(consoleApi.listHires, filter);
+  const second = await call(consoleApi.listHires, { ...filter, after: first.next });
+  expect([first.items.length, second.next]).toEqual([PAGE_SIZE, null]);
+  expect([...first.items, ...second.items].map(({ id }) => id).sort()).toEqual(ids.sort());
 });
 
 it('lets open and full follow the slots, while closed stays closed', async () => {

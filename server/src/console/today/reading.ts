@@ -13,7 +13,7 @@ import { trueTimeOf } from '@hitohi/core/rules/phoneClock';
 import { japanDate } from '@hitohi/core/time/japan';
 import { uniq } from 'es-toolkit';
 import { inOrderOf, lookUpIn } from '../../rowsById';
-import { unacknowledgedBy } from '../postings/reading';
+import { unacknowledgedBy } from '../postings/hires';
 import { countWaiting } from '../postings/repository';
 import type { ConsoleUnit } from '../unit';
 import { countUnfilled, listHireIds } from './repository';

@@ -165,6 +165,7 @@ export const CONSOLE_CALLS: ValidCalls<ConsoleApi> = {
     return { id, standbyId: (await insertApplication(stage.server.db, { workerId, jobId })).id };
   },
   getPosting: staffedJob,
+  listHires: staffedJob,
   createPosting: () => jobFields(TOMORROW),
   previewEdit: edit,
   editPosting: edit,

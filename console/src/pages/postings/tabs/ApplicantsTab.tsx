@@ -10,7 +10,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Paged } from '../../../components/States';
 import { type Column, Table } from '../../../components/Table';
-import { usePages } from '../../../data/usePages';
+import { chained, usePages } from '../../../data/usePages';
 import { useSelection } from '../../../hooks/useSelection';
 import { CancelHireButton, DecisionBar } from '../../applications/DecisionButtons';
 import { useCandidateColumns } from '../../applications/useCandidateColumns';
@@ -34,19 +34,18 @@ function EndedApplications({ id }: { id: string }): ReactNode {
   );
 }
 
-export function ApplicantsTab({ posting, hires }: PostingFile): ReactElement {
+export function ApplicantsTab({ posting }: PostingFile): ReactElement {
   const t = useWords();
   const rejectRest = useDecisionWords()('rejectRest');
   const pages = usePages(consoleApi.listApplicants, { id: posting.id });
-  // The two lists are read apart, so someone who has just been hired is briefly in both.
-  const waiting = differenceBy(pages.data ?? [], hires, ({ id }) => id);
-  const everyone = pages.data ? { ...pages, data: [...waiting, ...hires] } : pages;
+  const hires = usePages(consoleApi.listHires, { id: posting.id });
+  const waiting = differenceBy(pages.data ?? [], hires.data ?? [], ({ id }) => id);
   const selection = useSelection(waiting, ({ worker }) => worker.displayName);
   const decide = useDecisions();
   const readAt = new Date(pages.dataUpdatedAt);
 
   function receiptOf({ id }: Candidate): string | undefined {
-    const hire = posting.preWorkDetails ? hires.find((one) => one.id === id) : undefined;
+    const hire = posting.preWorkDetails ? hires.data?.find((one) => one.id === id) : undefined;
     return hire && t(hire.detailsReadAt ? 'detailsRead' : 'detailsUnread');
   }
   const columns: Column<Candidate>[] = [
@@ -67,7 +66,7 @@ export function ApplicantsTab({ posting, hires }: PostingFile): ReactElement {
           {t('stillWaiting', { count: posting.waiting })}
         </Banner>
       )}
-      <Paged pages={everyone} empty={t('noApplicants')} emptyIcon={UsersRound}>
+      <Paged pages={chained(pages, hires)} empty={t('noApplicants')} emptyIcon={UsersRound}>
         {(rows) => (
           <Table
             label={t('applicants')}

@@ -1,12 +1,13 @@
+import { consoleApi } from '@hitohi/core/contract/console';
 import type { Hire, PostingFile } from '@hitohi/core/contract/console/postings';
 import { formatMoment } from '@hitohi/core/wording/format';
-import { partition } from 'es-toolkit';
 import { Send } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Toolbar } from '../../../components/Page';
 import { Empty } from '../../../components/States';
+import { chained, usePages } from '../../../data/usePages';
 import { useCommonWords } from '../../../i18n/common';
 import { useLanguage } from '../../../i18n/language';
 import { DetailsDialog } from '../editing/PostingDialogs';
@@ -22,13 +23,27 @@ function Receipt({ detailsReadAt }: Pick<Hire, 'detailsReadAt'>): ReactElement {
   );
 }
 
+function Receipts({ id, label }: { id: string; label: string }): ReactElement {
+  const common = useCommonWords();
+  const unread = usePages(consoleApi.listHires, { id, group: 'unread' });
+  const read = usePages(consoleApi.listHires, { id, group: 'read' });
+  return (
+    <HiresTable
+      label={label}
+      hires={chained(unread, read)}
+      about={{
+        heading: common('status'),
+        cell: ({ detailsReadAt }) => <Receipt detailsReadAt={detailsReadAt} />,
+      }}
+    />
+  );
+}
+
 export function DetailsTab({ posting, hires }: PostingFile): ReactElement {
   const t = useWords();
-  const common = useCommonWords();
   const [isWriting, setWriting] = useState(false);
   const details = posting.preWorkDetails;
-  const [unread, read] = partition(hires, ({ detailsReadAt }) => detailsReadAt === null);
-  const readCount = t('readCount', { read: read.length, total: hires.length });
+  const readCount = t('readCount', { read: hires.read, total: hires.all });
   const write = posting.status !== 'cancelled' && (
     <Button onClick={() => setWriting(true)}>
       {t(details ? 'changeDetails' : 'writeDetails')}
@@ -41,7 +56,7 @@ export function DetailsTab({ posting, hires }: PostingFile): ReactElement {
         <>
           <p className="rounded-card border bg-surface p-4 whitespace-pre-line">{details}</p>
           <Toolbar actions={write}>
-            <p className="text-muted">{hires.length > 0 ? readCount : t('sentOnHire')}</p>
+            <p className="text-muted">{hires.all > 0 ? readCount : t('sentOnHire')}</p>
           </Toolbar>
         </>
       ) : (
@@ -49,16 +64,7 @@ export function DetailsTab({ posting, hires }: PostingFile): ReactElement {
           {t('noDetails')}
         </Empty>
       )}
-      {details && hires.length > 0 && (
-        <HiresTable
-          label={readCount}
-          hires={[...unread, ...read]}
-          about={{
-            heading: common('status'),
-            cell: ({ detailsReadAt }) => <Receipt detailsReadAt={detailsReadAt} />,
-          }}
-        />
-      )}
+      {details && hires.all > 0 && <Receipts id={posting.id} label={readCount} />}
       {isWriting && <DetailsDialog posting={posting} onClose={() => setWriting(false)} />}
     </>
   );

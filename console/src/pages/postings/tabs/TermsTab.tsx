@@ -1,3 +1,4 @@
+import { consoleApi } from '@hitohi/core/contract/console';
 import type { PostingFile } from '@hitohi/core/contract/console/postings';
 import { formatDuration, formatYen } from '@hitohi/core/wording/format';
 import { topicLabel, topicValue } from '@hitohi/core/wording/terms';
@@ -5,6 +6,8 @@ import type { ReactElement } from 'react';
 import { wordValue } from '../../../components/audit/fieldWording';
 import { Banner } from '../../../components/Banner';
 import { Fact, Facts } from '../../../components/Facts';
+import { Paged } from '../../../components/States';
+import { usePages } from '../../../data/usePages';
 import { useFieldLabels } from '../../../i18n/fields';
 import { useLanguage } from '../../../i18n/language';
 import { wordShift } from '../../applications/postingSummary';
@@ -29,13 +32,27 @@ const PLAIN_FIELDS = [
   'code',
 ] as const;
 
+function KeptWages({ id }: { id: string }): ReactElement {
+  const t = useWords();
+  return (
+    <Paged pages={usePages(consoleApi.listHires, { id, group: 'betterPaid' })} empty={t('noHires')}>
+      {(hires) =>
+        hires.map(({ worker, hourlyWage }) => (
+          <p key={worker.id} className="text-caption text-muted">
+            {t('keepsWage', { name: worker.displayName, wage: formatYen(hourlyWage) })}
+          </p>
+        ))
+      }
+    </Paged>
+  );
+}
+
 function CurrentTerms(file: PostingFile): ReactElement {
   const { posting, hires } = file;
   const t = useWords();
   const outside = usePostingWords()('outside');
   const labelOf = useFieldLabels();
   const language = useLanguage();
-  const betterPaid = hires.filter(({ hourlyWage }) => hourlyWage > posting.hourlyWage);
   return (
     <Facts>
       <Fact label={topicLabel('shift', language)}>{wordShift(posting, language)}</Fact>
@@ -44,11 +61,7 @@ function CurrentTerms(file: PostingFile): ReactElement {
       </Fact>
       <Fact label={labelOf('hourlyWage')}>
         {formatYen(posting.hourlyWage)}
-        {betterPaid.map(({ id, worker, hourlyWage }) => (
-          <p key={id} className="text-caption text-muted">
-            {t('keepsWage', { name: worker.displayName, wage: formatYen(hourlyWage) })}
-          </p>
-        ))}
+        {hires.betterPaid > 0 && <KeptWages id={posting.id} />}
       </Fact>
       <Fact label={outside}>
         <div className="flex items-baseline justify-between gap-4">
@@ -68,25 +81,28 @@ function CurrentTerms(file: PostingFile): ReactElement {
   );
 }
 
+function Unacknowledged({ id }: { id: string }): ReactElement {
+  const t = useWords();
+  return (
+    <HiresTable
+      label={t('notAcknowledged')}
+      hires={usePages(consoleApi.listHires, { id, group: 'unacknowledged' })}
+      about={{
+        heading: t('notAcknowledged'),
+        wraps: true,
+        cell: ({ unacknowledged }) => <Changes changes={unacknowledged} />,
+      }}
+    />
+  );
+}
+
 export function TermsTab({ posting, hires }: PostingFile): ReactElement {
   const t = useWords();
-  const behind = hires.filter(({ unacknowledged }) => unacknowledged.length > 0);
-  const hasWorkAhead = hires.some(({ reportState }) => reportState !== 'completed');
+  const isAllSeen = hires.unacknowledged === 0 && hires.unreported > 0 && !posting.nonsense;
   return (
     <>
-      {behind.length > 0 ? (
-        <HiresTable
-          label={t('notAcknowledged')}
-          hires={behind}
-          about={{
-            heading: t('notAcknowledged'),
-            wraps: true,
-            cell: ({ unacknowledged }) => <Changes changes={unacknowledged} />,
-          }}
-        />
-      ) : (
-        hasWorkAhead && !posting.nonsense && <Banner tone="emerald">{t('allAcknowledged')}</Banner>
-      )}
+      {hires.unacknowledged > 0 && <Unacknowledged id={posting.id} />}
+      {isAllSeen && <Banner tone="emerald">{t('allAcknowledged')}</Banner>}
       <CurrentTerms posting={posting} hires={hires} />
     </>
   );

@@ -6,6 +6,7 @@ export const useWords = wording('postingTabs', {
     en: 'Nobody is hired or waiting.',
     ja: '採用済み・選考待ちのスタッフはいません。',
   },
+  noHires: { en: 'Nobody is on this list now.', ja: '該当するスタッフはいません。' },
   slotsLeft_one: { en: '{{count}} slot left', ja: '残り{{count}}枠' },
   slotsLeft_other: { en: '{{count}} slots left', ja: '残り{{count}}枠' },
   closesAt: { en: 'Applications close {{moment}}', ja: '応募締切 {{moment}}' },
