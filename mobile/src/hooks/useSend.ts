@@ -1,8 +1,8 @@
 import type { CallFailure } from '@hitohi/core/client/failure';
+import { createSender } from '@hitohi/core/client/sender';
 import type { Output, RawInput, Route } from '@hitohi/core/contract/route';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { createSender } from '../data/api';
 import { useSession } from './account/useSession';
 import { useAppData } from './useAppData';
 

@@ -1,11 +1,11 @@
 import { aHire, aJob } from '@hitohi/core/__fixtures__/examples';
 import { POLL_MS } from '@hitohi/core/client/live';
+import { createSender } from '@hitohi/core/client/sender';
 import { workerApi } from '@hitohi/core/contract/worker';
 import { QueryObserver } from '@tanstack/react-query';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { type Phone, signedInPhone } from '../__fixtures__/phone';
 import { ok, refusal } from '../__fixtures__/scriptedServer';
-import { createSender } from '../api';
 import { applicationsQuery, latestPerJob } from './applications';
 
 const LIST = 'GET /applications';
