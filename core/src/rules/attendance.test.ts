@@ -41,6 +41,21 @@ it('believes the latest "Running late" only for as long as it said', () => {
   expect(seenAt('09:31', { steps })).toMatchObject({ state: 'no_report', minutes: 31 });
 });
 
+it('counts an arrival that was phoned in, so that nobody on site is flagged or replaced', () => {
+  const phonedIn = { reportState: 'arrived' };
+  expect(seenAt('09:30', phonedIn)).toMatchObject({ state: 'arrived', needsAttention: false });
+  for (const objectTo of [objectToNoShow, objectToReplacing]) {
+    expect(objectTo(signsOf(aHire(phonedIn), false), at('09:30'))?.code).toBe('has_shown_up');
+  }
+});
+
+it.each(['coming', 'running_late'])('forgets %s once the job is put off to a later day', (step) => {
+  const job = aJob({ workDate: '2027-01-15' });
+  const signs = signsOf(aHire({ job, steps: [tap(step, '07:00', 30)] }), false);
+  expect(attendanceAt(signs, at('08:00', job.workDate)).state).toBe('unconfirmed');
+  expect(attendanceAt(signs, at('09:10', job.workDate)).state).toBe('no_report');
+});
+
 it('lifts an unacknowledged change, and an arrival after a no-show, above everyone at ease', () => {
   const changed = seenAt('08:00', {
     acknowledgedTerms: aJob({ startTime: '10:00' }),

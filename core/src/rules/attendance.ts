@@ -5,7 +5,7 @@ import { max } from 'date-fns/max';
 import type { Application } from '../entities/application';
 import { objection, type Objection } from './objection';
 import { meetingInstant, shiftSpan } from './shift';
-import { arrivalOf, arrivalOpensAt, stateByTaps } from './steps';
+import { arrivalOf, arrivalOpensAt, lastTap, stateOnSite } from './steps';
 import { awaitsAcknowledgement } from './terms';
 
 /** In the board's order. Silence is never absence, since a basement has no signal. */
@@ -38,8 +38,8 @@ export interface Signs {
   isConfirmed: boolean;
   /** The last that they said of being late, and until when it explains their silence. */
   delay: { minutes: number; until: Date } | null;
-  arrivedAt: string | null;
-  onBreakSince: string | null;
+  /** `since` is null for a state that was phoned in. */
+  onSite: { state: 'arrived' | 'on_break'; since: string | null } | null;
   hasReported: boolean;
   isNoShow: boolean;
   hasUnseenChange: boolean;
@@ -47,20 +47,24 @@ export interface Signs {
 
 type Hire = Pick<Application, 'status' | 'reportState' | 'job' | 'acknowledgedTerms' | 'steps'>;
 
+function onSiteOf(hire: Hire): Signs['onSite'] {
+  const state = stateOnSite(hire);
+  if (state === 'on_break') return { state, since: lastTap(hire, 'break_start')?.at ?? null };
+  return state === 'none' ? null : { state: 'arrived', since: arrivalOf(hire.steps) };
+}
+
 export function signsOf(hire: Hire, isNoShow: boolean): Signs {
-  const { job, steps } = hire;
+  const { job } = hire;
   const dueAt = max([meetingInstant(job), arrivalOpensAt(job)]);
-  const late = steps.filter(({ step }) => step === 'running_late').at(-1);
-  const lastBreak = steps.filter(({ step }) => step === 'break_start').at(-1);
+  const late = lastTap(hire, 'running_late');
   return {
     dueAt,
     endsAt: shiftSpan(job).end,
-    isConfirmed: steps.some(({ step }) => step === 'coming'),
+    isConfirmed: lastTap(hire, 'coming') !== undefined,
     delay: late?.minutes
       ? { minutes: late.minutes, until: addMinutes(max([dueAt, late.at]), late.minutes) }
       : null,
-    arrivedAt: arrivalOf(steps),
-    onBreakSince: lastBreak && stateByTaps(steps) === 'on_break' ? lastBreak.at : null,
+    onSite: onSiteOf(hire),
     hasReported: hire.reportState === 'completed',
     isNoShow,
     hasUnseenChange: awaitsAcknowledgement(hire),
@@ -68,17 +72,14 @@ export function signsOf(hire: Hire, isNoShow: boolean): Signs {
 }
 
 export function hasShownUp(signs: Signs): boolean {
-  return signs.hasReported || signs.arrivedAt !== null;
+  return signs.hasReported || signs.onSite !== null;
 }
 
 const hasEnded = (signs: Signs, now: Date): boolean => now.getTime() > signs.endsAt.getTime();
 
 function stateAt(signs: Signs, now: Date): AttendanceState {
   if (signs.hasReported) return 'finished';
-  if (signs.arrivedAt) {
-    if (hasEnded(signs, now)) return 'report_pending';
-    return signs.onBreakSince ? 'on_break' : 'arrived';
-  }
+  if (signs.onSite) return hasEnded(signs, now) ? 'report_pending' : signs.onSite.state;
   if (signs.isNoShow) return 'no_show';
   if (hasEnded(signs, now) || now >= (signs.delay?.until ?? signs.dueAt)) return 'no_report';
   if (signs.delay) return 'running_late';
@@ -100,10 +101,9 @@ function minutesOf(state: AttendanceState, signs: Signs, now: Date): number | nu
 
 export function attendanceAt(signs: Signs, now: Date): Attendance {
   const state = stateAt(signs, now);
-  const isOnSite = state === 'arrived' || state === 'on_break';
   return {
     state,
-    since: isOnSite ? (signs.onBreakSince ?? signs.arrivedAt) : null,
+    since: signs.onSite?.state === state ? signs.onSite.since : null,
     minutes: minutesOf(state, signs, now),
     needsAttention: needsAttention(state, signs, now),
   };

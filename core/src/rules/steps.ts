@@ -82,7 +82,7 @@ export function stateByTaps(steps: readonly Step[]): ReportState {
 }
 
 /** Until the first tap, a state that the agency recorded stands, such as an arrival that was phoned in. */
-function stateOnSite({ reportState, steps }: WorkDay): ReportState {
+export function stateOnSite({ reportState, steps }: WorkDay): ReportState {
   const tapped = stateByTaps(steps);
   const isRecorded = Object.values(STATE_AFTER).includes(reportState);
   return tapped === 'none' && isRecorded ? reportState : tapped;
@@ -99,6 +99,16 @@ export function arrivalOpensAt(job: Schedule): Date {
   return subMinutes(shiftSpan(job).start, ARRIVAL_LEAD_MINUTES);
 }
 
+function eveOf({ workDate }: Schedule): Date {
+  return japanInstant(plusDays(workDate, -1));
+}
+
+/** The latest tap of a kind. One from before the eve was about a date that has since been changed. */
+export function lastTap({ steps, job }: WorkDay, kind: StepKind): Step | undefined {
+  const eve = eveOf(job).toISOString();
+  return steps.filter(({ step, at }) => step === kind && at >= eve).at(-1);
+}
+
 /** Judges a tap at the moment `at`, against the day as it stood then. */
 export function objectToStep(day: WorkDay, step: StepKind, at: Date): Objection | null {
   if (day.status !== 'hired') return NOT_HIRED;
@@ -113,7 +123,7 @@ export function objectToStep(day: WorkDay, step: StepKind, at: Date): Objection 
   }
   if (stateByTaps(day.steps) !== 'none') return ALREADY_ARRIVED;
   if (step === 'arrived') return at < arrivalOpensAt(day.job) ? NOT_YET_ARRIVAL : null;
-  return at < japanInstant(plusDays(day.job.workDate, -1)) ? NOT_YET_EVE : null;
+  return at < eveOf(day.job) ? NOT_YET_EVE : null;
 }
 
 /** "Finished work" needs no earlier tap, so a dead battery never makes a shift unreportable. */
