@@ -93,9 +93,12 @@ const followClock: Effect = (record, now) => {
   const reportState = reportStateAt(toWorkDay(record), now);
   if (record.status !== 'hired' || reportState === 'completed') return { reportState, dueAt: null };
 
-  const { end } = shiftSpan(record.job);
-  if (reportState !== 'report_pending')
-    return { reportState, dueAt: addMilliseconds(end, 1).toISOString() };
+  const { start, end } = shiftSpan(record.job);
+  if (reportState !== 'report_pending') {
+    // A shift that is put off until a later day needs a reminder of its own.
+    const remindedAt = now < start ? null : record.remindedAt;
+    return { reportState, remindedAt, dueAt: addMilliseconds(end, 1).toISOString() };
+  }
   if (record.remindedAt !== null || record.noShowAt !== null) return { reportState, dueAt: null };
 
   const remindAt = addHours(end, REMINDER_AFTER_HOURS);

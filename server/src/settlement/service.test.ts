@@ -4,9 +4,10 @@ import fc from 'fast-check';
 import { afterAll, describe, expect, it } from 'vitest';
 import { acknowledgeChanges } from '../applications/service';
 import { toApplication } from '../applications/view';
+import { payRequests } from '../db/schema/payRequests';
 import { createTestStore, THE_DAY_BEFORE } from '../store/__fixtures__/testStore';
 import { consequencesOf } from './consequences';
-import { settleApplication, settleJob } from './service';
+import { changePayRequest, settleApplication, settleJob } from './service';
 
 const { db, drop, runAt, addJob, addApplication, reload, noticesOf } = await createTestStore();
 afterAll(drop);
@@ -146,12 +147,38 @@ describe('after the end', () => {
     expect(await typesTold(hire)).toEqual(['hired', 'report_reminder']);
   });
 
+  it('reminds again of a shift that was moved to a later day after its reminder', async () => {
+    const hire = await addApplication(await addJob(), 'hired');
+    await settle(hire.job, at('19:00'));
+    await update('job_postings', hire.job, { work_date: '2027-01-15' });
+    await settle(hire.job, at('20:00'));
+    await settle(hire.job, at('19:00', '2027-01-15'));
+    expect((await typesTold(hire)).slice(1)).toEqual([
+      'report_reminder',
+      'job_changed',
+      'report_reminder',
+    ]);
+  });
+
   it('does not remind a no-show', async () => {
     const hire = await addApplication(await addJob(), 'hired');
     await update('applications', hire, { no_show_at: at('10:00') });
     await settle(hire.job, at('23:00'));
     expect(await typesTold(hire)).toEqual(['hired']);
   });
+});
+
+it('keeps a decision on a pay request that another tool has only just reopened', async () => {
+  const { workerId } = await addApplication(await addJob(), 'pending');
+  const request = { id: workerId, workerId, weekStart: '2027-01-04', amount: 3000 };
+  await db.insert(payRequests).values({ ...request, settledStatus: 'approved' });
+
+  const stored = await runAt(THE_DAY_BEFORE, async (unit) => {
+    await changePayRequest(unit, await unit.pay.lock(request.id), { status: 'approved' });
+    return unit.pay.lock(request.id);
+  });
+  expect(stored.status).toBe('approved');
+  expect(await typesTold(request)).toEqual([]);
 });
 
 it('finds nothing left to do on a second run, after any run of changes', async () => {

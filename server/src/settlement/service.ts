@@ -95,11 +95,12 @@ export async function changePayRequest(
 ): Promise<void> {
   const request = { ...locked, ...changes };
   const { id, workerId, status } = request;
-  if (status === request.settledStatus) return;
+  const isTold = status === request.settledStatus;
+  if (isTold && !changes) return;
 
   const paidAt = status === 'paid' ? (request.paidAt ?? unit.now.toISOString()) : null;
   await unit.pay.update(id, { ...changes, settledStatus: status, paidAt });
-  await notify(unit, [{ ...payUpdate(request), workerId, jobId: null }]);
+  if (!isTold) await notify(unit, [{ ...payUpdate(request), workerId, jobId: null }]);
 }
 
 export async function settlePayRequest(unit: Unit, id: string): Promise<void> {
