@@ -37,6 +37,14 @@ it('lists work on a cancelled hire, but counts it only once it is approved', () 
   expect(earningsIn(JANUARY, [approved]).total).toMatchObject({ pay: 10_500, allowance: 500 });
 });
 
+it('gives no allowance for a report that was amended to no time at all', () => {
+  const approval = { ...worked({}).report, breakMinutes: 480 };
+  expect(earningsIn(JANUARY, [worked({}, { approval })]).total).toMatchObject({
+    pay: 0,
+    allowance: 0,
+  });
+});
+
 it('counts only the advances that have been paid', () => {
   const statuses = ['requested', 'approved', 'paid', 'paid', 'refused'];
   expect(advancesPaid(statuses.map((status) => ({ status, amount: 1000 })))).toBe(2000);

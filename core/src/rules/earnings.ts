@@ -3,7 +3,7 @@ import type { JobPosting } from '../entities/job';
 import type { PayRequest } from '../entities/pay';
 import type { WorkReport } from '../entities/report';
 import { type DateRange, isWithin } from '../time/dates';
-import { earnsPay, reportedPay, type ReportedPay } from './pay';
+import { allowanceFor, earnsPay, reportedPay, type ReportedPay } from './pay';
 import { bySoonest } from './search';
 
 interface Earned extends ReportedPay {
@@ -26,7 +26,8 @@ export interface Earnings {
 export function shiftEarnings(application: Application): ShiftEarnings | null {
   const { job, report } = application;
   if (!report) return null;
-  const earned = { ...reportedPay(job, report), allowance: job.travelAllowance };
+  const pay = reportedPay(job, report);
+  const earned = { ...pay, allowance: allowanceFor(job.travelAllowance, pay.minutes) };
   return { job, report, earned: earnsPay(application) ? earned : null };
 }
 

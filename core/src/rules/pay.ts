@@ -22,6 +22,11 @@ export function estimatedPay(job: PaidSchedule): number {
   return payFor(job.hourlyWage, scheduledMinutes(job));
 }
 
+/** Amending a report to no time at all is how a coordinator says that the worker never came. */
+export function allowanceFor(travelAllowance: number, minutes: number): number {
+  return minutes > 0 ? travelAllowance : 0;
+}
+
 export interface ReportedPay {
   minutes: number;
   pay: number;

@@ -104,3 +104,8 @@ describe('payroll figures', () => {
     );
   });
 });
+
+it('pays no travel allowance for a report that was amended to no time at all', () => {
+  const total = payrollTotal(withPayrollFigures([inHours(9, 17, 480)]));
+  expect(total).toMatchObject({ basePay: 0, travelAllowance: 0 });
+});

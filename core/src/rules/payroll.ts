@@ -5,7 +5,7 @@ import { min } from 'date-fns/min';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import type { Terms } from '../entities/job';
 import type { Step, WorkedTimes } from '../entities/report';
-import { payFor } from './pay';
+import { allowanceFor, payFor } from './pay';
 import { workedMinutes } from './report';
 import { nightSpans, type Span } from './shift';
 import { tappedBreaks } from './steps';
@@ -74,7 +74,7 @@ export function withPayrollFigures<Shift extends ApprovedShift>(
         nightMinutes: nightMinutes(shift),
         overtimeMinutes: Math.min(approvedMinutes, Math.max(0, thatDay - STATUTORY_DAY_MINUTES)),
         basePay: payFor(hourlyWage, approvedMinutes),
-        travelAllowance,
+        travelAllowance: allowanceFor(travelAllowance, approvedMinutes),
       };
       return { ...shift, figures };
     });
