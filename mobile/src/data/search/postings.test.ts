@@ -81,6 +81,14 @@ describe('kept postings', () => {
     expect(readFound(cache).map(({ id }) => id)).toEqual([middle.id, far.id]);
   });
 
+  it('match a keyword in the description of one that has been opened', async () => {
+    const cache = await open();
+    keepFound(cache, answer([near, middle]), SEARCH, NOW);
+    keepOpened(cache, middle);
+    const { jobs } = searchJobs(readFound(cache), { ...SEARCH, q: 'visitors' }, NOW);
+    expect(jobs.map(({ id }) => id)).toEqual([middle.id]);
+  });
+
   it('keep the details of the thirty opened last, once each', async () => {
     const cache = await open();
     for (let index = 0; index < 40; index += 1) keepOpened(cache, aJob({ id: `job-${index}` }));

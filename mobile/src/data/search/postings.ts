@@ -36,8 +36,11 @@ export function withPosting(
   return { jobs: merged.jobs, truncated: results.truncated || merged.truncated };
 }
 
-export function readFound(cache: Shelf): JobSummary[] {
-  return cache.read(FOUND, v.array(JobSummary)) ?? [];
+/** Results carry no description, so offline a keyword is looked for only in those that were opened. */
+export function readFound(cache: Shelf): (JobSummary & { description?: string })[] {
+  const descriptions = new Map(readOpened(cache).map((job) => [job.id, job.description]));
+  const found = cache.read(FOUND, v.array(JobSummary)) ?? [];
+  return found.map((job) => ({ ...job, description: descriptions.get(job.id) }));
 }
 
 /** Stores no distance and orders by id, since three distances give a position away. */
@@ -46,7 +49,7 @@ export function keepFound(cache: Shelf, { jobs }: Results, search: JobSearch, no
   // What this search would have found before, and did not now, is gone.
   const replaced = new Set([...jobs, ...searchJobs(held, search, now).jobs].map(({ id }) => id));
   const others = held.filter((job) => !replaced.has(job.id) && !objectToPosting(job, now));
-  const kept = [...v.parse(v.array(JobSummary), jobs), ...others].slice(0, MOST_FOUND);
+  const kept = v.parse(v.array(JobSummary), [...jobs, ...others].slice(0, MOST_FOUND));
   void cache.write(
     FOUND,
     kept.sort((first, second) => (first.id < second.id ? -1 : 1)),
