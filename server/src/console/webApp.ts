@@ -17,6 +17,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
     if (/^api(\/|$)/.test(path)) return answerNotFound(request, reply);
     // An asset's name holds a hash of its content.
     if (path.startsWith('assets/')) return reply.sendFile(path, { maxAge: '1y', immutable: true });
+    if (path === 'licences.txt') return reply.sendFile(path);
     return sendPage(request, reply);
   });
 }
