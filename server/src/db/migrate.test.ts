@@ -51,6 +51,13 @@ it('names DATABASE_URL when it opens no database', async () => {
   await expect(migrate(url)).rejects.toThrow(/^DATABASE_URL does not work\./);
 });
 
+it('says how to recover from a migration that was cut short, and drops nothing', async () => {
+  const { url, query } = await openEmptyDatabase();
+  await query("CREATE TABLE applications AS SELECT 'a-1' AS id");
+  await expect(migrate(url)).rejects.toThrow(/'applications' already exists.*restore the backup/);
+  expect(await query('SELECT id FROM applications')).toEqual([{ id: 'a-1' }]);
+});
+
 /** For a test user who cannot make another: MySQL is made to raise its refusal of any trigger. */
 async function databaseRefusingTriggers(errno: number) {
   const { query } = PromiseConnection.prototype;

@@ -4,7 +4,7 @@ import { drizzle } from 'drizzle-orm/mysql2';
 import { migrate as applyMigrations } from 'drizzle-orm/mysql2/migrator';
 import { type Connection, createConnection, type RowDataPacket } from 'mysql2/promise';
 import { StartupProblem } from '../startupProblem';
-import { errorCodeOf } from './errors';
+import { errorCodeOf, withoutParameters } from './errors';
 
 const MIGRATIONS = {
   migrationsFolder: fileURLToPath(new URL('./migrations', import.meta.url)),
@@ -64,6 +64,17 @@ async function checkTriggersPresent(connection: Connection): Promise<void> {
   );
 }
 
+async function applyNewMigrations(connection: Connection): Promise<void> {
+  try {
+    await applyMigrations(drizzle({ client: connection }), MIGRATIONS);
+  } catch (error) {
+    throw new StartupProblem(
+      `The database in DATABASE_URL could not be migrated: ${String(withoutParameters(error))}. If an upgrade was cut short, restore the backup from before it. If the first start was, drop the database and create it again.`,
+      { cause: error },
+    );
+  }
+}
+
 /** Brings the schema up to date. Servers that start together take turns. */
 export async function migrate(databaseUrl: string): Promise<void> {
   const connection = await openConnection(databaseUrl);
@@ -71,7 +82,7 @@ export async function migrate(databaseUrl: string): Promise<void> {
     await connection.query("SELECT GET_LOCK(SHA2(CONCAT('hitohi:', DATABASE()), 256), 3600)");
     if (await isUpToDate(connection)) return await checkTriggersPresent(connection);
     await checkTriggersAllowed(connection);
-    await applyMigrations(drizzle({ client: connection }), MIGRATIONS);
+    await applyNewMigrations(connection);
   } finally {
     await connection.end();
   }
