@@ -14,6 +14,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCommonWords } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { WorkerPay } from '../pay/WorkerPay';
+import { OverLimits } from './OverLimits';
 import { useWords } from './wording';
 import { WorkerActions } from './WorkerActions';
 import { WorkerBadges } from './WorkerBadges';
@@ -48,6 +49,7 @@ function OpenFile({ file }: { file: WorkerFile }): ReactElement {
         caption={`${worker.registrationNumber} · ${t('registeredOn', { date })}`}
         actions={<WorkerActions worker={worker} />}
       />
+      {file.overLimits.length > 0 && <OverLimits hires={file.overLimits} />}
       {!worker.canSignIn && <Banner tone="orange">{t('needsEmail')}</Banner>}
       {file.signInPaused && <PauseBanner worker={worker} />}
       <Tabs

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { Application } from '../../entities/application';
+import { JobSummary } from '../../entities/job';
 import { Worker } from '../../entities/worker';
 import { LANGUAGES } from '../../enums';
 import * as field from '../fields';
@@ -54,6 +55,8 @@ export const WorkerFile = v.object({
   record: TrackRecord,
   signInPaused: v.boolean(),
   signedInPhones: v.number(),
+  /** Coming hires that their age or cap forbids, as when it was recorded after the hire. */
+  overLimits: v.array(v.object({ job: JobSummary, message: v.string() })),
 });
 export type WorkerFile = v.InferOutput<typeof WorkerFile>;
 

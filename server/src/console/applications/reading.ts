@@ -5,7 +5,6 @@ import type { Input } from '@hitohi/core/contract/route';
 import { japanDate } from '@hitohi/core/time/japan';
 import { inArray } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
-import type { ApplicationRecord } from '../../applications/record';
 import { readRecords } from '../../applications/repository';
 import { toWorkDay } from '../../applications/view';
 import { applications } from '../../db/schema/applications';

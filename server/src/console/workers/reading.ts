@@ -1,10 +1,16 @@
 import type { ConsoleApi } from '@hitohi/core/contract/console';
 import type { WorkerFile } from '@hitohi/core/contract/console/workers';
 import type { Input, Output } from '@hitohi/core/contract/route';
+import { shiftSpan } from '@hitohi/core/rules/shift';
+import { objectToWorkLimits } from '@hitohi/core/rules/workLimits';
+import { plusDays } from '@hitohi/core/time/dates';
+import { japanDate } from '@hitohi/core/time/japan';
 import { toApplication } from '../../applications/view';
 import { hasLapsed, isPaused } from '../../auth/service';
+import type { WorkerRow } from '../../db/schema/workers';
 import { found } from '../../refusal';
 import { inOrderOf } from '../../rowsById';
+import { toBooking } from '../applications/bookings';
 import type { ConsoleUnit } from '../unit';
 import type { Directory } from './directory';
 import { pageOfApplicationIds, readTrackRecords } from './repository';
@@ -21,6 +27,22 @@ export async function listWorkers(
   return { items: rows.map((row) => toRegisteredWorker(row, hasSms)), next };
 }
 
+async function listOverLimits(
+  { applications, language, now }: ConsoleUnit,
+  worker: WorkerRow,
+): Promise<WorkerFile['overLimits']> {
+  // Last night's shift may still be running, and the six days before it count towards its cap.
+  const from = plusDays(japanDate(now), -7);
+  const records = await applications.list({ workerId: worker.id, from });
+  const bookings = records.map(toBooking);
+  return records
+    .filter(({ status, job }) => status === 'hired' && shiftSpan(job).end > now)
+    .flatMap(({ job }) => {
+      const objection = objectToWorkLimits(worker, job, bookings);
+      return objection ? { job, message: objection.message[language] } : [];
+    });
+}
+
 export async function getWorker(
   unit: ConsoleUnit,
   id: string,
@@ -34,6 +56,7 @@ export async function getWorker(
     record: recordOf(id),
     signInPaused: await isPaused(unit, row),
     signedInPhones: sessions.filter((session) => !hasLapsed(session, row, unit.now)).length,
+    overLimits: await listOverLimits(unit, row),
   };
 }
 

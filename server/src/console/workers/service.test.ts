@@ -214,3 +214,24 @@ describe('a worker’s record', () => {
     expect(await server.store.read().workers.find(id)).toMatchObject({ pushToken: null });
   });
 });
+
+it('names the coming hires that a birth date or a cap, recorded later, forbids', async () => {
+  const { id } = await insertWorker(db);
+  const night = { startTime: '22:00', endTime: '06:00', breakMinutes: 60 };
+  for (const fields of [
+    { title: 'Past night', workDate: '2027-01-05', ...night },
+    { title: 'Day', workDate: '2027-01-09', startTime: '09:00', endTime: '13:00', breakMinutes: 0 },
+    { title: 'Night', workDate: '2027-01-20', ...night },
+  ]) {
+    const { id: jobId } = await insertJob(db, fields);
+    await insertApplication(db, { workerId: id, jobId, status: 'hired' });
+  }
+  const forbiddenBy = async (limits: object) => {
+    await call(consoleApi.editWorker, { id, birthDate: null, hoursCap: null, ...limits });
+    return (await open(id)).overLimits.map(({ job }) => job.title);
+  };
+
+  expect(await forbiddenBy({ birthDate: '2010-04-02' })).toEqual(['Night']);
+  expect(await forbiddenBy({ hoursCap: 10 })).toEqual(['Day']);
+  expect(await forbiddenBy({ hoursCap: 11 })).toEqual([]);
+});
