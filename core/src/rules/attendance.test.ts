@@ -4,13 +4,19 @@ import { expect, it } from 'vitest';
 import { aHire, aJob, at } from '../__fixtures__/examples';
 import { anySchedule, holds } from '../__fixtures__/properties';
 import { STEP_KINDS } from '../enums';
-import { attendanceAt, objectToNoShow, objectToReplacing, rankOf, signsOf } from './attendance';
+import {
+  attendanceAt,
+  objectToNoShow,
+  objectToReplacing,
+  rankOf,
+  attendanceFactsOf,
+} from './attendance';
 import { shiftSpan } from './shift';
 import { objectToStep } from './steps';
 
 const tap = (step, time, minutes = null) => ({ step, at: at(time).toISOString(), minutes });
 const seenAt = (time, fields = {}, isNoShow = false) =>
-  attendanceAt(signsOf(aHire(fields), isNoShow), at(time));
+  attendanceAt(attendanceFactsOf(aHire(fields), isNoShow), at(time));
 
 const anyDay = fc
   .record({
@@ -45,15 +51,17 @@ it('counts an arrival that was phoned in, so that nobody on site is flagged or r
   const phonedIn = { reportState: 'arrived' };
   expect(seenAt('09:30', phonedIn)).toMatchObject({ state: 'arrived', needsAttention: false });
   for (const objectTo of [objectToNoShow, objectToReplacing]) {
-    expect(objectTo(signsOf(aHire(phonedIn), false), at('09:30'))?.code).toBe('has_shown_up');
+    expect(objectTo(attendanceFactsOf(aHire(phonedIn), false), at('09:30'))?.code).toBe(
+      'has_shown_up',
+    );
   }
 });
 
 it.each(['coming', 'running_late'])('forgets %s once the job is put off to a later day', (step) => {
   const job = aJob({ workDate: '2027-01-15' });
-  const signs = signsOf(aHire({ job, steps: [tap(step, '07:00', 30)] }), false);
-  expect(attendanceAt(signs, at('08:00', job.workDate)).state).toBe('unconfirmed');
-  expect(attendanceAt(signs, at('09:10', job.workDate)).state).toBe('no_report');
+  const facts = attendanceFactsOf(aHire({ job, steps: [tap(step, '07:00', 30)] }), false);
+  expect(attendanceAt(facts, at('08:00', job.workDate)).state).toBe('unconfirmed');
+  expect(attendanceAt(facts, at('09:10', job.workDate)).state).toBe('no_report');
 });
 
 it('lifts an unacknowledged change, and an arrival after a no-show, above everyone at ease', () => {
@@ -71,7 +79,7 @@ it('lifts an unacknowledged change, and an arrival after a no-show, above everyo
 it('never calls anyone absent by itself, or overdue before they could tap', () => {
   holds(
     fc.property(anyDay, ({ hire, now }) => {
-      const { state, needsAttention } = attendanceAt(signsOf(hire, false), now);
+      const { state, needsAttention } = attendanceAt(attendanceFactsOf(hire, false), now);
       expect(state).not.toBe('no_show');
       if (state !== 'no_report') return;
       expect(needsAttention).toBe(true);
@@ -83,11 +91,11 @@ it('never calls anyone absent by itself, or overdue before they could tap', () =
 it('lets nobody who has arrived or reported be flagged or replaced', () => {
   holds(
     fc.property(anyDay, fc.boolean(), ({ hire, now }, isNoShow) => {
-      const signs = signsOf(hire, isNoShow);
-      const { state } = attendanceAt(signs, now);
+      const facts = attendanceFactsOf(hire, isNoShow);
+      const { state } = attendanceAt(facts, now);
       const came = ['arrived', 'on_break', 'report_pending', 'finished'].includes(state);
       for (const objectTo of [objectToNoShow, objectToReplacing]) {
-        expect(objectTo(signs, now)?.code === 'has_shown_up').toBe(came);
+        expect(objectTo(facts, now)?.code === 'has_shown_up').toBe(came);
       }
     }),
   );

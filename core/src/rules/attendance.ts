@@ -32,7 +32,7 @@ export interface Attendance {
 }
 
 /** All that is known of a hire, whatever the time is. */
-export interface Signs {
+export interface AttendanceFacts {
   dueAt: Date;
   endsAt: Date;
   isConfirmed: boolean;
@@ -47,13 +47,13 @@ export interface Signs {
 
 type Hire = Pick<Application, 'status' | 'reportState' | 'job' | 'acknowledgedTerms' | 'steps'>;
 
-function onSiteOf(hire: Hire): Signs['onSite'] {
+function onSiteOf(hire: Hire): AttendanceFacts['onSite'] {
   const state = stateOnSite(hire);
   if (state === 'on_break') return { state, since: lastTap(hire, 'break_start')?.at ?? null };
   return state === 'none' ? null : { state: 'arrived', since: arrivalOf(hire.steps) };
 }
 
-export function signsOf(hire: Hire, isNoShow: boolean): Signs {
+export function attendanceFactsOf(hire: Hire, isNoShow: boolean): AttendanceFacts {
   const { job } = hire;
   const dueAt = max([meetingInstant(job), arrivalOpensAt(job)]);
   const late = lastTap(hire, 'running_late');
@@ -71,41 +71,42 @@ export function signsOf(hire: Hire, isNoShow: boolean): Signs {
   };
 }
 
-export function hasShownUp(signs: Signs): boolean {
-  return signs.hasReported || signs.onSite !== null;
+export function hasShownUp(facts: AttendanceFacts): boolean {
+  return facts.hasReported || facts.onSite !== null;
 }
 
-const hasEnded = (signs: Signs, now: Date): boolean => now.getTime() > signs.endsAt.getTime();
+const hasEnded = (facts: AttendanceFacts, now: Date): boolean =>
+  now.getTime() > facts.endsAt.getTime();
 
-function stateAt(signs: Signs, now: Date): AttendanceState {
-  if (signs.hasReported) return 'finished';
-  if (signs.onSite) return hasEnded(signs, now) ? 'report_pending' : signs.onSite.state;
-  if (signs.isNoShow) return 'no_show';
-  if (hasEnded(signs, now) || now >= (signs.delay?.until ?? signs.dueAt)) return 'no_report';
-  if (signs.delay) return 'running_late';
-  return signs.isConfirmed ? 'confirmed' : 'unconfirmed';
+function stateAt(facts: AttendanceFacts, now: Date): AttendanceState {
+  if (facts.hasReported) return 'finished';
+  if (facts.onSite) return hasEnded(facts, now) ? 'report_pending' : facts.onSite.state;
+  if (facts.isNoShow) return 'no_show';
+  if (hasEnded(facts, now) || now >= (facts.delay?.until ?? facts.dueAt)) return 'no_report';
+  if (facts.delay) return 'running_late';
+  return facts.isConfirmed ? 'confirmed' : 'unconfirmed';
 }
 
 /** A no-show matters while someone could step in, and again if the worker says that they came. */
-function needsAttention(state: AttendanceState, signs: Signs, now: Date): boolean {
-  if (state === 'no_show') return !hasEnded(signs, now);
+function needsAttention(state: AttendanceState, facts: AttendanceFacts, now: Date): boolean {
+  if (state === 'no_show') return !hasEnded(facts, now);
   const isAwaited = state === 'no_report' || state === 'running_late' || state === 'report_pending';
-  return isAwaited || signs.isNoShow || signs.hasUnseenChange;
+  return isAwaited || facts.isNoShow || facts.hasUnseenChange;
 }
 
-function minutesOf(state: AttendanceState, signs: Signs, now: Date): number | null {
-  if (state === 'running_late') return signs.delay?.minutes ?? null;
-  const isOverdue = state === 'no_report' && !hasEnded(signs, now);
-  return isOverdue ? differenceInMinutes(now, signs.dueAt) : null;
+function minutesOf(state: AttendanceState, facts: AttendanceFacts, now: Date): number | null {
+  if (state === 'running_late') return facts.delay?.minutes ?? null;
+  const isOverdue = state === 'no_report' && !hasEnded(facts, now);
+  return isOverdue ? differenceInMinutes(now, facts.dueAt) : null;
 }
 
-export function attendanceAt(signs: Signs, now: Date): Attendance {
-  const state = stateAt(signs, now);
+export function attendanceAt(facts: AttendanceFacts, now: Date): Attendance {
+  const state = stateAt(facts, now);
   return {
     state,
-    since: signs.onSite?.state === state ? signs.onSite.since : null,
-    minutes: minutesOf(state, signs, now),
-    needsAttention: needsAttention(state, signs, now),
+    since: facts.onSite?.state === state ? facts.onSite.since : null,
+    minutes: minutesOf(state, facts, now),
+    needsAttention: needsAttention(state, facts, now),
   };
 }
 
@@ -131,12 +132,12 @@ const TOO_LATE_TO_REPLACE = objection(
   '勤務時間が終了しているため、交代できません。',
 );
 
-export function objectToNoShow(signs: Signs, now: Date): Objection | null {
-  if (hasShownUp(signs)) return HAS_SHOWN_UP;
-  return now < signs.dueAt ? NOT_YET_DUE : null;
+export function objectToNoShow(facts: AttendanceFacts, now: Date): Objection | null {
+  if (hasShownUp(facts)) return HAS_SHOWN_UP;
+  return now < facts.dueAt ? NOT_YET_DUE : null;
 }
 
-export function objectToReplacing(signs: Signs, now: Date): Objection | null {
-  if (hasShownUp(signs)) return HAS_SHOWN_UP;
-  return hasEnded(signs, now) ? TOO_LATE_TO_REPLACE : null;
+export function objectToReplacing(facts: AttendanceFacts, now: Date): Objection | null {
+  if (hasShownUp(facts)) return HAS_SHOWN_UP;
+  return hasEnded(facts, now) ? TOO_LATE_TO_REPLACE : null;
 }

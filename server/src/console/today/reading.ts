@@ -17,8 +17,8 @@ import { unacknowledgedBy } from '../postings/hires';
 import { countWaiting } from '../postings/repository';
 import type { ConsoleUnit } from '../unit';
 import { countUnfilled, listHireIds } from './repository';
-import type { Roll } from './roll';
-import { canFlagNoShow, toSigns } from './view';
+import type { Roster } from './roster';
+import { canFlagNoShow, toAttendanceFacts } from './view';
 
 async function readRows(unit: ConsoleUnit, ids: string[]): Promise<BoardRow[]> {
   const records = inOrderOf(ids, await unit.applications.list({ ids }));
@@ -26,17 +26,17 @@ async function readRows(unit: ConsoleUnit, ids: string[]): Promise<BoardRow[]> {
   const waiting = await countWaiting(unit.db, uniq(records.map(({ jobId }) => jobId)));
 
   return records.map((record) => {
-    const signs = toSigns(record);
+    const facts = toAttendanceFacts(record);
     return {
       id: record.id,
       worker: workerOf(record.workerId),
       job: record.job,
-      attendance: attendanceAt(signs, unit.now),
+      attendance: attendanceAt(facts, unit.now),
       unacknowledged: unacknowledgedBy(record, unit.language),
       wrongClock: record.steps.some((tap) => trueTimeOf(tap) !== null),
-      noShow: signs.isNoShow,
+      noShow: facts.isNoShow,
       canFlagNoShow: canFlagNoShow(record, unit.now),
-      standby: objectToReplacing(signs, unit.now) ? 0 : (waiting.get(record.jobId) ?? 0),
+      standby: objectToReplacing(facts, unit.now) ? 0 : (waiting.get(record.jobId) ?? 0),
       awaitsApproval: record.report?.approvedAt === null,
     };
   });
@@ -50,15 +50,15 @@ function belongsTo(group: BoardGroup, { state, needsAttention }: Attendance): bo
 export async function listBoard(
   unit: ConsoleUnit,
   { date: given, group, q, after = '' }: Input<ConsoleApi['listBoard']>,
-  roll: Roll,
+  roster: Roster,
 ): Promise<Page<BoardRow>> {
   const date = given ?? japanDate(unit.now);
   const matches = q ? new Set(await listHireIds(unit.db, date, { q })) : null;
   const [, lastRank = -1, lastPlace = ''] = /^(\d+) (.*)$/s.exec(after) ?? [];
 
-  const ahead = (await roll(unit, date))
-    .flatMap(({ id, place, signs }) => {
-      const attendance = attendanceAt(signs, unit.now);
+  const ahead = (await roster(unit, date))
+    .flatMap(({ id, place, facts }) => {
+      const attendance = attendanceAt(facts, unit.now);
       const isWanted = belongsTo(group, attendance) && (matches?.has(id) ?? true);
       return isWanted ? { id, place, rank: rankOf(attendance) } : [];
     })
@@ -73,12 +73,12 @@ export async function listBoard(
 export async function getDayFigures(
   unit: ConsoleUnit,
   input: Input<ConsoleApi['getDayFigures']>,
-  roll: Roll,
+  roster: Roster,
 ): Promise<DayFigures> {
   const today = japanDate(unit.now);
   const date = input.date ?? today;
-  const hires = (await roll(unit, date)).map(({ signs }) => signs);
-  const states = hires.map((signs) => attendanceAt(signs, unit.now).state);
+  const hires = (await roster(unit, date)).map(({ facts }) => facts);
+  const states = hires.map((facts) => attendanceAt(facts, unit.now).state);
   return {
     date,
     isToday: date === today,

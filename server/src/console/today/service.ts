@@ -8,7 +8,7 @@ import { changeApplication } from '../../settlement/service';
 import { cancelHire, hire, lockRecord } from '../applications/service';
 import { audit, type Deed } from '../audit/service';
 import type { ConsoleUnit } from '../unit';
-import { toSigns } from './view';
+import { toAttendanceFacts } from './view';
 
 /** What is done about a shift shows in the history of its application, and of its worker. */
 export async function auditShift(
@@ -24,7 +24,9 @@ export async function auditShift(
 export async function flagNoShow(unit: ConsoleUnit, id: string): Promise<void> {
   const record = await lockRecord(unit, id);
   if (record.noShowAt !== null) return;
-  refuseConflict(objectToNoShow(toSigns(record), unit.now) ?? objectToCancellingHire(record));
+  refuseConflict(
+    objectToNoShow(toAttendanceFacts(record), unit.now) ?? objectToCancellingHire(record),
+  );
   await changeApplication(unit, record, { noShowAt: unit.now.toISOString() });
   await auditShift(unit, record, { action: 'no_show_flagged', subject: 'application' });
 }
@@ -46,7 +48,7 @@ export async function replaceHire(
   { id, standbyId }: Input<ConsoleApi['replaceHire']>,
 ): Promise<void> {
   const record = await lockRecord(unit, id);
-  refuseConflict(objectToReplacing(toSigns(record), unit.now));
+  refuseConflict(objectToReplacing(toAttendanceFacts(record), unit.now));
 
   await unit.applications.lock(record.jobId);
   const [standby] = await unit.applications.list({ ids: [standbyId], jobId: record.jobId });

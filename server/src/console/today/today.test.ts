@@ -5,6 +5,7 @@ import { japanInstant, japanTime } from '@hitohi/core/time/japan';
 import { range } from 'es-toolkit';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '../../__fixtures__/testServer';
+import { stamp } from '../../changes/changeLog';
 import { insertApplication, insertJob, insertWorker } from '../../db/__fixtures__/rows';
 import { settleApplication, settleJob } from '../../settlement/service';
 import { signInCoordinator } from '../__fixtures__/coordinator';
@@ -61,6 +62,22 @@ describe('the board', () => {
       noReport: 1,
       unfilled: 3,
     });
+  });
+
+  it('shows a posting’s hires again once its impossible value is corrected', async () => {
+    const job = await addJob();
+    await putOnShift(server, job, 'Abe');
+    const setWage = (wage) =>
+      server.db.$client.query('UPDATE job_postings SET hourly_wage = ? WHERE id = ?', [
+        wage,
+        job.id,
+      ]);
+
+    await setWage(0);
+    await stamp(server.db);
+    expect(await states()).toEqual([]);
+    await setWage(job.hourlyWage);
+    expect(await states()).toEqual(['Abe unconfirmed']);
   });
 
   it('follows taps, and what another tool writes, from one call to the next', async () => {

@@ -1,20 +1,24 @@
-import { objectToNoShow, type Signs, signsOf } from '@hitohi/core/rules/attendance';
+import {
+  objectToNoShow,
+  type AttendanceFacts,
+  attendanceFactsOf,
+} from '@hitohi/core/rules/attendance';
 import { atTrueTimes } from '@hitohi/core/rules/phoneClock';
 import type { ApplicationRecord } from '../../applications/record';
 import { jobAsOwed, toWorkDay } from '../../applications/view';
 import { ifSound } from '../../jobs/soundness';
 
-export function toSigns(record: ApplicationRecord): Signs {
+export function toAttendanceFacts(record: ApplicationRecord): AttendanceFacts {
   const hire = {
     ...toWorkDay(record),
     job: jobAsOwed(record),
     steps: atTrueTimes(record.steps),
     acknowledgedTerms: record.acknowledgedTerms,
   };
-  return signsOf(hire, record.noShowAt !== null);
+  return attendanceFactsOf(hire, record.noShowAt !== null);
 }
 
 export function canFlagNoShow(record: ApplicationRecord, now: Date): boolean {
   if (record.status !== 'hired' || record.noShowAt !== null || !ifSound(record.job)) return false;
-  return objectToNoShow(toSigns(record), now) === null;
+  return objectToNoShow(toAttendanceFacts(record), now) === null;
 }
