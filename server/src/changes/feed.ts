@@ -4,10 +4,10 @@ import { connect } from '../db/connection';
 import type { LiveHub } from '../live/hub';
 import type { Log } from '../log';
 import type { JobIndex } from '../search/jobIndex';
+import { startSettler } from '../settlement/settler';
 import { createMysqlStore } from '../store/mysqlStore';
 import type { Clock } from '../store/store';
 import { pruneLog } from './changeLog';
-import { settleChanged, settleDue, settlePostponed } from './settler';
 import { createTail, type Subscriber } from './tail';
 
 const POLL_MS = 40;
@@ -65,15 +65,11 @@ export function createChangeFeed({ databaseUrl, clock, index, hub, log }: FeedPa
   }
 
   function startLoops(): Loop[] {
-    const settling = (name: string, everyMs: number, step: typeof settleDue): Loop =>
-      startLoop({ name, everyMs, log }, (stopping) => step({ store, log, stopping }));
-    const changedRows = settling('settling changed rows', 1000, settleChanged);
-    subscribers.add({ onChanges: changedRows.wake, onReload: changedRows.wake });
+    const settler = startSettler(store, log);
+    subscribers.add({ onChanges: settler.wake, onReload: settler.wake });
     return [
       startLoop({ name: 'following changes', everyMs: POLL_MS, log }, follow),
-      changedRows,
-      settling('settling due applications', 1000, settleDue),
-      settling('settling postponed rows', 1000, settlePostponed),
+      settler,
       startLoop({ name: 'announcing openings', everyMs: 500, log }, () => announceIfTime(store)),
       startLoop({ name: 'pruning changes', everyMs: 60_000, log }, () =>
         pruneLog(db, LOG_KEPT_SECONDS),

@@ -3,15 +3,22 @@
  * row twice does nothing, and the mark moves only after the work, so servers need not take turns
  * and any of them may die at any point. Each step says whether more may be waiting.
  */
+import { type Loop, startLoop } from '../background/loop';
 import type { Log } from '../log';
-import { settleApplication, settleJob, settlePayRequest } from '../settlement/service';
+import { settleApplication, settleJob, settlePayRequest } from './service';
 import type { MysqlStore } from '../store/mysqlStore';
 import type { Unit } from '../store/store';
-import { dueApplications, failIfLocked, forgetPostponed, postpone, rowsToRetry } from './backlog';
-import { BATCH_SIZE, entriesAfter, markSettled, readMark } from './changeLog';
+import {
+  dueApplications,
+  failIfLocked,
+  forgetPostponed,
+  postpone,
+  rowsToRetry,
+} from './repository';
+import { BATCH_SIZE, entriesAfter, markSettled, readMark } from '../changes/changeLog';
 import { type Unsettled, unsettledAmong } from './unsettled';
 
-export interface Settling {
+interface Settling {
   store: MysqlStore;
   log: Log;
   stopping: AbortSignal;
@@ -47,7 +54,7 @@ async function settleEach({ store, log, stopping }: Settling, rows: Unsettled[])
   return rows.length > 0;
 }
 
-export async function settleChanged(settling: Settling): Promise<boolean> {
+async function settleChanged(settling: Settling): Promise<boolean> {
   const unit = settling.store.read();
   const entries = await entriesAfter(unit.db, await readMark(unit.db, 'settled'));
   const last = entries.at(-1);
@@ -57,10 +64,23 @@ export async function settleChanged(settling: Settling): Promise<boolean> {
   return entries.length === BATCH_SIZE;
 }
 
-export async function settleDue(settling: Settling): Promise<boolean> {
+async function settleDue(settling: Settling): Promise<boolean> {
   return settleEach(settling, await dueApplications(settling.store.read()));
 }
 
-export async function settlePostponed(settling: Settling): Promise<boolean> {
+async function settlePostponed(settling: Settling): Promise<boolean> {
   return settleEach(settling, await rowsToRetry(settling.store.read().db));
+}
+
+/** Wake it when rows have changed. Due and postponed rows are looked for every second. */
+export function startSettler(store: MysqlStore, log: Log): Loop {
+  const start = (name: string, step: typeof settleDue): Loop =>
+    startLoop({ name, everyMs: 1000, log }, (stopping) => step({ store, log, stopping }));
+  const changed = start('settling changed rows', settleChanged);
+  const due = start('settling due applications', settleDue);
+  const postponed = start('settling postponed rows', settlePostponed);
+  return {
+    wake: changed.wake,
+    stop: async () => void (await Promise.all([changed.stop(), due.stop(), postponed.stop()])),
+  };
 }

@@ -13,8 +13,8 @@ import { expectSoundBooks } from '../faults/__fixtures__/books';
 import { createLiveHub } from '../live/hub';
 import { createLog } from '../log';
 import { createJobIndex } from '../search/jobIndex';
-import { pruneLog, readMark, stamp } from './changeLog';
-import { createChangeFeed } from './feed';
+import { pruneLog, readMark, stamp } from '../changes/changeLog';
+import { createChangeFeed } from '../changes/feed';
 
 const workDate = '2027-01-09';
 

@@ -5,11 +5,11 @@ import { chunk, isEqual, uniq } from 'es-toolkit';
 import type { postponedSettlements } from '../db/schema/changes';
 import { jobPostings } from '../db/schema/jobPostings';
 import { payRequests } from '../db/schema/payRequests';
-import { consequencesOf } from '../settlement/consequences';
+import { consequencesOf } from './consequences';
 import type { MysqlUnit } from '../store/mysqlStore';
-import { type Change, idsOf } from './change';
-import { BATCH_SIZE } from './changeLog';
-import { readAroundNonsense } from './nonsense';
+import { type Change, idsOf } from '../changes/change';
+import { BATCH_SIZE } from '../changes/changeLog';
+import { readAroundNonsense } from '../changes/nonsense';
 
 export type Unsettled = Pick<typeof postponedSettlements.$inferSelect, 'kind' | 'id'>;
 
