@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { createCodes } from './auth/codes';
 import { mysqlLimiter } from './auth/mysqlLimiter';
-import { createSessions } from './auth/sessions';
+import { createSessionCache } from './auth/sessionCache';
 import { startSessionUpkeep } from './auth/upkeep';
 import { startPruning } from './background/pruning';
 import { createChangeFeed } from './changes/feed';
@@ -49,7 +49,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
 
   const db = connect(databaseUrl);
   const store = createMysqlStore(db, clock);
-  const sessions = createSessions(store, clock);
+  const sessionCache = createSessionCache(store, clock);
   const codeDelivery = startCodeDelivery({ store, senders, log }, authSecret);
   const codes = createCodes({
     store,
@@ -62,7 +62,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     feed,
     ...codeDelivery.loops,
     ...startNoticeDelivery({ store, senders, log }, agency, feed),
-    startSessionUpkeep({ store, sessions, feed, log }),
+    startSessionUpkeep({ store, sessionCache, feed, log }),
     startPruning(store, log),
   ];
 
@@ -77,10 +77,10 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     store,
     clock,
     codes,
-    sessions,
+    sessionCache,
     index,
     hub,
-    isReady: feed.isHealthy,
+    isHealthy: feed.isHealthy,
   });
   await mountConsole(app, {
     store,
@@ -88,7 +88,6 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     databaseUrl,
     publicUrl: settings.publicUrl,
     webRoot: parts.consoleFolder,
-    hasSmsGateway: codes.hasSms,
     onChange: (listener) => feed.subscribe({ onChanges: listener, onReload: listener }),
   });
   return { app, store };

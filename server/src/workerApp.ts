@@ -24,20 +24,20 @@ interface WorkerAppParts extends AuthParts {
   index: JobIndex;
   hub: LiveHub;
   /** False while the index and the sockets may be missing changes. */
-  isReady: () => boolean;
+  isHealthy: () => boolean;
 }
 
 /** Every route that the phone calls. Nothing here knows what kind of store it is given. */
 export async function serveWorkerApp(app: FastifyInstance, parts: WorkerAppParts): Promise<void> {
-  const { store, sessions, settings, clock, index, hub, isReady } = parts;
-  await serveLive(app, { hub, isHealthy: isReady, authenticate: sessions.identify });
+  const { store, sessionCache, settings, clock, index, hub, isHealthy } = parts;
+  await serveLive(app, { hub, isHealthy, authenticate: sessionCache.identify });
   await compressAnswers(app);
 
-  const router = createWorkerRouter(app, store, identifyWorker(sessions));
-  serveAgency(router, settings.agency, isReady);
+  const router = createWorkerRouter(app, store, identifyWorker(sessionCache));
+  serveAgency(router, settings.agency, isHealthy);
   serveAuth(router, parts);
   serveProfile(router, store);
-  serveSearch(router, { index, clock, isHealthy: isReady });
+  serveSearch(router, { index, clock, isHealthy });
   serveJobs(router);
   serveApplications(router);
   serveReports(router);

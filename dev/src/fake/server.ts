@@ -1,5 +1,5 @@
 import { createCodes } from '@hitohi/server/auth/codes';
-import { createSessions } from '@hitohi/server/auth/sessions';
+import { createSessionCache } from '@hitohi/server/auth/sessionCache';
 import { idsOf } from '@hitohi/server/changes/change';
 import { relayChanges } from '@hitohi/server/changes/relay';
 import type { CodeSenders } from '@hitohi/server/delivery/messages';
@@ -43,10 +43,10 @@ export async function createFakeServer({
   const hub = createLiveHub();
   const store: MemoryStore = createMemoryStore(tables, clock, (before) => {
     const changes = changesBetween(before, tables);
-    for (const workerId of idsOf(changes, 'worker')) sessions.forget(workerId);
+    for (const workerId of idsOf(changes, 'worker')) sessionCache.forget(workerId);
     return relayChanges({ unit: store.read(), index, hub, log }, changes);
   });
-  const sessions = createSessions(store, clock);
+  const sessionCache = createSessionCache(store, clock);
 
   const app = createApp({ log });
   serveControls(app, store, tables);
@@ -56,8 +56,8 @@ export async function createFakeServer({
     clock,
     index,
     hub,
-    isReady: () => true,
-    sessions,
+    isHealthy: () => true,
+    sessionCache,
     codes: createCodes({
       store,
       senders,

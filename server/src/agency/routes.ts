@@ -4,10 +4,10 @@ import { UNAVAILABLE } from '../http/failures';
 import type { WorkerRouter } from '../http/workerRouter';
 import { Refusal } from '../refusal';
 
-export function serveAgency(router: WorkerRouter, agency: Agency, isReady: () => boolean): void {
+export function serveAgency(router: WorkerRouter, agency: Agency, isHealthy: () => boolean): void {
   router.servePublic(workerApi.getAgency, () => agency);
   router.servePublic(workerApi.health, () => {
-    if (!isReady()) throw new Refusal(503, UNAVAILABLE);
+    if (!isHealthy()) throw new Refusal(503, UNAVAILABLE);
     return { status: 'ok' as const };
   });
 }

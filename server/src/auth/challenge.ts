@@ -7,7 +7,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import type { ChallengeRow } from '../db/schema/signIn';
 import { Refusal } from '../refusal';
-import { comeBackIn, PAUSED, RESEND_TOO_SOON, SPENT_CODE, WRONG_CODE } from './refusals';
+import { tooManyRequests, PAUSED, RESEND_TOO_SOON, SPENT_CODE, WRONG_CODE } from './refusals';
 import type { ChallengeKey } from './repository';
 
 const LIVE_CODES = 2;
@@ -17,7 +17,7 @@ const WRONG_TRIES_A_DAY = 20;
 const UNUSED_CODES_A_DAY = 20;
 
 /** A refusal is given back and not thrown, because the wrong try behind it must be committed. */
-export interface Turn {
+export interface Transition {
   next: ChallengeRow;
   refusal: Refusal | null;
 }
@@ -42,7 +42,7 @@ function asOf(stored: ChallengeRow, now: Date): ChallengeRow {
 
 function untilTomorrow(now: Date): Refusal {
   const tomorrow = japanInstant(plusDays(japanDate(now), 1));
-  return comeBackIn(differenceInMilliseconds(tomorrow, now), PAUSED);
+  return tooManyRequests(differenceInMilliseconds(tomorrow, now), PAUSED);
 }
 
 /** True when no new code is sent until tomorrow. */
@@ -51,20 +51,20 @@ export function isPausedAt(stored: ChallengeRow, now: Date): boolean {
   return wrongThatDay >= WRONG_TRIES_A_DAY || sentThatDay >= UNUSED_CODES_A_DAY;
 }
 
-export function issueCode(stored: ChallengeRow, hash: string, now: Date): Turn {
+export function issueCode(stored: ChallengeRow, hash: string, now: Date): Transition {
   const current = asOf(stored, now);
   if (isPausedAt(current, now)) return { next: current, refusal: untilTomorrow(now) };
 
   const resendFrom = current.sentAt ? addSeconds(current.sentAt, RESEND_AFTER_SECONDS) : now;
   const waitMs = differenceInMilliseconds(resendFrom, now);
-  if (waitMs > 0) return { next: current, refusal: comeBackIn(waitMs, RESEND_TOO_SOON) };
+  if (waitMs > 0) return { next: current, refusal: tooManyRequests(waitMs, RESEND_TOO_SOON) };
 
   const codes = [{ hash, expiresAt: codeExpiry(now) }, ...current.codes].slice(0, LIVE_CODES);
   const sentThatDay = current.sentThatDay + 1;
   return { next: { ...current, codes, sentAt: now.toISOString(), sentThatDay }, refusal: null };
 }
 
-export function tryCode(stored: ChallengeRow, hash: string, now: Date): Turn {
+export function tryCode(stored: ChallengeRow, hash: string, now: Date): Transition {
   const current = asOf(stored, now);
   const { codes } = current;
   if (current.wrongThatDay >= WRONG_TRIES_A_DAY) {

@@ -47,13 +47,13 @@ export function createCodes({
 }: CodeParts): Codes {
   const limits = createLimits(createLimiter, secret);
 
-  async function takeTurn(rule: typeof tryCode, claim: Claim, code: string): Promise<void> {
+  async function advance(rule: typeof tryCode, claim: Claim, code: string): Promise<void> {
     await limits.admit(claim.address);
     const hash = keyedHash(secret, 'code', claim.audience, claim.identifier, code);
     const { refusal } = await store.write(async ({ challenges, now }) => {
-      const turn = rule(await challenges.lock(blankChallenge(claim, now)), hash, now);
-      await challenges.save(turn.next);
-      return turn;
+      const transition = rule(await challenges.lock(blankChallenge(claim, now)), hash, now);
+      await challenges.save(transition.next);
+      return transition;
     });
     if (refusal) throw refusal;
   }
@@ -62,7 +62,7 @@ export function createCodes({
     hasSms: senders.sms !== null,
     async send(claim, { to, language, stranger }) {
       const code = String(randomInt(1_000_000)).padStart(6, '0');
-      await takeTurn(issueCode, claim, code);
+      await advance(issueCode, claim, code);
       if (to === null) return;
       if (isEmail(to)) {
         await senders.mail({ to, ...codeMail(code, agencyName, language) });
@@ -70,6 +70,6 @@ export function createCodes({
         await senders.sms?.({ to, text: codeText(code, language) });
       }
     },
-    prove: (claim, code) => takeTurn(tryCode, claim, code),
+    prove: (claim, code) => advance(tryCode, claim, code),
   };
 }

@@ -5,7 +5,7 @@ import {
   type RateLimiterAbstract,
   RateLimiterRes,
 } from 'rate-limiter-flexible';
-import { BUSY_NETWORK, comeBackIn } from './refusals';
+import { BUSY_NETWORK, tooManyRequests } from './refusals';
 import { keyedHash } from './tokens';
 
 export type CreateLimiter = (limit: IRateLimiterOptions) => RateLimiterAbstract;
@@ -46,7 +46,7 @@ export function createLimits(createLimiter: CreateLimiter, secret: string): Limi
   return {
     async admit(address) {
       const waitMs = await count(perNetwork, keyedHash(secret, 'network', networkOf(address)));
-      if (waitMs !== null) throw comeBackIn(waitMs, BUSY_NETWORK);
+      if (waitMs !== null) throw tooManyRequests(waitMs, BUSY_NETWORK);
     },
     mayTextStranger: async (number) =>
       number.startsWith(JAPAN) && (await count(textsToStrangers, JAPAN)) === null,

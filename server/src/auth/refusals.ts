@@ -35,7 +35,7 @@ export const BUSY_NETWORK = objection(
   'このネットワークからのログインが集中しています。時間をおくか、別の回線でお試しください。',
 );
 
-export function comeBackIn(waitMs: number, reason: Objection): Refusal {
+export function tooManyRequests(waitMs: number, reason: Objection): Refusal {
   const retryAfter = Math.max(1, Math.ceil(waitMs / millisecondsInSecond));
   return new Refusal(429, reason, { retryAfter });
 }

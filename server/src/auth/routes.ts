@@ -7,23 +7,23 @@ import type { Store } from '../store/store';
 import type { Claim, Codes } from './codes';
 import { SIGNED_OUT } from './refusals';
 import { endSessions } from './service';
-import type { Sessions } from './sessions';
+import type { SessionCache } from './sessionCache';
 import { requestCode, signIn } from './signIn';
 
 export interface AuthParts {
   store: Store;
   codes: Codes;
-  sessions: Sessions;
+  sessionCache: SessionCache;
 }
 
 export function bearerOf(request: FastifyRequest): string | undefined {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
-export function identifyWorker(sessions: Sessions): Identify<'worker', SignedInWorker> {
+export function identifyWorker(sessionCache: SessionCache): Identify<'worker', SignedInWorker> {
   return async (request) => {
     const token = bearerOf(request);
-    const caller = token && (await sessions.identify(token));
+    const caller = token && (await sessionCache.identify(token));
     if (!caller) throw new Refusal(401, SIGNED_OUT);
     return caller;
   };
@@ -33,7 +33,7 @@ function claimOf(request: FastifyRequest, identifier: string): Claim {
   return { audience: 'worker', identifier, address: request.ip };
 }
 
-export function serveAuth(router: WorkerRouter, { store, codes, sessions }: AuthParts): void {
+export function serveAuth(router: WorkerRouter, { store, codes, sessionCache }: AuthParts): void {
   router.servePublic(workerApi.requestCode, ({ input, request, language }) =>
     requestCode(store.read(), codes, claimOf(request, input.identifier), language),
   );
@@ -43,7 +43,7 @@ export function serveAuth(router: WorkerRouter, { store, codes, sessions }: Auth
   });
   router.serve(workerApi.signOut, async ({ caller: { workerId, sessionId } }) => {
     await store.write((unit) => endSessions(unit, workerId, ({ id }) => id === sessionId));
-    sessions.forget(workerId);
+    sessionCache.forget(workerId);
     return {};
   });
 }

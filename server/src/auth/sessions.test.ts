@@ -7,7 +7,7 @@ import { startTestServer } from '../__fixtures__/testServer';
 import { workers } from '../db/schema/workers';
 import { listen } from '../live/__fixtures__/client';
 import { endSessions, openSession } from './service';
-import { createSessions } from './sessions';
+import { createSessionCache } from './sessionCache';
 
 const server = await startTestServer();
 const other = await server.startAnother();
@@ -41,7 +41,7 @@ describe('a token', () => {
   it('costs no query once it is known', async () => {
     const { token, worker } = await server.signIn();
     const read = vi.fn(store.read);
-    const sessions = createSessions({ ...store, read }, clock.now);
+    const sessions = createSessionCache({ ...store, read }, clock.now);
     await sessions.identify(token);
     read.mockClear();
 
@@ -52,7 +52,7 @@ describe('a token', () => {
   it('is not remembered when it is signed out while being checked', async () => {
     const { token, worker } = await server.signIn();
     const unit = store.read();
-    const sessions = createSessions({ ...store, read: () => unit }, clock.now);
+    const sessions = createSessionCache({ ...store, read: () => unit }, clock.now);
     const [session] = await unit.sessions.list([worker.id]);
     vi.spyOn(unit.sessions, 'find')
       .mockResolvedValueOnce(session)
@@ -108,7 +108,7 @@ describe('a worker edited by plain SQL', () => {
       expect(await socket.closed).toMatchObject({ code: CLOSE_SIGNED_OUT });
       await expect.poll(() => pushTokenOf(worker)).toBeNull();
       await edit(worker, { email: worker.email, phone: worker.phone });
-      expect(await createSessions(store, clock.now).identify(token)).toBeNull();
+      expect(await createSessionCache(store, clock.now).identify(token)).toBeNull();
     },
   );
 

@@ -6,13 +6,13 @@ import type { ChangeFeed } from '../changes/feed';
 import type { Log } from '../log';
 import type { Store } from '../store/store';
 import { endSessions, hasLapsed } from './service';
-import type { Sessions } from './sessions';
+import type { SessionCache } from './sessionCache';
 
 const WORKERS_AT_A_TIME = 500;
 
 interface UpkeepParts {
   store: Store;
-  sessions: Sessions;
+  sessionCache: SessionCache;
   feed: ChangeFeed;
   log: Log;
 }
@@ -31,7 +31,7 @@ export async function endLapsedSessions(store: Store, workerIds: string[]): Prom
 }
 
 /** Makes a sign-out on another server, or a contact changed by plain SQL, hold on this one. */
-export function startSessionUpkeep({ store, sessions, feed, log }: UpkeepParts): Loop {
+export function startSessionUpkeep({ store, sessionCache, feed, log }: UpkeepParts): Loop {
   const changedWorkers: string[] = [];
   const schedule = { name: 'ending lapsed sessions', everyMs: millisecondsInSecond, log };
   const loop = startLoop(schedule, async () => {
@@ -42,10 +42,10 @@ export function startSessionUpkeep({ store, sessions, feed, log }: UpkeepParts):
   });
 
   feed.subscribe({
-    onReload: sessions.forgetAll,
+    onReload: sessionCache.forgetAll,
     onChanges(changes) {
       for (const workerId of idsOf(changes, 'worker')) {
-        sessions.forget(workerId);
+        sessionCache.forget(workerId);
         changedWorkers.push(workerId);
         loop.wake();
       }

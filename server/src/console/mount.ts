@@ -21,7 +21,6 @@ interface ConsoleParts {
   publicUrl: string;
   /** The folder of the built web app. */
   webRoot: string;
-  hasSmsGateway: boolean;
   codes: Codes;
   /** Calls the listener whenever the change feed moves, until the function that it gives is called. */
   onChange: (listener: () => void) => () => void;
@@ -59,7 +58,7 @@ export async function mountConsole(app: FastifyInstance, parts: ConsoleParts): P
     );
     serveAccess(router, store, parts.codes);
     serveLive(router, startStreams(scope, parts));
-    serveFeatures(router, parts.hasSmsGateway);
+    serveFeatures(router, parts.codes.hasSms);
     serveSheets(scope, router, parts);
     await serveWebApp(scope, parts.webRoot);
   });

@@ -4,7 +4,7 @@ import { type Loop, startLoop } from '../background/loop';
 import type { ChangeFeed } from '../changes/feed';
 import type { Lane } from '../db/schema/outbox';
 import { type DeliveryParts, startLane } from './lane';
-import { type Errand, findErrand, mailNotice, pushNotice, queueNewNotices } from './service';
+import { type DueNotice, findDueNotice, mailNotice, pushNotice, queueNewNotices } from './service';
 
 /** Carries each new notice to the outbox, and from there to a phone or a mailbox. */
 export function startNoticeDelivery(
@@ -13,14 +13,14 @@ export function startNoticeDelivery(
   feed: ChangeFeed,
 ): Loop[] {
   const { store, senders, log } = parts;
-  const laneOf = (lane: Lane, run: (errand: Errand) => Promise<void>): Loop =>
+  const laneOf = (lane: Lane, run: (due: DueNotice) => Promise<void>): Loop =>
     startLane(lane, parts, async (row) => {
-      const errand = await findErrand(store.read(), row);
-      if (errand) await run(errand);
+      const due = await findDueNotice(store.read(), row);
+      if (due) await run(due);
     });
   const lanes = [
-    laneOf('notice_push', (errand) => pushNotice(store.read(), errand, senders.push)),
-    laneOf('notice_mail', (errand) => mailNotice(errand, agency, senders.mail)),
+    laneOf('notice_push', (due) => pushNotice(store.read(), due, senders.push)),
+    laneOf('notice_mail', (due) => mailNotice(due, agency, senders.mail)),
   ];
 
   const schedule = { name: 'queueing notices', everyMs: 5 * millisecondsInSecond, log };

@@ -12,7 +12,7 @@ import { enqueue, hastenMail, takeNewNotices } from './repository';
 
 const NOTICES_AT_A_TIME = 500;
 
-export interface Errand {
+export interface DueNotice {
   row: OutboxRow;
   notice: NoticeRow;
   worker: WorkerRow;
@@ -35,14 +35,14 @@ export async function queueNewNotices(unit: MysqlUnit, hasRelay: boolean): Promi
 }
 
 /** Rows are read afresh: since it was queued, a notice may have been read or a phone handed on. */
-export async function findErrand(unit: MysqlUnit, row: OutboxRow): Promise<Errand | null> {
+export async function findDueNotice(unit: MysqlUnit, row: OutboxRow): Promise<DueNotice | null> {
   const notice = row.noticeId === null ? undefined : await unit.notices.find(row.noticeId);
   const worker = notice && (await unit.workers.find(notice.workerId));
   return notice && worker && isWanted(notice, worker) ? { row, notice, worker } : null;
 }
 
 export async function mailNotice(
-  { notice, worker }: Errand,
+  { notice, worker }: DueNotice,
   agency: Agency,
   send: Send<Mail>,
 ): Promise<void> {
@@ -74,7 +74,7 @@ function fallBackToMail({ db, now }: MysqlUnit, { id, queuedAt }: NoticeRow): Pr
 
 export async function pushNotice(
   unit: MysqlUnit,
-  { row, notice, worker }: Errand,
+  { row, notice, worker }: DueNotice,
   send: Send<Push> | null,
 ): Promise<void> {
   const token = await liveTokenOf(unit, worker);

@@ -1,7 +1,7 @@
 import websocket from '@fastify/websocket';
 import { LIVE_PATH } from '@hitohi/core/contract/live';
 import type { FastifyInstance } from 'fastify';
-import { converse, type LiveParts } from './conversation';
+import { handleSocket, type LiveParts } from './protocol';
 import { SOCKET_LIMITS } from './limits';
 
 /** A phone in a tunnel never answers a close, and a stopping server must not wait long for it. */
@@ -13,5 +13,5 @@ export async function serveLive(app: FastifyInstance, parts: LiveParts): Promise
     // These are the client's faults, and `ws` has already closed with the code that names each.
     errorHandler: (error) => app.log.debug({ err: error }, 'socket broke the protocol'),
   });
-  app.get(LIVE_PATH, { websocket: true }, (socket) => converse(socket, parts));
+  app.get(LIVE_PATH, { websocket: true }, (socket) => handleSocket(socket, parts));
 }

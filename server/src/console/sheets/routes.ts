@@ -11,7 +11,7 @@ import type { ExportRequest } from './exporting/service';
 import { templateFor } from './exporting/template';
 import { writeSheetFile } from './files/writing';
 import { countPayrollShifts } from './repository';
-import { type Errand, exportOnThread, importOnThread, STOPPED } from './thread';
+import { type ThreadContext, exportOnThread, importOnThread, STOPPED } from './thread';
 import { asDownload, readUpload, whenCallerLeaves } from './transfer';
 
 type Asking<R extends Route = Route> = Asked<R, SignedInCoordinator>;
@@ -24,7 +24,7 @@ export function serveSheets(
   router: ConsoleRouter,
   { store, databaseUrl }: { store: MysqlStore; databaseUrl: string },
 ): void {
-  function errandOf({ caller: { id, name }, language }: Asking): Errand {
+  function contextOf({ caller: { id, name }, language }: Asking): ThreadContext {
     return { databaseUrl, actor: { id, name }, language, now: store.read().now };
   }
 
@@ -38,7 +38,7 @@ export function serveSheets(
     const tell = (line: ImportLine): void => void lines.write(`${JSON.stringify(line)}\n`);
     tell({ progress: { stage: 'reading', done: 0, total: 0 } });
     importOnThread(
-      errandOf(asked),
+      contextOf(asked),
       { kind, fileName, bytes, save, listed: LISTED },
       { onProgress: (progress) => tell({ progress }), signal: whenCallerLeaves(reply) },
     )
@@ -58,7 +58,7 @@ export function serveSheets(
     const { reply } = asked;
     return asDownload(
       reply,
-      await exportOnThread(errandOf(asked), wanted, whenCallerLeaves(reply)),
+      await exportOnThread(contextOf(asked), wanted, whenCallerLeaves(reply)),
     );
   }
 

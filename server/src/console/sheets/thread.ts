@@ -11,11 +11,12 @@ import type { SheetFile } from './files/writing';
 import type { ImportRequest, OnProgress } from './importing/service';
 
 /** On whose behalf, when, and on which database the work is done. */
-export interface Errand extends Pick<ConsoleUnit, 'actor' | 'language' | 'now'> {
+export interface ThreadContext extends Pick<ConsoleUnit, 'actor' | 'language' | 'now'> {
   databaseUrl: string;
 }
 
-export type ThreadData = Errand & ({ toImport: ImportRequest } | { toExport: ExportRequest });
+export type ThreadData = ThreadContext &
+  ({ toImport: ImportRequest } | { toExport: ExportRequest });
 
 export type ThreadMessage<Result> =
   { progress: ImportProgress } | { result: Result } | { status: number; objection: Objection };
@@ -82,17 +83,17 @@ async function runThread<Result>(
 }
 
 export function importOnThread(
-  errand: Errand,
+  context: ThreadContext,
   toImport: ImportRequest,
   watchers: Watchers,
 ): Promise<ImportReport> {
-  return runThread({ ...errand, toImport }, watchers);
+  return runThread({ ...context, toImport }, watchers);
 }
 
 export function exportOnThread(
-  errand: Errand,
+  context: ThreadContext,
   toExport: ExportRequest,
   signal: AbortSignal,
 ): Promise<SheetFile> {
-  return runThread({ ...errand, toExport }, { signal });
+  return runThread({ ...context, toExport }, { signal });
 }

@@ -12,7 +12,7 @@ import type { WebSocket } from 'ws';
 import type { SignedInWorker } from '../http/workerRouter';
 import { frameOf, type Listener, type LiveHub } from './hub';
 import { SOCKET_LIMITS, type SocketLimits } from './limits';
-import { guardLine } from './line';
+import { guardConnection } from './connection';
 
 export interface LiveParts {
   hub: LiveHub;
@@ -26,9 +26,9 @@ const Frame = v.pipe(v.string(), v.parseJson(), ClientMessage);
 const READY = frameOf({ type: 'ready' });
 
 /** Speaks the protocol of `/live` on one socket: a hello, then any number of watches. */
-export function converse(socket: WebSocket, parts: LiveParts): void {
+export function handleSocket(socket: WebSocket, parts: LiveParts): void {
   const { hub, authenticate, isHealthy, limits = SOCKET_LIMITS } = parts;
-  const { send, resyncSoon, onText } = guardLine(socket, limits, () => {
+  const { send, resyncSoon, onText } = guardConnection(socket, limits, () => {
     if (!isHealthy()) turnAway();
   });
   let hasSaidHello = false;
@@ -50,7 +50,7 @@ export function converse(socket: WebSocket, parts: LiveParts): void {
     }, turnAway);
   }
 
-  function greet(token: string): void {
+  function onHello(token: string): void {
     if (hasSaidHello) return refuse('Say hello only once.');
     if (!isHealthy()) return turnAway();
     hasSaidHello = true;
@@ -65,7 +65,7 @@ export function converse(socket: WebSocket, parts: LiveParts): void {
     });
   }
 
-  function look(next: Watch): void {
+  function onWatch(next: Watch): void {
     if (!hasSaidHello) return refuse('Say hello first.');
     if ((next.lat === undefined) !== (next.lng === undefined)) {
       return refuse('Give both lat and lng, or neither.');
@@ -77,7 +77,7 @@ export function converse(socket: WebSocket, parts: LiveParts): void {
   onText((text) => {
     const message = check(Frame, text, 'en');
     if (message.ok) {
-      return message.value.type === 'hello' ? greet(message.value.token) : look(message.value);
+      return message.value.type === 'hello' ? onHello(message.value.token) : onWatch(message.value);
     }
     const wrong = Object.keys(message.fields).join(', ');
     refuse(wrong === 'body' ? 'Send a JSON object as text.' : `Missing or not valid: ${wrong}.`);

@@ -7,7 +7,7 @@ const PING = frameOf({ type: 'ping' });
 const RESYNC = frameOf({ type: 'resync' });
 const AS_TEXT = { binary: false };
 
-interface Line {
+interface Connection {
   send: (frame: Buffer) => void;
   resyncSoon: () => void;
   /** A binary frame gives null. */
@@ -15,7 +15,11 @@ interface Line {
 }
 
 /** Keeps a socket alive, and drops it if it is gone, never reads or sends too much. */
-export function guardLine(socket: WebSocket, limits: SocketLimits, onHeartbeat: () => void): Line {
+export function guardConnection(
+  socket: WebSocket,
+  limits: SocketLimits,
+  onHeartbeat: () => void,
+): Connection {
   let hasAnswered = true;
   let received = 0;
   let resync: NodeJS.Timeout | undefined;

@@ -6,7 +6,7 @@ import { hasLapsed } from './service';
 import { hashToken } from './tokens';
 
 /** Who holds a token. Answers are kept in the process, so that a request normally costs no query. */
-export interface Sessions {
+export interface SessionCache {
   identify: (token: string) => Promise<SignedInWorker | null>;
   /** For a worker whose row or sessions have changed. */
   forget: (workerId: string) => void;
@@ -15,17 +15,17 @@ export interface Sessions {
 
 /** A kept answer is checked again after this long, which is also when its use is recorded. */
 const TRUSTED_MS = 15 * millisecondsInMinute;
-const MOST_KEPT = 100_000;
+const MAX_ENTRIES = 100_000;
 
-interface Kept {
+interface Entry {
   caller: SignedInWorker;
   checkedAt: number;
 }
 
-export function createSessions(store: Store, clock: Clock): Sessions {
-  const kept = new LRUCache<string, Kept>({ max: MOST_KEPT });
+export function createSessionCache(store: Store, clock: Clock): SessionCache {
+  const bySession = new LRUCache<string, Entry>({ max: MAX_ENTRIES });
   /** An answer counts only while it is listed here, so one deletion forgets a whole worker. */
-  const vouchedFor = new LRUCache<string, WeakSet<Kept>>({ max: MOST_KEPT });
+  const byWorker = new LRUCache<string, WeakSet<Entry>>({ max: MAX_ENTRIES });
 
   async function check(sessionId: string): Promise<SignedInWorker | null> {
     const { sessions, workers, now } = store.read();
@@ -33,8 +33,8 @@ export function createSessions(store: Store, clock: Clock): Sessions {
     if (workerId === undefined) return null;
 
     // The list is taken before the rows are read, so a change in between discards this answer.
-    const answers = vouchedFor.get(workerId) ?? new WeakSet();
-    vouchedFor.set(workerId, answers);
+    const answers = byWorker.get(workerId) ?? new WeakSet();
+    byWorker.set(workerId, answers);
     const [session, worker] = await Promise.all([sessions.find(sessionId), workers.find(workerId)]);
     if (!session || !worker || hasLapsed(session, worker, now)) return null;
     if (now.getTime() - Date.parse(session.lastUsedAt) >= TRUSTED_MS) {
@@ -43,22 +43,22 @@ export function createSessions(store: Store, clock: Clock): Sessions {
 
     const answer = { caller: { workerId, sessionId }, checkedAt: now.getTime() };
     answers.add(answer);
-    kept.set(sessionId, answer);
+    bySession.set(sessionId, answer);
     return answer.caller;
   }
 
-  function isTrusted(answer: Kept): boolean {
+  function isTrusted(answer: Entry): boolean {
     const isRecent = clock().getTime() - answer.checkedAt < TRUSTED_MS;
-    return isRecent && vouchedFor.get(answer.caller.workerId)?.has(answer) === true;
+    return isRecent && byWorker.get(answer.caller.workerId)?.has(answer) === true;
   }
 
   return {
     async identify(token) {
       const sessionId = hashToken(token);
-      const answer = kept.get(sessionId);
+      const answer = bySession.get(sessionId);
       return answer && isTrusted(answer) ? answer.caller : check(sessionId);
     },
-    forget: (workerId) => void vouchedFor.delete(workerId),
-    forgetAll: () => vouchedFor.clear(),
+    forget: (workerId) => void byWorker.delete(workerId),
+    forgetAll: () => byWorker.clear(),
   };
 }
