@@ -6,7 +6,7 @@ import { createApi } from './api';
 import type { DataParts } from './parts';
 import { openPreferences, type Preferences } from './preferences';
 import { createQueries } from './queries';
-import { openShelf, type Shelf } from './storage';
+import { openRecordStore, type RecordStore } from './storage';
 
 interface Connectivity {
   online: boolean;
@@ -18,7 +18,7 @@ export interface AppData extends Pick<DataParts, 'newId' | 'now'> {
   /** For the public routes. A worker's calls go through their account. */
   call: Call;
   /** What is kept whoever is signed in. */
-  shelf: Shelf;
+  phoneRecords: RecordStore;
   queries: QueryClient;
   preferences: StoreApi<Preferences>;
   connectivity: StoreApi<Connectivity>;
@@ -27,8 +27,8 @@ export interface AppData extends Pick<DataParts, 'newId' | 'now'> {
 
 /** Reads the phone's storage and never waits for the network, so the app opens offline. */
 export async function openAppData(parts: DataParts): Promise<AppData> {
-  const shelf = await openShelf(parts.storage, 'phone');
-  const preferences = openPreferences(shelf);
+  const phoneRecords = await openRecordStore(parts.storage, 'phone');
+  const preferences = openPreferences(phoneRecords);
   const api = {
     ...parts,
     language: () => preferences.getState().language ?? parts.deviceLanguage(),
@@ -58,5 +58,14 @@ export async function openAppData(parts: DataParts): Promise<AppData> {
   });
 
   const { newId, now } = parts;
-  return { call: createApi(api), shelf, queries, preferences, connectivity, session, newId, now };
+  return {
+    call: createApi(api),
+    phoneRecords,
+    queries,
+    preferences,
+    connectivity,
+    session,
+    newId,
+    now,
+  };
 }

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@hitohi/core/enums';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Shelf } from './storage';
+import type { RecordStore } from './storage';
 
 /** Choices that belong to the phone, whoever is signed in. */
 const Preferences = v.object({
@@ -12,10 +12,10 @@ const Preferences = v.object({
 });
 export type Preferences = v.InferOutput<typeof Preferences>;
 
-export function openPreferences(shelf: Shelf): StoreApi<Preferences> {
+export function openPreferences(records: RecordStore): StoreApi<Preferences> {
   const store = createStore(
-    () => shelf.read('preferences', Preferences) ?? v.parse(Preferences, {}),
+    () => records.read('preferences', Preferences) ?? v.parse(Preferences, {}),
   );
-  store.subscribe((preferences) => void shelf.write('preferences', preferences));
+  store.subscribe((preferences) => void records.write('preferences', preferences));
   return store;
 }

@@ -4,7 +4,7 @@ import type { CallFailure } from '@hitohi/core/client/failure';
 import type { Output, RawInput, Route } from '@hitohi/core/contract/route';
 import { type DataTag, QueryClient, type QueryKey, queryOptions } from '@tanstack/react-query';
 import * as v from 'valibot';
-import type { Shelf } from './storage';
+import type { RecordStore } from './storage';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -114,19 +114,19 @@ export function routeQuery<R extends Route>(
 }
 
 /**
- * Data that is also kept on a shelf, and shows from there until a reply comes. When the shelf has
+ * Data that is also stored on the phone, and shows from there until a reply comes. When there is
  * no room for it, its `essentials` are kept instead.
  */
 export function cachedQuery<Data>(
-  shelf: Shelf,
+  records: RecordStore,
   name: string,
   schema: v.GenericSchema<unknown, Data>,
   queryFn: () => Promise<Data>,
   essentials?: (data: Data) => Data,
 ): CachedQuery<Data> {
   async function save(data: unknown): Promise<void> {
-    if ((await shelf.write(name, data)) || !essentials) return;
-    await shelf.write(name, essentials(v.parse(schema, data)));
+    if ((await records.write(name, data)) || !essentials) return;
+    await records.write(name, essentials(v.parse(schema, data)));
   }
 
   const queryKey: QueryKey = [name];
@@ -137,5 +137,5 @@ export function cachedQuery<Data>(
     gcTime: Infinity,
     meta: { save: (data) => void save(data) },
   });
-  return { ...options, queryFn, initialData: () => shelf.read(name, schema) };
+  return { ...options, queryFn, initialData: () => records.read(name, schema) };
 }

@@ -15,7 +15,7 @@ const FORMAT_VERSION = 1;
  * The records under one prefix, read once and then held in memory, so that a screen has them on
  * its first frame. Each record has its own key: a damaged one takes no other with it.
  */
-export interface Shelf {
+export interface RecordStore {
   names: () => string[];
   /** Undefined for a record that is missing, damaged or in another format. */
   read: <Value>(name: string, schema: v.GenericSchema<unknown, Value>) => Value | undefined;
@@ -27,16 +27,16 @@ export interface Shelf {
 }
 
 /** In characters, each of which takes at most three bytes. */
-export interface ShelfLimits {
+export interface RecordLimits {
   record: number;
   total: number;
 }
 
-export async function openShelf(
+export async function openRecordStore(
   storage: KeyValueStorage,
   path: string,
-  limits: ShelfLimits = { record: Infinity, total: Infinity },
-): Promise<Shelf> {
+  limits: RecordLimits = { record: Infinity, total: Infinity },
+): Promise<RecordStore> {
   const prefix = `hitohi/${path}/`;
   const texts = new Map<string, string>();
   let destroyed = false;

@@ -6,6 +6,6 @@ import { useAppData } from './useAppData';
 
 /** Kept on the phone, since the agency's number is needed most where there is no data signal. */
 export function useAgency(): UseQueryResult<Agency> {
-  const { shelf, call } = useAppData();
-  return useQuery(cachedQuery(shelf, 'agency', Agency, () => call(workerApi.getAgency, {})));
+  const { phoneRecords, call } = useAppData();
+  return useQuery(cachedQuery(phoneRecords, 'agency', Agency, () => call(workerApi.getAgency, {})));
 }

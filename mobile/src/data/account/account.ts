@@ -10,21 +10,26 @@ import type { DataParts } from '../parts';
 import { catchUp, poll, retryFailedReloads } from '../queries';
 import { createReportQueue, type ReportQueue } from '../reports/reportQueue';
 import { createSearchChoices, type SearchChoices } from '../search/searchChoices';
-import { type KeyValueStorage, openShelf, type Shelf, type ShelfLimits } from '../storage';
+import {
+  type KeyValueStorage,
+  openRecordStore,
+  type RecordStore,
+  type RecordLimits,
+} from '../storage';
 import { keepWorker } from './profile';
 
 /** Android allows about 2 MB a value and 6 MB in all, and the queue must always find room. */
-const CACHE_LIMITS: ShelfLimits = { record: 650_000, total: 1_600_000 };
+const CACHE_LIMITS: RecordLimits = { record: 650_000, total: 1_600_000 };
 
 /** All that belongs to the worker who is signed in. It is made at sign-in and ends with it. */
 export interface Account {
   /** The registration as it was when the account opened. */
   worker: Worker;
   /** Says who is signed in. It is apart from the cache, whose damage must sign nobody out. */
-  profile: Shelf;
+  profile: RecordStore;
   call: Call;
   /** Emptied when the sign-in ends. */
-  cache: Shelf;
+  cache: RecordStore;
   live: LiveConnection;
   queue: ReportQueue;
   searchChoices: StoreApi<SearchChoices>;
@@ -36,8 +41,8 @@ interface SignIn extends Pick<Account, 'worker' | 'profile'> {
   onSignedOut: () => void;
 }
 
-export function openCache(storage: KeyValueStorage, workerId: string): Promise<Shelf> {
-  return openShelf(storage, `cache/${workerId}`, CACHE_LIMITS);
+export function openCache(storage: KeyValueStorage, workerId: string): Promise<RecordStore> {
+  return openRecordStore(storage, `cache/${workerId}`, CACHE_LIMITS);
 }
 
 export async function openAccount(
@@ -45,9 +50,9 @@ export async function openAccount(
   queries: QueryClient,
   { token, worker, profile, onSignedOut }: SignIn,
 ): Promise<Account> {
-  const [cache, queueShelf] = await Promise.all([
+  const [cache, queueRecords] = await Promise.all([
     openCache(parts.storage, worker.id),
-    openShelf(parts.storage, `queue/${worker.id}`),
+    openRecordStore(parts.storage, `queue/${worker.id}`),
   ]);
   const live = createLiveConnection({
     token,
@@ -60,7 +65,7 @@ export async function openAccount(
   const onConflict = (): void => void queries.invalidateQueries();
   const api = createApi(parts, { token, onSignedOut, onConflict });
   const call = keepingApplications(api, queries, live);
-  const queue = createReportQueue(queueShelf, call, parts);
+  const queue = createReportQueue(queueRecords, call, parts);
 
   live.listen((event) => {
     if (event.type === 'application') keepApplication(queries, event.application);

@@ -3,7 +3,7 @@ import { workerApi } from '@hitohi/core/contract/worker';
 import { Worker } from '@hitohi/core/entities/worker';
 import type { QueryClient } from '@tanstack/react-query';
 import { type CachedQuery, cachedQuery, patchQueries } from '../queries';
-import type { Shelf } from '../storage';
+import type { RecordStore } from '../storage';
 
 export const SIGNED_IN_WORKER = 'worker';
 
@@ -11,7 +11,7 @@ export function profileQuery({
   profile,
   call,
 }: {
-  profile: Shelf;
+  profile: RecordStore;
   call: Call;
 }): CachedQuery<Worker> {
   return cachedQuery(profile, SIGNED_IN_WORKER, Worker, async () => {

@@ -5,7 +5,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type ApiParts, createApi } from '../api';
 import type { DataParts } from '../parts';
-import { openShelf } from '../storage';
+import { openRecordStore } from '../storage';
 import { type Account, openAccount, openCache } from './account';
 import { SIGNED_IN_WORKER } from './profile';
 
@@ -33,7 +33,7 @@ export async function restoreSession(
   const store = createStore<SessionState>(() => ({ account: null, expired: false }));
   const drafts = new Map<string, unknown>();
   let heldToken = await tokenStore.read().catch(() => null);
-  let profile = await openShelf(parts.storage, 'profile');
+  let profile = await openRecordStore(parts.storage, 'profile');
   let lastWorker = profile.read(SIGNED_IN_WORKER, Worker);
 
   async function begin(token: string, worker: Worker): Promise<void> {
@@ -97,7 +97,7 @@ export async function restoreSession(
       await makeWayFor(worker);
       // The token goes first, so that a profile is never stored beside another worker's token.
       await tokenStore.write(token);
-      profile = await openShelf(parts.storage, 'profile');
+      profile = await openRecordStore(parts.storage, 'profile');
       heldToken = token;
       await profile.write(SIGNED_IN_WORKER, worker);
       await begin(token, worker);

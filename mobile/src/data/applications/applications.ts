@@ -9,7 +9,7 @@ import { japanDate } from '@hitohi/core/time/japan';
 import type { QueryClient } from '@tanstack/react-query';
 import * as v from 'valibot';
 import { type CachedQuery, cachedQuery, patchQueries } from '../queries';
-import type { Shelf } from '../storage';
+import type { RecordStore } from '../storage';
 
 const WithApplication = v.object({ application: Application });
 
@@ -22,7 +22,7 @@ export function firstKeptDate(now: Date): string {
 }
 
 export function applicationsQuery(
-  { worker, cache, call }: { worker: { id: string }; cache: Shelf; call: Call },
+  { worker, cache, call }: { worker: { id: string }; cache: RecordStore; call: Call },
   now: () => Date,
 ): CachedQuery<Application[]> {
   const load = async (): Promise<Application[]> =>

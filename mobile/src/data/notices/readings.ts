@@ -3,16 +3,16 @@ import type { Call } from '@hitohi/core/client/call';
 import type { CallFailure } from '@hitohi/core/client/failure';
 import { workerApi } from '@hitohi/core/contract/worker';
 import * as v from 'valibot';
-import type { Shelf } from '../storage';
+import type { RecordStore } from '../storage';
 
 const UNSENT = 'unsent-readings';
 
 interface Reader {
-  cache: Shelf;
+  cache: RecordStore;
   call: Call;
 }
 
-const unsentIn = (cache: Shelf): string[] => cache.read(UNSENT, v.array(v.string())) ?? [];
+const unsentIn = (cache: RecordStore): string[] => cache.read(UNSENT, v.array(v.string())) ?? [];
 
 /** Comes before each load of the notices, which would otherwise bring these back as unread. */
 export async function sendReadings({ cache, call }: Reader): Promise<void> {

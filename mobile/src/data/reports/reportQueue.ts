@@ -4,7 +4,7 @@ import { CallFailure } from '@hitohi/core/client/failure';
 import { workerApi } from '@hitohi/core/contract/worker';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DataParts } from '../parts';
-import type { Shelf } from '../storage';
+import type { RecordStore } from '../storage';
 import {
   isCorrected,
   isReport,
@@ -45,14 +45,14 @@ function holdsBack({ item, failure, tries }: Setback, other: QueueItem): boolean
 }
 
 export function createReportQueue(
-  shelf: Shelf,
+  records: RecordStore,
   call: Call,
   { newId, now, after }: Pick<DataParts, 'newId' | 'now' | 'after'>,
 ): ReportQueue {
   const store = createStore(() => ({
-    items: shelf
+    items: records
       .names()
-      .flatMap((name) => shelf.read(name, QueueItem) ?? [])
+      .flatMap((name) => records.read(name, QueueItem) ?? [])
       .sort((first, second) => first.order - second.order),
   }));
   const items = (): QueueItem[] => store.getState().items;
@@ -66,7 +66,7 @@ export function createReportQueue(
   let stopped = false;
 
   async function save(item: QueueItem): Promise<void> {
-    const unsaved = !(await shelf.write(item.id, { ...item, unsaved: false }));
+    const unsaved = !(await records.write(item.id, { ...item, unsaved: false }));
     store.setState({
       items: items().map((other) => (other.id === item.id ? { ...item, unsaved } : other)),
     });
@@ -74,7 +74,7 @@ export function createReportQueue(
 
   async function remove(itemId: string): Promise<void> {
     store.setState({ items: items().filter(({ id }) => id !== itemId) });
-    await shelf.remove(itemId);
+    await records.remove(itemId);
   }
 
   function send({ id, applicationId, at, entry }: QueueItem, isRetry: boolean): Promise<unknown> {

@@ -5,14 +5,14 @@ import { MAX_SEARCH_DATES } from '@hitohi/core/rules/search';
 import { plusDays } from '@hitohi/core/time/dates';
 import * as v from 'valibot';
 import { type CachedQuery, cachedQuery } from '../queries';
-import type { Shelf } from '../storage';
+import type { RecordStore } from '../storage';
 import type { SearchChoices } from './searchChoices';
 
 export function alertsQuery({
   cache,
   call,
 }: {
-  cache: Shelf;
+  cache: RecordStore;
   call: Call;
 }): CachedQuery<JobAlert[]> {
   const load = async (): Promise<JobAlert[]> => (await call(workerApi.listAlerts, {})).alerts;

@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { storageOn } from '../__fixtures__/phone';
-import { openShelf } from '../storage';
+import { openRecordStore } from '../storage';
 import { keepFound, keepOpened, readFound, readOpened, withPosting } from './postings';
 
 const NOW = at('08:00');
@@ -64,7 +64,7 @@ describe('kept postings', () => {
   const near = aJob({ id: 'c', lat: 35.682 });
   const middle = aJob({ id: 'a', lat: 35.69 });
   const far = aJob({ id: 'b', lat: 35.71 });
-  const open = (disk = new Map<string, string>()) => openShelf(storageOn(disk), 'cache');
+  const open = (disk = new Map<string, string>()) => openRecordStore(storageOn(disk), 'cache');
 
   it('hold no centre, distance or distance order', async () => {
     const disk = new Map<string, string>();

@@ -3,7 +3,7 @@ import { JobHit, JobPosting, JobSummary } from '@hitohi/core/entities/job';
 import { objectToPosting } from '@hitohi/core/rules/posting';
 import { type JobSearch, MAX_RESULTS, searchJobs } from '@hitohi/core/rules/search';
 import * as v from 'valibot';
-import type { Shelf } from '../storage';
+import type { RecordStore } from '../storage';
 
 const FOUND = 'postings';
 const OPENED = 'opened-postings';
@@ -37,14 +37,19 @@ export function withPosting(
 }
 
 /** Results carry no description, so offline a keyword is looked for only in those that were opened. */
-export function readFound(cache: Shelf): (JobSummary & { description?: string })[] {
+export function readFound(cache: RecordStore): (JobSummary & { description?: string })[] {
   const descriptions = new Map(readOpened(cache).map((job) => [job.id, job.description]));
   const found = cache.read(FOUND, v.array(JobSummary)) ?? [];
   return found.map((job) => ({ ...job, description: descriptions.get(job.id) }));
 }
 
 /** Stores no distance and orders by id, since three distances give a position away. */
-export function keepFound(cache: Shelf, { jobs }: Results, search: JobSearch, now: Date): void {
+export function keepFound(
+  cache: RecordStore,
+  { jobs }: Results,
+  search: JobSearch,
+  now: Date,
+): void {
   const held = readFound(cache);
   // What this search would have found before, and did not now, is gone.
   const replaced = new Set([...jobs, ...searchJobs(held, search, now).jobs].map(({ id }) => id));
@@ -56,11 +61,11 @@ export function keepFound(cache: Shelf, { jobs }: Results, search: JobSearch, no
   );
 }
 
-export function readOpened(cache: Shelf): JobPosting[] {
+export function readOpened(cache: RecordStore): JobPosting[] {
   return cache.read(OPENED, v.array(JobPosting)) ?? [];
 }
 
-export function keepOpened(cache: Shelf, job: JobPosting): void {
+export function keepOpened(cache: RecordStore, job: JobPosting): void {
   const others = readOpened(cache).filter(({ id }) => id !== job.id);
   void cache.write(OPENED, [job, ...others].slice(0, MOST_OPENED));
 }
