@@ -48,7 +48,7 @@ export function flagsOn(facts: ReviewFacts): ReportFlag[] {
   return REPORT_FLAGS.filter((flag) => raised[flag]);
 }
 
-/** Gives dates to the bare times that a coordinator typed. */
+/** Gives dates to the bare times that were typed. */
 export function datedTimes(job: Schedule, typed: WorkedTimes): WorkedTimes {
   const { actualStart, actualEnd, breakMinutes } = typed;
   return { ...dateTypedTimes(job, actualStart, actualEnd), breakMinutes };

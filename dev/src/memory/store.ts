@@ -1,5 +1,5 @@
 import type { Clock, Store, Unit } from '@hitohi/server/store/store';
-import { Mutex } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import { v7 as uuid } from 'uuid';
 import { memoryRepositories } from './repositories';
 import type { Tables } from './tables';
@@ -32,19 +32,13 @@ export function createMemoryStore(
   clock: Clock,
   afterCommit: (before: Tables) => Promise<void>,
 ): MemoryStore {
-  const oneAtATime = new Mutex();
   return {
     read: () => unitOn(tables, clock()),
-    async write(work) {
-      await oneAtATime.acquire();
-      try {
-        const before = tables.snapshot();
-        const result = await transact(tables, clock(), work);
-        await afterCommit(before);
-        return result;
-      } finally {
-        oneAtATime.release();
-      }
-    },
+    write: limitAsync<MemoryStore['write']>(async (work) => {
+      const before = tables.snapshot();
+      const result = await transact(tables, clock(), work);
+      await afterCommit(before);
+      return result;
+    }, 1),
   };
 }

@@ -1,4 +1,4 @@
-import { retry, Semaphore } from 'es-toolkit';
+import { limitAsync, retry } from 'es-toolkit';
 import { v7 as uuid } from 'uuid';
 import { alertRepository } from '../alerts/repository';
 import { applicationRepository } from '../applications/repository';
@@ -34,7 +34,6 @@ const MOST_WRITING = 7;
 
 export function createMysqlStore(pool: PooledDatabase, clock: Clock): MysqlStore {
   const heldPostings = new Set<string>();
-  const writing = new Semaphore(MOST_WRITING);
   const unitOn = (db: Database): MysqlUnit => ({
     db,
     now: clock(),
@@ -53,13 +52,9 @@ export function createMysqlStore(pool: PooledDatabase, clock: Clock): MysqlStore
   });
   return {
     read: () => unitOn(pool),
-    async write(work) {
-      await writing.acquire();
-      try {
-        return await retry(() => inTransaction(pool, (db) => work(unitOn(db))), AFTER_DEADLOCK);
-      } finally {
-        writing.release();
-      }
-    },
+    write: limitAsync<MysqlStore['write']>(
+      (work) => retry(() => inTransaction(pool, (db) => work(unitOn(db))), AFTER_DEADLOCK),
+      MOST_WRITING,
+    ),
   };
 }

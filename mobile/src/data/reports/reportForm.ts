@@ -3,6 +3,7 @@ import * as field from '@hitohi/core/contract/fields';
 import { reportFields } from '@hitohi/core/contract/worker/reports';
 import type { WorkedTimes } from '@hitohi/core/entities/report';
 import { objectToTimes, dateTypedTimes } from '@hitohi/core/rules/report';
+import { datedTimes } from '@hitohi/core/rules/review';
 import type { Schedule, ScheduleWithBreak } from '@hitohi/core/rules/shift';
 import { japanTime } from '@hitohi/core/time/japan';
 import * as v from 'valibot';
@@ -18,13 +19,10 @@ export interface TypedReport {
 
 const { breakMinutes, ...remarks } = reportFields;
 
-function datedTimes(job: Schedule): v.GenericSchema<unknown, WorkedTimes> {
+function timesSchema(job: Schedule): v.GenericSchema<unknown, WorkedTimes> {
   return v.pipe(
     v.object({ actualStart: field.time, actualEnd: field.time, breakMinutes }),
-    v.transform((typed) => ({
-      ...typed,
-      ...dateTypedTimes(job, typed.actualStart, typed.actualEnd),
-    })),
+    v.transform((typed) => datedTimes(job, typed)),
   );
 }
 
@@ -43,14 +41,14 @@ export function reportSchema(
     });
   });
   return v.pipe(
-    v.intersect([v.pipe(datedTimes(job), judged), v.object(remarks)]),
+    v.intersect([v.pipe(timesSchema(job), judged), v.object(remarks)]),
     v.transform(({ confirmed, ...entry }) => entry),
   );
 }
 
 /** The times of a form that is still being filled in, or null while they cannot be read. */
 export function timesSoFar(job: Schedule, typed: TypedReport): WorkedTimes | null {
-  const read = v.safeParse(datedTimes(job), typed);
+  const read = v.safeParse(timesSchema(job), typed);
   return read.success ? read.output : null;
 }
 

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Timesheet } from '@hitohi/core/contract/console/reports';
 import { trueTimeOf } from '@hitohi/core/rules/phoneClock';
 import { sameTimes } from '@hitohi/core/rules/report';
@@ -14,7 +14,7 @@ import { canFlagNoShow } from '../today/view';
 
 function versionOf({ id, report, flags }: Pick<Timesheet, 'id' | 'report' | 'flags'>): string {
   const seen = [id, flags, report && [timesOf(report), report.comment, report.approval]];
-  return createHash('sha256').update(JSON.stringify(seen)).digest('base64url');
+  return hash('sha256', JSON.stringify(seen), 'base64url');
 }
 
 export function toTimesheet(

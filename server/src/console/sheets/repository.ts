@@ -41,12 +41,6 @@ export async function listCodes(db: Database): Promise<string[]> {
   return rows.flatMap(({ code }) => code ?? []);
 }
 
-export function findPostings(db: Database, ids: string[]): Promise<JobRow[]> {
-  return inBatches(ids, (batch) =>
-    db.select().from(jobPostings).where(inArray(jobPostings.id, batch)),
-  );
-}
-
 export function listPostingsOn(db: Database, dates: string[]): Promise<JobRow[]> {
   return inBatches(dates, (batch) =>
     db

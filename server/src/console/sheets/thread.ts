@@ -2,7 +2,7 @@
 import { Worker, type WorkerOptions } from 'node:worker_threads';
 import type { ImportProgress, ImportReport } from '@hitohi/core/contract/console/sheets';
 import { objection, type Objection } from '@hitohi/core/rules/objection';
-import { Semaphore } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import { errorCodeOf } from '../../db/errors';
 import { Refusal } from '../../refusal';
 import type { ConsoleUnit } from '../unit';
@@ -27,7 +27,7 @@ interface Watchers {
   signal?: AbortSignal;
 }
 
-const turns = new Semaphore(2);
+const THREADS_AT_ONCE = 2;
 const MEMORY = { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 24 };
 
 export const STOPPED = objection(
@@ -71,23 +71,20 @@ async function runThread<Result>(
   workerData: ThreadData,
   { onProgress, signal }: Watchers,
 ): Promise<Result> {
-  await turns.acquire();
-  try {
-    if (signal?.aborted) throw new Refusal(503, STOPPED);
-    const thread = startThread({ workerData, resourceLimits: MEMORY });
-    signal?.addEventListener('abort', () => void thread.terminate());
-    return await resultOf(thread, onProgress);
-  } finally {
-    turns.release();
-  }
+  if (signal?.aborted) throw new Refusal(503, STOPPED);
+  const thread = startThread({ workerData, resourceLimits: MEMORY });
+  signal?.addEventListener('abort', () => void thread.terminate());
+  return resultOf(thread, onProgress);
 }
+
+const runInTurn = limitAsync(runThread, THREADS_AT_ONCE);
 
 export function importOnThread(
   context: ThreadContext,
   toImport: ImportRequest,
   watchers: Watchers,
 ): Promise<ImportReport> {
-  return runThread({ ...context, toImport }, watchers);
+  return runInTurn({ ...context, toImport }, watchers);
 }
 
 export function exportOnThread(
@@ -95,5 +92,5 @@ export function exportOnThread(
   toExport: ExportRequest,
   signal: AbortSignal,
 ): Promise<SheetFile> {
-  return runThread({ ...context, toExport }, { signal });
+  return runInTurn({ ...context, toExport }, { signal });
 }

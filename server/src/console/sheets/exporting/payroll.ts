@@ -13,7 +13,7 @@ import { inBatches } from '../../batches';
 import type { ConsoleUnit } from '../../unit';
 import type { Contents, Table } from '../files/writing';
 import { exportedCode } from '../postingCodes';
-import { findPostings, listPayrollIds, sumAdvancesPaid } from '../repository';
+import { listPayrollIds, sumAdvancesPaid } from '../repository';
 import { type Column, type Exported, type TABLE_NAMES, tableOf } from './tables';
 
 const LINE_LABELS = {
@@ -99,7 +99,7 @@ async function readShifts(unit: ConsoleUnit, ids: string[]): Promise<Shift[]> {
   const leftOut = ids.find((id) => !records.some((record) => record.id === id));
   const application = leftOut && (await unit.applications.findRow(leftOut));
   if (application) {
-    const [job] = await findPostings(unit.db, [application.jobId]);
+    const job = await unit.jobs.find(application.jobId);
     refuseConflict(job ? unsoundPosting(job) : null);
   }
   return records.map(toShift);

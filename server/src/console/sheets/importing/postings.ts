@@ -9,6 +9,7 @@ import { readTime } from '@hitohi/core/text/typed';
 import { plusDays } from '@hitohi/core/time/dates';
 import { formatDate, formatHours } from '@hitohi/core/wording/format';
 import { compact, groupBy, omit, uniq } from 'es-toolkit';
+import { inBatches } from '../../batches';
 import { type PlannedPosting, planPostings } from '../../postings/plan';
 import { findByCodes } from '../../postings/repository';
 import { writePostings } from '../../postings/write';
@@ -17,7 +18,7 @@ import { readDateCell, readTimeCell } from '../cells/dates';
 import { withoutApostrophe } from '../files/apostrophe';
 import { isFragile, isSavedFormOf } from '../files/shiftJis';
 import { idIn } from '../postingCodes';
-import { findPostings, listCodes, listPostingsOn } from '../repository';
+import { listCodes, listPostingsOn } from '../repository';
 import type { Importer, Match } from './importer';
 import { codeIn, distrustCodes } from './keys';
 import { withSite } from './postingSite';
@@ -28,13 +29,13 @@ type PostingMatch = Match & { stored: PostingFields | undefined };
 type Start = Pick<PostingFields, 'workDate' | 'startTime'>;
 
 async function readCodeMatches(
-  { db }: ConsoleUnit,
+  { db, jobs }: ConsoleUnit,
   rows: Cells[],
 ): Promise<(cells: Cells) => PostingMatch | Objection> {
   const codes = uniq(rows.flatMap(({ code = '' }) => [withoutApostrophe(code), codeIn(code)]));
   const byCode = new Map((await findByCodes(db, codes)).map((job) => [job.code, job]));
   const byId = new Map(
-    (await findPostings(db, compact(codes.map(idIn)))).map((job) => [job.id, job]),
+    (await inBatches(compact(codes.map(idIn)), jobs.findMany)).map((job) => [job.id, job]),
   );
   const distrust = distrustCodes(await listCodes(db), codes);
 
