@@ -10,9 +10,9 @@ import {
 import * as v from 'valibot';
 import type { WebSocket } from 'ws';
 import type { SignedInWorker } from '../http/workerRouter';
+import { guardConnection } from './connection';
 import { frameOf, type Listener, type LiveHub } from './hub';
 import { SOCKET_LIMITS, type SocketLimits } from './limits';
-import { guardConnection } from './connection';
 
 export interface LiveParts {
   hub: LiveHub;

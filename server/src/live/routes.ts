@@ -1,8 +1,8 @@
 import websocket from '@fastify/websocket';
 import { LIVE_PATH } from '@hitohi/core/contract/live';
 import type { FastifyInstance } from 'fastify';
-import { handleSocket, type LiveParts } from './protocol';
 import { SOCKET_LIMITS } from './limits';
+import { handleSocket, type LiveParts } from './protocol';
 
 /** A phone in a tunnel never answers a close, and a stopping server must not wait long for it. */
 const options = { maxPayload: SOCKET_LIMITS.messageBytes, closeTimeout: 2000 };

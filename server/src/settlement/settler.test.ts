@@ -2,6 +2,8 @@ import { japanInstant } from '@hitohi/core/time/japan';
 import { eq } from 'drizzle-orm';
 import { once, range } from 'es-toolkit';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { pruneLog, readMark, stamp } from '../changes/changeLog';
+import { createChangeFeed } from '../changes/feed';
 import { startDatabaseProxy } from '../db/__fixtures__/proxy';
 import { insertApplication, insertJob, insertWorker } from '../db/__fixtures__/rows';
 import { createTestDatabase, type TestDatabase } from '../db/__fixtures__/testDatabase';
@@ -13,8 +15,6 @@ import { expectSoundBooks } from '../faults/__fixtures__/books';
 import { createLiveHub } from '../live/hub';
 import { createLog } from '../log';
 import { createJobIndex } from '../search/jobIndex';
-import { pruneLog, readMark, stamp } from '../changes/changeLog';
-import { createChangeFeed } from '../changes/feed';
 
 const workDate = '2027-01-09';
 

@@ -4,8 +4,8 @@
  * and any of them may die at any point. Each step says whether more may be waiting.
  */
 import { type Loop, startLoop } from '../background/loop';
+import { BATCH_SIZE, entriesAfter, markSettled, readMark } from '../changes/changeLog';
 import type { Log } from '../log';
-import { settleApplication, settleJob, settlePayRequest } from './service';
 import type { MysqlStore } from '../store/mysqlStore';
 import type { Unit } from '../store/store';
 import {
@@ -15,7 +15,7 @@ import {
   postpone,
   rowsToRetry,
 } from './repository';
-import { BATCH_SIZE, entriesAfter, markSettled, readMark } from '../changes/changeLog';
+import { settleApplication, settleJob, settlePayRequest } from './service';
 import { type Unsettled, unsettledAmong } from './unsettled';
 
 interface Settling {

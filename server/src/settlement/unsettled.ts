@@ -2,14 +2,14 @@
 import { statusBySlots } from '@hitohi/core/rules/posting';
 import { and, inArray, ne } from 'drizzle-orm';
 import { chunk, isEqual, uniq } from 'es-toolkit';
-import type { postponedSettlements } from '../db/schema/changes';
-import { jobPostings } from '../db/schema/jobPostings';
-import { payRequests } from '../db/schema/payRequests';
-import { consequencesOf } from './consequences';
-import type { MysqlUnit } from '../store/mysqlStore';
 import { type Change, idsOf } from '../changes/change';
 import { BATCH_SIZE } from '../changes/changeLog';
 import { readAroundNonsense } from '../changes/nonsense';
+import type { postponedSettlements } from '../db/schema/changes';
+import { jobPostings } from '../db/schema/jobPostings';
+import { payRequests } from '../db/schema/payRequests';
+import type { MysqlUnit } from '../store/mysqlStore';
+import { consequencesOf } from './consequences';
 
 export type Unsettled = Pick<typeof postponedSettlements.$inferSelect, 'kind' | 'id'>;
 

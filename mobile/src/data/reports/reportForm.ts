@@ -2,7 +2,7 @@ import { say } from '@hitohi/core/contract/check';
 import * as field from '@hitohi/core/contract/fields';
 import { reportFields } from '@hitohi/core/contract/worker/reports';
 import type { WorkedTimes } from '@hitohi/core/entities/report';
-import { objectToTimes, dateTypedTimes } from '@hitohi/core/rules/report';
+import { objectToTimes } from '@hitohi/core/rules/report';
 import { datedTimes } from '@hitohi/core/rules/review';
 import type { Schedule, ScheduleWithBreak } from '@hitohi/core/rules/shift';
 import { japanTime } from '@hitohi/core/time/japan';
