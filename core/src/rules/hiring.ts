@@ -117,14 +117,12 @@ export function objectToRejectingRest(job: Opening, now: Date): Objection | null
 export function objectToOutsideHires(count: number, room: number): Objection | null {
   const most = Math.max(0, room);
   if (count <= most) return null;
-  return {
-    ...objection(
-      'more_than_slots',
-      `There is room for at most ${most}. Add slots first.`,
-      `空いている枠は${most}名分です。先に募集人数を増やしてください。`,
-    ),
-    field: 'count',
-  };
+  return objection(
+    'more_than_slots',
+    `There is room for at most ${most}. Add slots first.`,
+    `空いている枠は${most}名分です。先に募集人数を増やしてください。`,
+    'count',
+  );
 }
 
 export interface Rescheduling {

@@ -11,6 +11,6 @@ export interface Objection {
   field?: string;
 }
 
-export function objection(code: string, en: string, ja: string): Objection {
-  return { code, message: { en, ja } };
+export function objection(code: string, en: string, ja: string, field?: string): Objection {
+  return { code, message: { en, ja }, field };
 }

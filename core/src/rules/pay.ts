@@ -103,12 +103,10 @@ export function objectToRequestingPay(pay: WeeklyPay, now: Date): Objection | nu
 export function objectToPayAmount(amount: number, limit: number): Objection | null {
   if (amount <= limit) return null;
   const most = formatYen(limit);
-  return {
-    ...objection(
-      'over_limit',
-      `You can request up to ${most} this week.`,
-      `今週申請できるのは${most}までです。`,
-    ),
-    field: 'amount',
-  };
+  return objection(
+    'over_limit',
+    `You can request up to ${most} this week.`,
+    `今週申請できるのは${most}までです。`,
+    'amount',
+  );
 }

@@ -8,18 +8,18 @@ export type UniqueField = (typeof UNIQUE_FIELDS)[number];
 
 type Contact = Pick<Registration, 'email' | 'phone'>;
 
-const NO_CONTACT = {
-  ...objection(
-    'no_contact',
-    'Enter an e-mail address, a mobile number, or both.',
-    'メールアドレスか携帯電話番号のどちらかを入力してください。',
-  ),
-  field: 'email',
-};
-const NOT_YET_BORN = {
-  ...objection('birth_date_ahead', 'Enter a date in the past.', '過去の日付を入力してください。'),
-  field: 'birthDate',
-};
+const NO_CONTACT = objection(
+  'no_contact',
+  'Enter an e-mail address, a mobile number, or both.',
+  'メールアドレスか携帯電話番号のどちらかを入力してください。',
+  'email',
+);
+const NOT_YET_BORN = objection(
+  'birth_date_ahead',
+  'Enter a date in the past.',
+  '過去の日付を入力してください。',
+  'birthDate',
+);
 
 const hasContact = ({ email, phone }: Contact): boolean => email !== null || phone !== null;
 
@@ -37,12 +37,10 @@ export function takenBy(
   { displayName, registrationNumber }: Omit<WorkerName, 'id'>,
   field: UniqueField,
 ): Objection {
-  return {
-    ...objection(
-      'already_registered',
-      `This belongs to ${displayName} (${registrationNumber}).`,
-      `${displayName}さん（${registrationNumber}）がすでに使用しています。`,
-    ),
+  return objection(
+    'already_registered',
+    `This belongs to ${displayName} (${registrationNumber}).`,
+    `${displayName}さん（${registrationNumber}）がすでに使用しています。`,
     field,
-  };
+  );
 }

@@ -66,14 +66,12 @@ export function objectToTimes(job: Schedule, times: WorkedTimes, now: Date): Obj
 
   const length = differenceInMinutes(end, start);
   if (times.breakMinutes >= 0 && times.breakMinutes <= length) return null;
-  return {
-    ...objection(
-      'break_out_of_range',
-      `The break must be between 0 and ${length} minutes.`,
-      `休憩は0〜${length}分で入力してください。`,
-    ),
-    field: 'breakMinutes',
-  };
+  return objection(
+    'break_out_of_range',
+    `The break must be between 0 and ${length} minutes.`,
+    `休憩は0〜${length}分で入力してください。`,
+    'breakMinutes',
+  );
 }
 
 const ALREADY_APPROVED = objection(

@@ -34,24 +34,20 @@ export function objectToDates(
   maxDates = MAX_SEARCH_DATES,
 ): Objection | null {
   if (to < from) {
-    return {
-      ...objection(
-        'dates_reversed',
-        'The last date is before the first.',
-        '終了日が開始日より前です。',
-      ),
-      field: 'to',
-    };
+    return objection(
+      'dates_reversed',
+      'The last date is before the first.',
+      '終了日が開始日より前です。',
+      'to',
+    );
   }
   if (daysFrom(from, to) >= maxDates) {
-    return {
-      ...objection(
-        'too_many_dates',
-        `Choose at most ${maxDates} days.`,
-        `期間は${maxDates}日以内で選んでください。`,
-      ),
-      field: 'to',
-    };
+    return objection(
+      'too_many_dates',
+      `Choose at most ${maxDates} days.`,
+      `期間は${maxDates}日以内で選んでください。`,
+      'to',
+    );
   }
   return null;
 }

@@ -9,12 +9,13 @@ import {
 } from '@hitohi/core/rules/apply';
 import { objectToDates } from '@hitohi/core/rules/search';
 import { objectToStaleTerms, termsOf } from '@hitohi/core/rules/terms';
+import type { JobRow } from '../db/schema/jobPostings';
 import { ifSound } from '../jobs/soundness';
 import { found, refuseConflict, refuseInput } from '../refusal';
 import { changeApplication } from '../settlement/service';
 import type { Unit } from '../store/store';
 import { lockOwnApplication } from './locking';
-import { newApplicationRow } from './record';
+import { type ApplicationRecord, newApplicationRow } from './record';
 import type { ApplicationFilter } from './repository';
 import { jobAsOwed, toApplication } from './view';
 
@@ -37,6 +38,25 @@ export async function listApplications(
   return { applications: await findApplications(unit, { workerId, from, to }) };
 }
 
+/** Inserts a pending application to a locked posting. The caller settles it. */
+export async function addApplication(
+  unit: Unit,
+  job: JobRow,
+  workerId: string,
+  message: string | null,
+): Promise<ApplicationRecord> {
+  const row = newApplicationRow({
+    id: unit.newId(),
+    workerId,
+    jobId: job.id,
+    status: 'pending',
+    message,
+    createdAt: unit.now.toISOString(),
+  });
+  await unit.applications.insert(row);
+  return { ...row, job, steps: [], report: null };
+}
+
 export async function applyToJob(
   unit: Unit,
   workerId: string,
@@ -51,16 +71,7 @@ export async function applyToJob(
   refuseConflict(objectToApplying({ job, worker, bookings }, unit.now));
   refuseConflict(objectToStaleTerms(job, seenTerms));
 
-  const row = newApplicationRow({
-    id: unit.newId(),
-    workerId,
-    jobId: job.id,
-    status: 'pending',
-    message,
-    createdAt: unit.now.toISOString(),
-  });
-  await unit.applications.insert(row);
-  const settled = await changeApplication(unit, { ...row, job, steps: [], report: null });
+  const settled = await changeApplication(unit, await addApplication(unit, job, workerId, message));
   return { application: toApplication(settled, unit.now) };
 }
 

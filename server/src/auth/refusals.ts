@@ -3,22 +3,18 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import { Refusal } from '../refusal';
 
 export const SIGNED_OUT = objection('signed_out', 'Sign in to continue.', 'ログインしてください。');
-export const WRONG_CODE = {
-  ...objection(
-    'wrong_code',
-    'That code is not right. Check it and try again.',
-    'コードが正しくありません。確認してもう一度入力してください。',
-  ),
-  field: 'code',
-};
-export const SPENT_CODE = {
-  ...objection(
-    'spent_code',
-    'This code can no longer be used. Ask for a new one.',
-    'このコードは使用できなくなりました。新しいコードを受け取ってください。',
-  ),
-  field: 'code',
-};
+export const WRONG_CODE = objection(
+  'wrong_code',
+  'That code is not right. Check it and try again.',
+  'コードが正しくありません。確認してもう一度入力してください。',
+  'code',
+);
+export const SPENT_CODE = objection(
+  'spent_code',
+  'This code can no longer be used. Ask for a new one.',
+  'このコードは使用できなくなりました。新しいコードを受け取ってください。',
+  'code',
+);
 export const RESEND_TOO_SOON = objection(
   'resend_too_soon',
   'A code was sent a moment ago. Wait a minute before asking for another.',

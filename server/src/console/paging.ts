@@ -22,14 +22,12 @@ interface Listing<Row> {
   after: string | undefined;
 }
 
-const NO_SUCH_PAGE = {
-  ...objection(
-    'invalid_input',
-    'This page does not exist. Start again from the first.',
-    'このページは存在しません。最初のページから開き直してください。',
-  ),
-  field: 'after',
-};
+const NO_SUCH_PAGE = objection(
+  'invalid_input',
+  'This page does not exist. Start again from the first.',
+  'このページは存在しません。最初のページから開き直してください。',
+  'after',
+);
 
 function toCursor(key: string[]): string {
   return key.map((value) => Buffer.from(value).toString('base64url')).join('.');

@@ -2,9 +2,14 @@
 import type { FieldErrors } from '@hitohi/core/contract/check';
 import type { Language } from '@hitohi/core/enums';
 import type { Objection } from '@hitohi/core/rules/objection';
-import { groupBy, isEqual, mapValues, pickBy } from 'es-toolkit';
+import { chunk, groupBy, isEqual, mapValues, pickBy } from 'es-toolkit';
 import { errorCodeOf } from '../db/errors';
 import { Refusal } from '../refusal';
+import { ROWS_PER_STATEMENT } from './batches';
+import type { ConsoleUnit } from './unit';
+
+/** A new record, or edits to a stored one. */
+export type SaveRequest<Input> = { id: null; edits: Input } | { id: string; edits: Partial<Input> };
 
 export interface Planned<Fields> {
   id: string;
@@ -51,5 +56,22 @@ export async function unlessTaken(taken: Objection, write: () => Promise<void>):
     await write();
   } catch (error) {
     throw errorCodeOf(error) === 'ER_DUP_ENTRY' ? new Refusal(409, taken) : error;
+  }
+}
+
+/** Takes a plan that was made in the same transaction, or a part of one. */
+export async function writePlan<Plan extends Planned<unknown>>(
+  unit: ConsoleUnit,
+  plan: Plan[],
+  taken: Objection,
+  writeBatch: (unit: ConsoleUnit, batch: Plan[]) => Promise<void>,
+): Promise<void> {
+  refuseAll(
+    plan.flatMap(({ objections }) => objections),
+    unit.language,
+  );
+  const due = plan.filter(({ outcome }) => outcome !== 'unchanged');
+  for (const batch of chunk(due, ROWS_PER_STATEMENT)) {
+    await unlessTaken(taken, () => writeBatch(unit, batch));
   }
 }

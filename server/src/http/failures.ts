@@ -14,10 +14,12 @@ const TOO_LARGE = objection(
   'This is too large to send.',
   '送信できるサイズを超えています。',
 );
-const BAD_ADDRESS = {
-  ...objection('invalid_input', 'This address is not valid.', 'このアドレスは正しくありません。'),
-  field: 'url',
-};
+const BAD_ADDRESS = objection(
+  'invalid_input',
+  'This address is not valid.',
+  'このアドレスは正しくありません。',
+  'url',
+);
 const OUR_FAULT = objection(
   'internal',
   'Something went wrong on our side.',

@@ -42,10 +42,12 @@ const INVALID_INPUT = objection(
   'Check what you entered.',
   '入力内容を確認してください。',
 );
-export const NOT_AN_OBJECT = {
-  ...objection('invalid_input', 'Send a JSON object.', 'JSONオブジェクトを送信してください。'),
-  field: 'body',
-};
+export const NOT_AN_OBJECT = objection(
+  'invalid_input',
+  'Send a JSON object.',
+  'JSONオブジェクトを送信してください。',
+  'body',
+);
 
 export function languageOfRequest(request: FastifyRequest): Language {
   return languageOf(request.headers['accept-language']);

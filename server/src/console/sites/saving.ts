@@ -2,28 +2,28 @@
 import { SITE_FIELDS, type SiteFields } from '@hitohi/core/contract/console/sites';
 import { objection, type Objection } from '@hitohi/core/rules/objection';
 import { objectToPosition, siteKey } from '@hitohi/core/rules/sites';
-import { chunk, partition, pick } from 'es-toolkit';
+import { partition, pick } from 'es-toolkit';
 import { sites } from '../../db/schema/sites';
 import { found } from '../../refusal';
 import { audit, changesBetween } from '../audit/service';
-import { ROWS_PER_STATEMENT, updateEach } from '../batches';
-import { outcomeOf, type Planned, refuseAll, unlessTaken } from '../planning';
+import { updateEach } from '../batches';
+import { outcomeOf, type Planned, type SaveRequest, writePlan } from '../planning';
 import type { ConsoleUnit } from '../unit';
 import { findSitesNamed, lockSites } from './repository';
 
-export type SiteRequest =
-  { id: null; edits: SiteFields } | { id: string; edits: Partial<SiteFields> };
 export type PlannedSite = Planned<SiteFields>;
 
-const NAME_TAKEN = {
-  ...objection('name_taken', 'Another site has this name.', '同じ名前の勤務地がすでにあります。'),
-  field: 'siteName',
-};
+const NAME_TAKEN = objection(
+  'name_taken',
+  'Another site has this name.',
+  '同じ名前の勤務地がすでにあります。',
+  'siteName',
+);
 
 /** Answers in the order of the requests. It locks the sites that they name, and writes nothing. */
 export async function planSites(
   unit: ConsoleUnit,
-  requests: SiteRequest[],
+  requests: SaveRequest<SiteFields>[],
 ): Promise<PlannedSite[]> {
   const rows = await lockSites(
     unit.db,
@@ -75,14 +75,6 @@ async function writeBatch(unit: ConsoleUnit, batch: PlannedSite[]): Promise<void
   );
 }
 
-/** Takes a plan that was made in the same transaction. */
-export async function writeSites(unit: ConsoleUnit, plan: PlannedSite[]): Promise<void> {
-  refuseAll(
-    plan.flatMap(({ objections }) => objections),
-    unit.language,
-  );
-  const due = plan.filter(({ outcome }) => outcome !== 'unchanged');
-  for (const batch of chunk(due, ROWS_PER_STATEMENT)) {
-    await unlessTaken(NAME_TAKEN, () => writeBatch(unit, batch));
-  }
+export function writeSites(unit: ConsoleUnit, plan: PlannedSite[]): Promise<void> {
+  return writePlan(unit, plan, NAME_TAKEN, writeBatch);
 }

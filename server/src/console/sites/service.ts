@@ -1,13 +1,14 @@
 import type { ConsoleApi } from '@hitohi/core/contract/console';
-import type { Site } from '@hitohi/core/contract/console/sites';
+import type { Site, SiteFields } from '@hitohi/core/contract/console/sites';
 import type { Input, Output } from '@hitohi/core/contract/route';
 import { found } from '../../refusal';
 import { audit } from '../audit/service';
+import type { SaveRequest } from '../planning';
 import type { ConsoleUnit } from '../unit';
 import { deleteSite, lockSites } from './repository';
-import { planSites, type SiteRequest, writeSites } from './saving';
+import { planSites, writeSites } from './saving';
 
-async function saveOne(unit: ConsoleUnit, request: SiteRequest): Promise<Site> {
+async function saveOne(unit: ConsoleUnit, request: SaveRequest<SiteFields>): Promise<Site> {
   const plan = await planSites(unit, [request]);
   await writeSites(unit, plan);
   const { id, after } = found(plan[0]);

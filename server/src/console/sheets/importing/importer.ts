@@ -2,7 +2,7 @@ import type { WorkerName } from '@hitohi/core/contract/console/workers';
 import type { Language } from '@hitohi/core/enums';
 import type { Objection } from '@hitohi/core/rules/objection';
 import type * as v from 'valibot';
-import type { Planned } from '../../planning';
+import type { Planned, SaveRequest } from '../../planning';
 import type { ConsoleUnit } from '../../unit';
 import type { Values } from '../columns';
 import type { Cells } from './table';
@@ -15,8 +15,6 @@ export interface Match {
   /** The row's cells, with what it leaves unsaid filled in. */
   cells: Cells;
 }
-
-export type SaveRequest<Input> = { id: null; edits: Input } | { id: string; edits: Partial<Input> };
 
 export interface Schemas<Input> {
   whole: v.GenericSchema<unknown, Input>;

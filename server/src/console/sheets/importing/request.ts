@@ -3,11 +3,12 @@ import { check, type Checked, type FieldErrors } from '@hitohi/core/contract/che
 import type { SheetField } from '@hitohi/core/contract/console/sheetFields';
 import type { Language } from '@hitohi/core/enums';
 import { objection, type Objection } from '@hitohi/core/rules/objection';
+import type { SaveRequest } from '../../planning';
 import type { Value } from '../cells/kinds';
 import { COLUMN_KINDS, type Values } from '../columns';
 import { withoutApostrophe } from '../files/apostrophe';
 import { withLineFeeds } from '../files/lineEnds';
-import type { Match, SaveRequest, Schemas } from './importer';
+import type { Match, Schemas } from './importer';
 
 const EXCEL_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|SPILL|CALC|DIV\/0)!|#{3,})$/;
 

@@ -4,9 +4,9 @@ import { SHEET_FIELDS } from '@hitohi/core/contract/console/sheetFields';
 import type { SheetKind } from '@hitohi/core/contract/console/sheets';
 import { objection, type Objection } from '@hitohi/core/rules/objection';
 import { zip } from 'es-toolkit';
-import { byField } from '../../planning';
+import { byField, type SaveRequest } from '../../planning';
 import type { ConsoleUnit } from '../../unit';
-import type { Importer, PlannedRecord, SaveRequest } from './importer';
+import type { Importer, PlannedRecord } from './importer';
 import { requestFor } from './request';
 import type { SheetRow } from './table';
 

@@ -5,13 +5,13 @@ import { compact } from 'es-toolkit';
 import * as v from 'valibot';
 import { found } from '../../../refusal';
 import { lockWorkers } from '../../applications/repository';
-import { outcomeOf, type Planned, unlessTaken } from '../../planning';
+import { outcomeOf, type Planned, type SaveRequest, writePlan } from '../../planning';
 import type { ConsoleUnit } from '../../unit';
 import { saveRegistrations } from '../../workers/registrations';
 import { toRegistration } from '../../workers/view';
 import { withoutApostrophe } from '../files/apostrophe';
 import { listWorkers } from '../repository';
-import type { Importer, Match, SaveRequest } from './importer';
+import type { Importer, Match } from './importer';
 import { codeIn, distrustCodes } from './keys';
 import type { Cells } from './table';
 
@@ -99,7 +99,7 @@ export const workerImporter: Importer<Registration, Planned<Registration>> = {
   schemas: { whole: Registration, edits: v.partial(Registration) },
   readMatches,
   plan,
-  write: (unit, batch) => unlessTaken(TAKEN_MEANWHILE, () => saveRegistrations(unit, batch)),
+  write: (unit, planned) => writePlan(unit, planned, TAKEN_MEANWHILE, saveRegistrations),
   describe: ({ displayName, registrationNumber }) => ({
     name: displayName,
     detail: registrationNumber,
