@@ -10,6 +10,10 @@ test('E110 a coordinator signs in by mailed code, lands on the link that they op
   const code = agency.nextCode();
   await desk.labelled('E-mail address').fill(' Ｋeiko@example.com');
   await desk.page.keyboard.press('Enter');
+  await expect(desk.labelled('6-digit code')).toBeVisible();
+  await desk.page.reload();
+  await desk.labelled('E-mail address').fill('keiko@example.com');
+  await desk.button('Send code').click();
   await desk.labelled('6-digit code').fill((await code) === '000000' ? '000001' : '000000');
   await desk.button('Sign in').click();
   await expect(desk.text(/That code is not right/)).toBeVisible();
@@ -86,6 +90,29 @@ test('E113 an unsaved minimum wage is not lost to a link, and a saved one is in 
   expect(await agency.sql('SELECT minimum_wage FROM agency_settings')).toEqual([
     { minimum_wage: 1300 },
   ]);
+});
+
+test('E116 an open minimum wage follows another administrator, and keeps what is being typed', async ({
+  agency,
+}) => {
+  const desk = await agency.openConsole({ path: '/settings?tab=wage' });
+  const theirs = await agency.openConsole({ path: '/settings?tab=wage' });
+  const label = 'Minimum hourly wage (yen)';
+  async function saveElsewhere(wage: string) {
+    await theirs.labelled(label).fill(wage);
+    await theirs.button('Save').click();
+  }
+
+  await saveElsewhere('1,300');
+  await expect(desk.labelled(label)).toHaveValue('1300');
+  await expect(theirs.labelled(label)).toHaveValue('1300');
+
+  await desk.labelled(label).fill('1400');
+  await saveElsewhere('1350');
+  await expect(desk.text(/^Someone else set this to ¥1,350/)).toBeVisible();
+  await desk.button('Save').click();
+  await expect(theirs.labelled(label)).toHaveValue('1400');
+  await expect(desk.text(/^Someone else/)).toBeHidden();
 });
 
 test.for([

@@ -1,3 +1,4 @@
+import { CallFailure } from '@hitohi/core/client/failure';
 import { consoleApi } from '@hitohi/core/contract/console';
 import { CODE_LIFETIME_MINUTES } from '@hitohi/core/contract/worker/auth';
 import type { ReactElement } from 'react';
@@ -11,6 +12,11 @@ import { useAction } from '../hooks/useAction';
 import { useFieldLabels } from '../i18n/fields';
 import { useWords } from './wording';
 
+/** A code that was sent a moment ago, as before a reload, is still good. */
+function unlessJustSent(error: unknown): void {
+  if (!(error instanceof CallFailure && error.code === 'resend_too_soon')) throw error;
+}
+
 export function AddressStep({
   email,
   onSent,
@@ -23,7 +29,10 @@ export function AddressStep({
   const form = useCheckedForm({
     initial: { email },
     schema: consoleApi.requestCode.input,
-    submit: (typed, clean) => call(consoleApi.requestCode, typed).then(() => onSent(clean.email)),
+    submit: (typed, clean) =>
+      call(consoleApi.requestCode, typed)
+        .catch(unlessJustSent)
+        .then(() => onSent(clean.email)),
   });
   return (
     <Form form={form}>

@@ -21,6 +21,8 @@ export type CheckedForm<Typed> = ReturnType<
 interface Options<Typed, Clean> {
   /** Read once, so that a live refresh never changes what is being typed. */
   initial: Typed;
+  /** For a form that stays on its page: it follows `initial` until someone types in it. */
+  live?: boolean;
   /** The contract's own schema. */
   schema: v.GenericSchema<unknown, Clean>;
   /** A rule of core, asked once the schema passes. Its objection shows at the field that it names. */
@@ -42,7 +44,7 @@ export function useCheckedForm<Typed, Clean>(options: Options<Typed, Clean>): Ch
   };
 
   return useForm({
-    defaultValues: saved,
+    defaultValues: options.live ? options.initial : saved,
     validationLogic: revalidateLogic(),
     validators: { onDynamic },
     onSubmit: async ({ value, formApi }) => {

@@ -1,6 +1,9 @@
 import { consoleApi } from '@hitohi/core/contract/console';
 import type { AgencySettings } from '@hitohi/core/contract/console/settings';
-import type { ReactElement } from 'react';
+import { formatYen } from '@hitohi/core/wording/format';
+import { type AnyFormApi, type AnyFormState, useStore } from '@tanstack/react-form';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Banner } from '../../components/Banner';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { TextField } from '../../components/form/fields';
 import { Form, FormFailure, SubmitButton } from '../../components/form/Form';
@@ -13,6 +16,19 @@ import { useWrite } from '../../data/useWrite';
 import { useCommonWords } from '../../i18n/common';
 import { useWords } from './wording';
 
+function ChangedMeanwhile({ form, wage }: { form: AnyFormApi; wage: number }): ReactNode {
+  const t = useWords();
+  const isTyping = useStore(
+    form.store,
+    (state: AnyFormState) => state.isTouched && !state.isSubmitting,
+  );
+  const [seen, setSeen] = useState(wage);
+  if (!isTyping && seen !== wage) setSeen(wage);
+  return (
+    seen !== wage && <Banner tone="orange">{t('wageChanged', { wage: formatYen(wage) })}</Banner>
+  );
+}
+
 function WageForm({ settings }: { settings: AgencySettings }): ReactElement {
   const t = useWords();
   const common = useCommonWords();
@@ -21,6 +37,7 @@ function WageForm({ settings }: { settings: AgencySettings }): ReactElement {
   const update = useWrite(consoleApi.updateSettings);
   const form = useCheckedForm({
     initial: { minimumWage: String(settings.minimumWage) },
+    live: true,
     schema: consoleApi.updateSettings.input,
     submit: (typed) => update(typed).then(() => toast(common('saved'))),
   });
@@ -36,6 +53,7 @@ function WageForm({ settings }: { settings: AgencySettings }): ReactElement {
           inputMode="numeric"
           disabled={!mayChange}
         />
+        <ChangedMeanwhile form={form} wage={settings.minimumWage} />
         <FormFailure form={form} />
         {mayChange && (
           <SubmitButton form={form} className="self-end">

@@ -42,6 +42,10 @@ export const useWords = wording('settings', {
     en: 'A posting that pays less is refused when it is saved or imported. Postings that are already published stay as they are.',
     ja: 'この金額を下回る案件は、保存や取り込みができません。公開済みの案件は変更されません。',
   },
+  wageChanged: {
+    en: 'Someone else set this to {{wage}} while you were typing. Saving replaces it.',
+    ja: '入力中に、別の管理者が{{wage}}に変更しました。保存すると上書きされます。',
+  },
   minimumWageHint: {
     en: 'Each prefecture revises its legal minimum every year, usually in October.',
     ja: '都道府県の最低賃金は、例年10月ごろに改定されます。',
