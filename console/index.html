@@ -7,7 +7,9 @@
     <title>Hitohi</title>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <img src="/src/mark.svg" alt="Hitohi" class="mx-auto mt-20 size-14 animate-pulse" />
+    </div>
     <script type="module" src="/src/main.tsx"></script>
   </body>
 </html>

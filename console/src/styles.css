@@ -1,10 +1,30 @@
 @import 'tailwindcss';
 @config '../tailwind.config.ts';
 
+@theme {
+  /* Space grows with the text, unless the window is too narrow to spare it. */
+  --spacing: min(0.25rem, max(4px, 1vw));
+  /* Only a phone with large text is narrower than this. */
+  --breakpoint-xs: 19rem;
+}
+
+/* There is height to spare for a bar that stays in view. */
+@custom-variant tall (@media (height >= 30rem));
+
+/* A table has no room for its columns, so each row is a block. */
+@custom-variant stacked {
+  @container many-columns (width < 60rem) {
+    @slot;
+  }
+  @container few-columns (width < 44rem) {
+    @slot;
+  }
+}
+
 @layer base {
   html {
     color-scheme: light dark;
-    @apply scroll-py-28 bg-page;
+    @apply bg-page tall:scroll-py-28;
   }
 
   body {
@@ -18,7 +38,7 @@
   }
 
   * {
-    @apply border-border accent-accent outline-accent;
+    @apply min-w-0 border-border accent-accent outline-accent;
   }
 
   :focus-visible {
@@ -46,8 +66,8 @@
     @apply rounded-badge text-accent hover:underline;
   }
 
-  /* The box of an input, select or textarea. */
+  /* The box of an input, select or textarea. An iPhone zooms in on one whose text is under 16px. */
   .control {
-    @apply min-h-9.5 min-w-0 rounded-control border bg-page px-3 py-1.5 -outline-offset-1 disabled:bg-surface disabled:text-muted aria-invalid:border-danger aria-invalid:outline-danger pointer-coarse:min-h-11;
+    @apply min-h-9.5 rounded-control border bg-page px-3 py-1.5 -outline-offset-1 disabled:bg-surface disabled:text-muted aria-invalid:border-danger aria-invalid:outline-danger pointer-coarse:min-h-11 pointer-coarse:text-[1rem];
   }
 }

@@ -60,7 +60,7 @@ test('E131 a request that someone else paid meanwhile is named, and not paid aga
   await desk.button('Mark as paid').click();
 
   await expect(desk.page.getByRole('dialog', { name: '1 of 2 done' })).toContainText(
-    /Sato Ren.*already been paid.*Not done.*Mori Aoi.*Done/s,
+    /Sato Ren.*Not done.*already been paid.*Mori Aoi.*Done/s,
   );
   await desk.button('OK').click();
   await desk.text('Paid').click();

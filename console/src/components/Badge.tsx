@@ -9,7 +9,7 @@ export function Badge({ tone, children }: { tone: ToneName; children: ReactNode 
   return (
     <span
       className={clsx(
-        'inline-block shrink-0 rounded-badge border px-2 py-px text-caption font-normal whitespace-nowrap',
+        'inline-block w-max max-w-full shrink-0 rounded-badge border px-2 py-px text-caption font-normal',
         TONE_CLASSES[tone],
       )}
     >

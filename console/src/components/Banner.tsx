@@ -20,9 +20,9 @@ export function Banner({ tone, action, children }: BannerProps): ReactElement {
         TONE_CLASSES[tone],
       )}
     >
-      <div className="flex min-w-0 flex-1 basis-56 gap-2">
-        <Icon className="mt-0.75 size-4 shrink-0" />
-        <div className="min-w-0">{children}</div>
+      <div className="flex flex-1 basis-[14rem] gap-2">
+        <Icon className="h-lh w-4 shrink-0" />
+        <div>{children}</div>
       </div>
       {action}
     </div>

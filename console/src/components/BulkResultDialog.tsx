@@ -26,12 +26,10 @@ export function BulkResultDialog({ outcomes, onClose }: BulkResultDialogProps): 
     >
       <ul className="divide-y">
         {[...refused, ...done].map(({ id, name, refusal }) => (
-          <li key={id} className="flex items-start justify-between gap-3 py-2">
-            <div className="min-w-0">
-              {name}
-              {refusal && <p className="text-caption text-muted">{refusal.message}</p>}
-            </div>
+          <li key={id} className="flex flex-wrap items-start gap-x-3 gap-y-0.5 py-2">
+            <p className="flex-1 basis-[10rem]">{name}</p>
             <Badge tone={refusal ? 'red' : 'emerald'}>{t(refusal ? 'notDone' : 'done')}</Badge>
+            {refusal && <p className="w-full text-caption text-muted">{refusal.message}</p>}
           </li>
         ))}
       </ul>

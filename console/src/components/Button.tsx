@@ -2,9 +2,9 @@ import { clsx } from 'clsx';
 import { LoaderCircle, type LucideIcon } from 'lucide-react';
 import type { ComponentProps, ReactElement } from 'react';
 
-const BOX = 'min-h-9.5 rounded-control border px-3.5 font-bold';
+const BOX = 'min-h-9.5 rounded-control border px-2.5 py-1 font-bold min-[22rem]:px-3.5';
 const FILLED = `${BOX} border-transparent enabled:hover:brightness-110`;
-const TEXT = 'min-h-6 rounded-badge enabled:hover:underline';
+const TEXT = 'min-h-6 rounded-badge text-start enabled:hover:underline';
 
 const LOOKS = {
   primary: `${FILLED} bg-accent text-on-accent`,
@@ -39,13 +39,13 @@ export function Button({
       aria-disabled={busy || undefined}
       onClick={busy ? (event) => event.preventDefault() : onClick}
       className={clsx(
-        'inline-flex shrink-0 items-center justify-center gap-1.5 whitespace-nowrap transition enabled:active:opacity-75 disabled:opacity-45 pointer-coarse:min-h-11',
+        'inline-flex max-w-full shrink-0 items-center justify-center gap-1.5 transition enabled:active:opacity-75 disabled:opacity-45 pointer-coarse:min-h-11 pointer-coarse:min-w-11',
         LOOKS[look],
         className,
       )}
       {...button}
     >
-      {Icon && <Icon className={clsx('size-4', busy && 'animate-spin')} />}
+      {Icon && <Icon className={clsx('size-4 shrink-0', busy && 'animate-spin')} />}
       {children}
     </button>
   );

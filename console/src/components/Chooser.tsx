@@ -1,4 +1,5 @@
 import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
+import { useCommonWords } from '../i18n/common';
 import { SearchBox } from './SearchBox';
 
 interface ChooserProps<Item> {
@@ -9,7 +10,7 @@ interface ChooserProps<Item> {
   items: Item[];
   describe: (item: Item) => { name: string; caption: string };
   onChoose: (item: Item) => void;
-  /** Shown in place of an empty list. */
+  /** Shown in place of an empty list. Undefined means that the list is on its way. */
   note: string | undefined;
   /** Beside the search box. */
   action?: ReactNode;
@@ -27,7 +28,8 @@ function moveFocus(event: KeyboardEvent<HTMLElement>): void {
 
 /** A search box over a short list, from which one is chosen. */
 export function Chooser<Item extends { id: string }>(props: ChooserProps<Item>): ReactElement {
-  const { label, query, onQuery, items, describe, onChoose, note, action } = props;
+  const t = useCommonWords();
+  const { label, query, onQuery, items, describe, onChoose, note = t('loading'), action } = props;
   return (
     <div className="flex flex-col gap-2" onKeyDown={moveFocus}>
       <div className="flex flex-wrap gap-2">
@@ -42,9 +44,9 @@ export function Chooser<Item extends { id: string }>(props: ChooserProps<Item>):
               <button
                 type="button"
                 onClick={() => onChoose(item)}
-                className="flex min-h-9 w-full items-center gap-2 px-3 text-start -outline-offset-2 hover:bg-accent-tint pointer-coarse:min-h-11"
+                className="flex min-h-9 w-full items-center gap-x-2 px-3 py-1 text-start -outline-offset-2 hover:bg-accent-tint max-sm:flex-wrap pointer-coarse:min-h-11"
               >
-                <span className="max-w-3/4 shrink-0 truncate">{name}</span>{' '}
+                <span className="sm:max-w-3/4 sm:shrink-0 sm:truncate">{name}</span>{' '}
                 <span className="truncate text-caption text-muted">{caption}</span>
               </button>
             </li>

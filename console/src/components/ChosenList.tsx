@@ -16,11 +16,11 @@ export function ChosenList<Row extends { id: string }>({
       {rows.map((row) => {
         const { name, caption, aside } = describe(row);
         return (
-          <li key={row.id} className="flex justify-between gap-3 py-2">
-            <span className="min-w-0">
+          <li key={row.id} className="flex justify-between gap-x-3 py-2 max-xs:flex-col">
+            <span>
               <TwoLines caption={caption}>{name}</TwoLines>
             </span>
-            <span className="shrink-0 text-end">{aside}</span>
+            <span className="shrink-0 xs:text-end">{aside}</span>
           </li>
         );
       })}

@@ -28,17 +28,28 @@ export function DateFilter({ value, today, onChange }: DateFilterProps): ReactEl
   const language = useLanguage();
   const input = useRef<HTMLInputElement>(null);
   const shown = value || (today ?? '');
+  const open = (): void => input.current?.showPicker();
   return (
-    <span className={clsx('control relative flex shrink-0 p-0', shown && 'font-bold text-accent')}>
-      <button
-        type="button"
-        title={t('choose')}
-        className={BUTTON}
-        onClick={() => input.current?.showPicker()}
-      >
-        <CalendarDays className="size-4" />
-        {isRealDate(shown) && formatDate(shown, language)}
-      </button>
+    <span
+      className={clsx('control flex max-w-full shrink-0 p-0', shown && 'font-bold text-accent')}
+    >
+      <span className="relative flex">
+        <button type="button" title={t('choose')} className={BUTTON} onClick={open}>
+          <CalendarDays className="size-4 shrink-0" />
+          {isRealDate(shown) && formatDate(shown, language)}
+        </button>
+        {/* An iPhone ignores showPicker, so a finger must land on the input itself. */}
+        <input
+          ref={input}
+          type="date"
+          tabIndex={-1}
+          aria-hidden
+          value={shown}
+          onClick={open}
+          onChange={({ target }) => onChange(target.value)}
+          className="absolute inset-0 size-full appearance-none opacity-0 not-pointer-coarse:pointer-events-none"
+        />
+      </span>
       {value && (
         <button
           type="button"
@@ -49,15 +60,6 @@ export function DateFilter({ value, today, onChange }: DateFilterProps): ReactEl
           <X className="size-4" />
         </button>
       )}
-      <input
-        ref={input}
-        type="date"
-        tabIndex={-1}
-        aria-hidden
-        value={shown}
-        onChange={({ target }) => onChange(target.value)}
-        className="pointer-events-none absolute inset-0 w-full opacity-0"
-      />
     </span>
   );
 }

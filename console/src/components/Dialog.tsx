@@ -34,12 +34,12 @@ export function Dialog({
             onCloseAutoFocus={() => opener instanceof HTMLElement && opener.focus()}
             onInteractOutside={(event) => event.preventDefault()}
             className={clsx(
-              'relative flex max-h-full w-full scroll-py-24 flex-col gap-4 overflow-y-auto overscroll-contain rounded-sheet border bg-page px-5 pt-5 outline-none *:shrink-0',
+              'relative flex max-h-full w-full flex-col gap-4 overflow-y-auto overscroll-contain rounded-sheet border bg-page px-4 pt-5 outline-none *:shrink-0 sm:px-5 tall:scroll-py-24',
               WIDTHS[width],
             )}
           >
             <div className="flex flex-col gap-1">
-              <Radix.Title className="pr-8 text-heading font-bold">{title}</Radix.Title>
+              <Radix.Title className="pr-9 text-heading font-bold">{title}</Radix.Title>
               {description && (
                 <Radix.Description className="text-muted">{description}</Radix.Description>
               )}
@@ -67,7 +67,7 @@ interface DialogButtonsProps {
 /** Stays in view while a long dialog scrolls. */
 export function DialogButtons({ above, children }: DialogButtonsProps): ReactElement {
   return (
-    <div className="sticky bottom-0 z-10 -mx-5 mt-1 flex flex-col gap-3 border-t bg-page px-5 py-3">
+    <div className="bottom-0 z-10 -mx-4 mt-1 flex flex-col gap-3 border-t bg-page px-4 py-3 sm:-mx-5 sm:px-5 tall:sticky">
       {above}
       <div className="flex flex-wrap justify-end gap-2">{children}</div>
     </div>

@@ -9,7 +9,7 @@ export function Fact({ label, children }: { label: string; children: ReactNode }
   return (
     <div className="grid items-baseline gap-x-4 py-2.5 sm:grid-cols-[10rem_minmax(0,1fr)]">
       <dt className="text-caption text-muted">{label}</dt>
-      <dd className="min-w-0 whitespace-pre-line empty:before:text-muted empty:before:content-['—']">
+      <dd className="whitespace-pre-line empty:before:text-muted empty:before:content-['—']">
         {children}
       </dd>
     </div>

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Link } from 'react-router';
 
 export function Figures({ children }: { children: ReactNode }): ReactElement {
-  return <dl className="flex flex-wrap gap-2 *:grow *:basis-3/10 sm:*:basis-0">{children}</dl>;
+  return <dl className="flex flex-wrap gap-1.5 *:grow sm:gap-2 sm:*:basis-0">{children}</dl>;
 }
 
 interface FigureProps {
@@ -18,17 +18,22 @@ interface FigureProps {
 /** One card inside `Figures`. */
 export function Figure({ label, value, alarming = false, to }: FigureProps): ReactElement {
   return (
-    <div className="relative flex flex-col-reverse justify-end rounded-card border bg-surface p-3 transition-colors has-[a:hover]:border-muted">
+    <div className="relative flex flex-row-reverse items-baseline justify-end gap-x-1.5 rounded-card border bg-surface px-2.5 py-1.5 transition-colors has-[a:hover]:border-muted sm:flex-col-reverse sm:p-3">
       <dt className="text-caption text-muted">
         {to ? (
-          <Link to={to} className="link after:absolute after:inset-0">
+          <Link to={to} className="link after:absolute after:inset-x-0 after:-inset-y-1">
             {label}
           </Link>
         ) : (
           label
         )}
       </dt>
-      <dd className={clsx('text-title font-bold sm:text-figure', alarming && 'text-danger')}>
+      <dd
+        className={clsx(
+          'shrink-0 text-heading font-bold sm:text-figure',
+          alarming && 'text-danger',
+        )}
+      >
         {value}
       </dd>
     </div>

@@ -1,5 +1,6 @@
 import type { WorkerName } from '@hitohi/core/contract/console/workers';
 import { formatMobile } from '@hitohi/core/text/contact';
+import { Phone } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { Link } from 'react-router';
 
@@ -37,9 +38,9 @@ export function WorkerLink({ worker }: { worker: WorkerName }): ReactElement {
   return (
     <RecordLink page="workers" id={worker.id}>
       {/* One long name must not widen its column for every row. */}
-      <span className="inline-block max-w-52">
+      <span className="inline-block max-w-52 stacked:max-w-full stacked:font-bold">
         {worker.displayName}{' '}
-        <span className="text-caption whitespace-nowrap text-muted">
+        <span className="inline-block max-w-full text-caption font-normal text-muted">
           {worker.registrationNumber}
         </span>
       </span>
@@ -50,7 +51,11 @@ export function WorkerLink({ worker }: { worker: WorkerName }): ReactElement {
 export function PhoneLink({ phone }: { phone: string | null }): ReactNode {
   return (
     phone && (
-      <a href={`tel:${phone}`} className="link whitespace-nowrap">
+      <a
+        href={`tel:${phone}`}
+        className="link inline-block whitespace-nowrap pointer-coarse:-my-1.5 pointer-coarse:py-2.75"
+      >
+        <Phone className="mr-1.5 hidden size-4 align-[-0.125em] xs:pointer-coarse:inline" />
         {formatMobile(phone)}
       </a>
     )

@@ -104,12 +104,12 @@ export function ListCard({ id, title, badge, caption, aside }: ListCardProps): R
             isOpen ? 'border-accent bg-accent-tint' : 'bg-surface hover:border-muted',
           )}
         >
-          <span className="flex items-center justify-between gap-2">
-            <span className="truncate font-bold">{title}</span>
+          <span className="flex items-start justify-between gap-x-2 max-xs:flex-col">
+            <span className="line-clamp-2 flex-1 font-bold wrap-anywhere">{title}</span>
             {badge}
           </span>
-          <span className="flex justify-between gap-2 text-caption text-muted">
-            <span className="truncate">{caption}</span>
+          <span className="flex justify-between gap-x-2 text-caption text-muted max-xs:flex-col">
+            <span className="lg:truncate">{caption}</span>
             <span className="shrink-0">{aside}</span>
           </span>
         </Link>
@@ -133,9 +133,9 @@ export function DetailHeading({
 }: DetailHeadingProps): ReactElement {
   return (
     <Toolbar actions={actions}>
-      <div className="min-w-0">
+      <div>
         <div className="flex flex-wrap items-center gap-x-2 gap-y-1 pb-0.5">
-          <h2 className="min-w-0 text-title font-bold">{title}</h2>
+          <h2 className="text-title font-bold">{title}</h2>
           {badges}
         </div>
         <p className="text-caption text-muted">{caption}</p>

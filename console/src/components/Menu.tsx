@@ -27,14 +27,16 @@ export function Menu({ trigger, children }: MenuProps): ReactElement {
   return (
     <Radix.Root modal={false}>
       <Radix.Trigger asChild>{trigger}</Radix.Trigger>
-      <Radix.Content
-        align="end"
-        collisionPadding={8}
-        onCloseAutoFocus={runChosen}
-        className="z-30 w-64 rounded-card border bg-page p-1.5 text-start outline-none"
-      >
-        <ChooseContext value={choose}>{children}</ChooseContext>
-      </Radix.Content>
+      <Radix.Portal>
+        <Radix.Content
+          align="end"
+          collisionPadding={8}
+          onCloseAutoFocus={runChosen}
+          className="z-30 max-h-(--radix-dropdown-menu-content-available-height) w-[16rem] max-w-[calc(100vw-16px)] overflow-y-auto rounded-card border bg-page p-1.5 outline-none"
+        >
+          <ChooseContext value={choose}>{children}</ChooseContext>
+        </Radix.Content>
+      </Radix.Portal>
     </Radix.Root>
   );
 }
@@ -42,17 +44,18 @@ export function Menu({ trigger, children }: MenuProps): ReactElement {
 interface MenuItemProps {
   icon: LucideIcon;
   lang?: string;
+  'aria-current'?: boolean;
   onSelect: Action;
   children: ReactNode;
 }
 
-export function MenuItem({ icon: Icon, lang, onSelect, children }: MenuItemProps): ReactElement {
+export function MenuItem({ icon: Icon, onSelect, children, ...item }: MenuItemProps): ReactElement {
   const choose = use(ChooseContext);
   return (
     <Radix.Item
-      className="flex min-h-10 cursor-pointer items-center gap-2.5 rounded-badge px-2.5 outline-none data-highlighted:bg-accent-tint pointer-coarse:min-h-11"
-      lang={lang}
+      className="flex min-h-10 cursor-pointer items-center gap-2.5 rounded-badge px-2.5 py-1 outline-none aria-[current=true]:font-bold aria-[current=true]:text-accent data-highlighted:bg-accent-tint pointer-coarse:min-h-11"
       onSelect={() => choose(onSelect)}
+      {...item}
     >
       <Icon className="size-4 shrink-0 text-muted" />
       {children}

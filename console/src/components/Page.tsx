@@ -3,25 +3,28 @@ import type { ReactElement, ReactNode } from 'react';
 interface PageProps {
   title: string;
   subtitle: string;
+  /** A search box and its companions. On a narrow window they get a line of their own. */
+  filters?: ReactNode;
   /** Buttons, of which at most one is primary. */
   actions?: ReactNode;
   children: ReactNode;
 }
 
-export function Page({ title, subtitle, actions, children }: PageProps): ReactElement {
-  // On a narrow window an open record takes the place of its list, and of the list's buttons.
-  const buttons = actions && (
-    <div className="contents max-lg:group-has-data-record/page:hidden">{actions}</div>
-  );
+export function Page({ title, subtitle, filters, actions, children }: PageProps): ReactElement {
   return (
     <div className="group/page flex flex-col gap-4">
       <title>{`${title} · Hitohi`}</title>
-      <Toolbar actions={buttons}>
-        <div className="min-w-0">
+      {/* On a narrow window an open record takes the place of its list, and of the list's heading. */}
+      <div className="flex flex-wrap items-center gap-2 max-lg:group-has-data-record/page:hidden">
+        <div className="mr-auto pr-2">
           <h1 className="text-title font-bold">{title}</h1>
-          <p className="text-caption text-muted">{subtitle}</p>
+          <p className="text-caption text-muted max-sm:hidden">{subtitle}</p>
         </div>
-      </Toolbar>
+        {filters && (
+          <div className="flex flex-wrap gap-2 max-lg:order-last max-lg:w-full">{filters}</div>
+        )}
+        {actions && <div className="flex flex-wrap items-center gap-2">{actions}</div>}
+      </div>
       {children}
     </div>
   );
@@ -34,7 +37,7 @@ export function Toolbar({
 }: Pick<PageProps, 'actions' | 'children'>): ReactElement {
   return (
     <div className="flex flex-wrap items-center justify-between gap-x-4 gap-y-2">
-      <div className="flex min-w-0 grow flex-wrap items-center gap-2">{children}</div>
+      <div className="flex grow flex-wrap items-center gap-x-2">{children}</div>
       {actions && <div className="flex flex-wrap items-center gap-2">{actions}</div>}
     </div>
   );

@@ -30,7 +30,7 @@ export function SelectionBar<Row>({
     <div
       className={clsx(
         '-mt-4 -mb-3 bg-page py-3',
-        count > 0 && 'sticky bottom-0 shadow-[0_-1px] shadow-border',
+        count > 0 && 'bottom-0 shadow-[0_-1px] shadow-border xs:sticky',
       )}
     >
       <Toolbar actions={buttons}>

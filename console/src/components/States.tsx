@@ -15,7 +15,10 @@ interface EmptyProps {
 
 export function Empty({ icon: Icon = Inbox, action, children }: EmptyProps): ReactElement {
   return (
-    <div role="status" className="flex flex-col items-center gap-3 px-4 py-14 text-center">
+    <div
+      role="status"
+      className="flex flex-col items-center gap-3 py-8 text-center xs:px-4 xs:py-14"
+    >
       <span className="grid size-11 place-items-center rounded-card bg-accent-tint text-accent">
         <Icon className="size-5" />
       </span>
@@ -28,8 +31,9 @@ export function Empty({ icon: Icon = Inbox, action, children }: EmptyProps): Rea
 export function Loading(): ReactElement {
   const t = useCommonWords();
   return (
-    <div role="status" aria-label={t('loading')} className="grid place-items-center py-20">
-      <LoaderCircle className="size-6 animate-spin text-muted" />
+    <div role="status" className="flex flex-col items-center gap-2 py-20 text-caption text-muted">
+      <LoaderCircle className="size-6 animate-spin" />
+      {t('loading')}
     </div>
   );
 }

@@ -12,6 +12,8 @@ export interface Column<Row> {
   align?: 'end';
   /** For free text. Every other column stays on one line. */
   wraps?: boolean;
+  /** Understood without its heading, which a stacked row then leaves out. */
+  selfEvident?: boolean;
 }
 
 interface TableProps<Row> {
@@ -21,10 +23,13 @@ interface TableProps<Row> {
   selection?: Selection<Row> | undefined;
 }
 
-// On a phone a row is a block: its first cell, then each other cell on a line beside its heading.
-const ROW = 'grid-cols-[auto_minmax(0,1fr)] items-center border-b max-sm:grid';
-const LATER_CELL =
-  'col-start-2 items-baseline justify-between gap-3 before:shrink-0 before:text-caption before:text-muted max-sm:flex max-sm:py-0.5 max-sm:text-end max-sm:whitespace-normal max-sm:before:content-[attr(data-heading)] max-sm:has-[>:empty]:hidden';
+const MANY_COLUMNS = 6;
+
+// Without room for columns, a row's cells follow each other like words, each under its heading.
+const ROW = 'relative flex-wrap items-baseline gap-x-3 gap-y-1.5 border-b stacked:flex';
+const CELL =
+  'px-2.5 py-2 before:text-caption before:text-muted stacked:p-0 stacked:text-start stacked:whitespace-normal stacked:before:content-[attr(data-heading)] stacked:has-[>:empty]:hidden';
+const FREE_TEXT = 'min-w-32 wrap-anywhere @6xl:min-w-44 stacked:min-w-11/20 stacked:grow';
 
 export function Table<Row extends { id: string }>({
   label,
@@ -34,17 +39,25 @@ export function Table<Row extends { id: string }>({
 }: TableProps<Row>): ReactElement {
   const t = useCommonWords();
   return (
-    <div role="group" aria-label={label} tabIndex={0} className="relative overflow-x-auto">
-      <table aria-label={label} className="w-full max-sm:table-fixed">
+    <div
+      role="group"
+      aria-label={label}
+      tabIndex={0}
+      className={clsx(
+        'relative overflow-x-auto',
+        columns.length < MANY_COLUMNS ? '@container/few-columns' : '@container/many-columns',
+      )}
+    >
+      <table aria-label={label} className="w-full stacked:table-fixed">
         <thead
           className={clsx(
             'text-caption whitespace-nowrap text-muted',
-            !selection && 'max-sm:hidden',
+            !selection && 'stacked:hidden',
           )}
         >
           <tr className={ROW}>
             {selection && (
-              <td className="w-10">
+              <td className="w-10 stacked:w-auto">
                 <TickAll selection={selection} />
               </td>
             )}
@@ -53,9 +66,8 @@ export function Table<Row extends { id: string }>({
                 key={place}
                 scope="col"
                 className={clsx(
-                  'px-2.5 py-2 font-normal',
+                  'px-2.5 py-2 font-normal stacked:hidden',
                   align ? 'text-end' : 'text-start',
-                  place > 0 && 'max-sm:hidden',
                 )}
               >
                 {heading ?? <span className="sr-only">{t('actions')}</span>}
@@ -67,25 +79,30 @@ export function Table<Row extends { id: string }>({
           {rows.map((row) => (
             <tr
               key={row.id}
-              className={clsx(ROW, 'hover:bg-surface has-checked:bg-accent-tint max-sm:pb-2')}
+              className={clsx(
+                ROW,
+                'hover:bg-surface has-checked:bg-accent-tint stacked:py-3 stacked:pr-1',
+                selection ? 'stacked:pl-11' : 'stacked:pl-1',
+              )}
             >
               {selection && (
-                <td>
+                <td className="top-0.5 left-0 stacked:absolute">
                   <TickRow selection={selection} row={row} />
                 </td>
               )}
-              {columns.map(({ heading, cell, align, wraps }, place) => (
+              {columns.map(({ heading, cell, align, wraps, selfEvident }, place) => (
                 <td
                   key={place}
-                  data-heading={heading}
+                  data-heading={place === 0 || selfEvident ? undefined : heading}
                   className={clsx(
-                    'px-2.5 py-2',
+                    CELL,
                     align && 'text-end',
-                    wraps ? 'wrap-anywhere sm:min-w-44' : 'whitespace-nowrap',
-                    place > 0 ? LATER_CELL : 'col-start-2 max-sm:whitespace-normal',
+                    wraps ? FREE_TEXT : 'whitespace-nowrap',
+                    place === 0 && 'stacked:basis-full',
+                    !heading && 'ml-auto [[data-heading]+&]:self-center',
                   )}
                 >
-                  <div className="min-w-0">{cell(row)}</div>
+                  <div>{cell(row)}</div>
                 </td>
               ))}
             </tr>
@@ -107,7 +124,7 @@ function ignoreRepeat(event: MouseEvent): void {
 export function RowButtons(fieldset: { disabled: boolean; children: ReactNode }): ReactElement {
   return (
     <fieldset
-      className="flex items-center justify-end gap-x-4"
+      className="flex items-center justify-end gap-x-4 stacked:flex-wrap stacked:gap-2 stacked:*:inline-flex stacked:*:min-h-11 stacked:*:items-center stacked:*:rounded-control stacked:*:border stacked:*:bg-page stacked:*:px-3.5 stacked:*:font-bold"
       onClickCapture={ignoreRepeat}
       {...fieldset}
     />

@@ -9,9 +9,10 @@ interface TickProps {
   checked: boolean;
   mixed?: boolean;
   onChange: () => void;
+  children?: ReactNode;
 }
 
-function Tick({ label, buttonsId, mixed = false, ...input }: TickProps): ReactElement {
+function Tick({ label, buttonsId, mixed = false, children, ...input }: TickProps): ReactElement {
   const showMixed = (box: HTMLInputElement | null): void => {
     if (box) box.indeterminate = mixed;
   };
@@ -21,15 +22,16 @@ function Tick({ label, buttonsId, mixed = false, ...input }: TickProps): ReactEl
       document.getElementById(buttonsId)?.querySelector<HTMLElement>('button:last-child')?.focus();
   };
   return (
-    <label className="grid h-9 w-10 cursor-pointer place-items-center pointer-coarse:size-11">
+    <label className="flex h-9 cursor-pointer items-center gap-4 px-3 pointer-coarse:h-11 pointer-coarse:min-w-11 stacked:h-11">
       <input
         ref={showMixed}
         type="checkbox"
         aria-label={label}
-        className="size-4"
+        className="size-4 shrink-0"
         onKeyUp={goToButtons}
         {...input}
       />
+      {children}
     </label>
   );
 }
@@ -46,7 +48,9 @@ export function TickAll<Row>({ selection }: { selection: Selection<Row> }): Reac
         checked={all}
         mixed={!all && selected.length > 0}
         onChange={() => select(all ? [] : selectable)}
-      />
+      >
+        <span className="hidden stacked:inline">{t('selectAll')}</span>
+      </Tick>
     )
   );
 }

@@ -14,17 +14,24 @@ interface TabsProps {
   filter?: string;
 }
 
+/** Scrolls the row of tabs alone, where `scrollIntoView` would move the page as well. */
+function reveal(tab: HTMLElement | null): void {
+  const row = tab?.parentElement;
+  if (tab && row) row.scrollTo({ left: tab.offsetLeft - (row.clientWidth - tab.offsetWidth) / 2 });
+}
+
 export function Tabs({ tabs, filter = 'tab' }: TabsProps): ReactElement {
   const [named, open] = useFilter(filter, tabs[0]?.name);
   const current = tabs.find(({ name }) => name === named) ?? tabs[0];
   return (
     <Radix.Root value={current?.name} onValueChange={open} activationMode="manual">
-      <Radix.List className="flex gap-5 overflow-x-auto shadow-[inset_0_-1px] shadow-border">
+      <Radix.List className="relative flex gap-4 overflow-x-auto shadow-[inset_0_-1px] shadow-border max-sm:-mx-4 max-sm:px-4 sm:gap-5">
         {tabs.map(({ name, label }) => (
           <Radix.Trigger
             key={name}
+            ref={name === current?.name ? reveal : undefined}
             value={name}
-            className="flex min-h-10 items-center gap-1.5 border-b-2 border-transparent whitespace-nowrap text-muted -outline-offset-2 hover:text-text aria-selected:border-accent aria-selected:font-bold aria-selected:text-text pointer-coarse:min-h-11"
+            className="flex min-h-10 shrink-0 items-center justify-center gap-1.5 border-b-2 border-transparent whitespace-nowrap text-muted -outline-offset-2 hover:text-text aria-selected:border-accent aria-selected:font-bold aria-selected:text-text pointer-coarse:min-h-11 pointer-coarse:min-w-11"
           >
             {label}
           </Radix.Trigger>

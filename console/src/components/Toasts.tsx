@@ -42,13 +42,13 @@ export function Toasts({ children }: { children: ReactNode }): ReactElement {
           duration={toast.duration}
           className="flex gap-2 rounded-card bg-inverse px-4 py-3 text-on-inverse transition starting:translate-y-2"
         >
-          <toast.Icon className="mt-0.75 size-4 shrink-0" />
-          <Toast.Description className="min-w-0">{toast.text}</Toast.Description>
+          <toast.Icon className="h-lh w-4 shrink-0" />
+          <Toast.Description>{toast.text}</Toast.Description>
         </Toast.Root>
       )}
       <Toast.Viewport
         label={t('notifications')}
-        className="fixed bottom-16 left-1/2 z-50 w-max max-w-[min(32rem,100vw-2rem)] -translate-x-1/2"
+        className="fixed bottom-16 left-1/2 z-50 w-max max-w-[min(32rem,100vw-32px)] -translate-x-1/2"
       />
     </Toast.Provider>
   );

@@ -10,7 +10,7 @@ export const useCommonWords = wording('common', {
   save: { en: 'Save', ja: '保存' },
   saved: { en: 'Saved.', ja: '保存しました。' },
   retry: { en: 'Retry', ja: '再試行' },
-  loading: { en: 'Loading', ja: '読み込み中' },
+  loading: { en: 'Loading…', ja: '読み込み中…' },
   showMore: { en: 'Show more', ja: 'さらに表示' },
   optional: { en: 'Optional', ja: '任意' },
   reason: { en: 'Reason', ja: '理由' },

@@ -1,5 +1,5 @@
 import { CONSOLE_PATH, consoleApi } from '@hitohi/core/contract/console';
-import { CircleUserRound, Languages, LogOut } from 'lucide-react';
+import { CircleUserRound, Languages, LogOut, Scale } from 'lucide-react';
 import { DropdownMenu } from 'radix-ui';
 import type { ReactElement } from 'react';
 import { Menu, MenuItem } from '../components/Menu';
@@ -41,6 +41,12 @@ export function AccountMenu(): ReactElement {
       <MenuItem icon={Languages} lang={otherLanguage.tag} onSelect={otherLanguage.choose}>
         {otherLanguage.name}
       </MenuItem>
+      {/* Only a build has the file. */}
+      {import.meta.env.PROD && (
+        <MenuItem icon={Scale} onSelect={() => window.open(`${CONSOLE_PATH}/licences.txt`)}>
+          {t('licences')}
+        </MenuItem>
+      )}
       <MenuItem icon={LogOut} onSelect={signOut}>
         {t('signOut')}
       </MenuItem>

@@ -28,11 +28,11 @@ function Desk({ signedIn }: { signedIn: Coordinator | null }): ReactElement {
     <>
       {coordinator && (
         <CoordinatorContext key={coordinator.id} value={coordinator}>
-          <header className="sticky top-0 z-30">
+          <header className="top-0 z-30 tall:sticky">
             <TopBar />
             {signedIn && <LiveStatus />}
           </header>
-          <main id="page" className="isolate mx-auto max-w-400 px-4 py-5 sm:px-6">
+          <main id="page" className="isolate mx-auto max-w-400 p-4 sm:px-6 sm:py-5">
             <Outlet />
           </main>
           <ScrollRestoration />

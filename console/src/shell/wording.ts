@@ -10,18 +10,18 @@ export const useWords = wording('shell', {
   sites: { en: 'Sites', ja: '勤務地' },
   settings: { en: 'Settings', ja: '設定' },
   pages: { en: 'Pages', ja: 'メニュー' },
+  menu: { en: 'Menu', ja: 'メニュー' },
   waiting: { en: 'waiting', ja: '件 未対応' },
   skipToPage: { en: 'Skip to the page', ja: '本文へ移動' },
   account: { en: 'Account', ja: 'アカウント' },
+  licences: { en: 'Licences', ja: 'ライセンス' },
   signOut: { en: 'Sign out', ja: 'ログアウト' },
   cutOff: {
     en: 'No connection to the server, so this page may be out of date. Reconnecting…',
     ja: 'サーバーに接続できないため、表示が最新でない可能性があります。再接続しています…',
   },
-  notFound: {
-    en: 'There is no such page. Choose one from the bar above.',
-    ja: 'ページが見つかりません。上のメニューから選んでください。',
-  },
+  notFound: { en: 'There is no such page.', ja: 'ページが見つかりません。' },
+  toToday: { en: 'Go to Today', ja: '本日の稼働へ' },
   crashed: {
     en: 'Something went wrong on this page. Reload it to carry on.',
     ja: 'ページの表示中に問題が発生しました。再読み込みしてください。',

@@ -39,7 +39,7 @@ const RECORD_PAGES: Partial<Record<AuditSubject, RecordPage>> = {
 function RecordName({ entry: { subject, subjectId, label } }: { entry: AuditEntry }): ReactElement {
   const page = RECORD_PAGES[subject];
   return (
-    <span className="min-w-0">
+    <span>
       <span className="text-muted">{SUBJECT_LABELS[subject][useLanguage()]}</span>{' '}
       {page ? (
         <RecordLink page={page} id={subjectId}>
@@ -55,7 +55,7 @@ function RecordName({ entry: { subject, subjectId, label } }: { entry: AuditEntr
 function Particulars({ entry: { action, changes, reason } }: { entry: AuditEntry }): ReactElement {
   const t = useCommonWords();
   return (
-    <dl className="col-start-2 grid grid-cols-[minmax(0,1fr)] gap-x-4 gap-y-0.5 text-caption empty:hidden sm:grid-cols-[9rem_minmax(0,1fr)]">
+    <dl className="-col-end-1 grid grid-cols-[minmax(0,1fr)] gap-x-4 gap-y-0.5 text-caption empty:hidden sm:grid-cols-[9rem_minmax(0,1fr)]">
       {changes.map((change) => (
         <Change key={change.field} change={change} isNew={action === 'added'} />
       ))}
@@ -74,17 +74,17 @@ function Entry({ entry, namesRecord }: { entry: AuditEntry; namesRecord: boolean
   // A new record lists every field, and an import adds hundreds of records.
   const isFolded = namesRecord && entry.action === 'added';
   return (
-    <li className="grid grid-cols-[3rem_minmax(0,1fr)] items-baseline gap-y-1.5 border-t py-2.5">
+    <li className="grid grid-cols-1 items-baseline gap-y-1.5 border-t py-2.5 xs:grid-cols-[3rem_minmax(0,1fr)]">
       <time dateTime={entry.at} className="text-caption text-muted">
         {japanTime(entry.at)}
       </time>
       <p className="flex flex-wrap items-baseline gap-x-2">
         <StatusBadge label={ACTION_LABELS[entry.action]} />
         {namesRecord && <RecordName entry={entry} />}
-        <span className="ml-auto min-w-0 text-caption text-muted">{entry.actorName}</span>
+        <span className="ml-auto text-caption text-muted">{entry.actorName}</span>
       </p>
       {isFolded ? (
-        <details className="col-start-2">
+        <details className="-col-end-1">
           <summary>{t('details')}</summary>
           <Particulars entry={entry} />
         </details>

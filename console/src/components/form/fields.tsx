@@ -68,8 +68,8 @@ function Labelled({
 }: Labels & { field: Bound; children: ReactNode }): ReactElement {
   const t = useCommonWords();
   return (
-    <div className="flex min-w-0 flex-col gap-1">
-      <div className="flex gap-2 text-caption">
+    <div className="flex flex-col gap-1">
+      <div className="flex flex-wrap gap-x-2 text-caption">
         <label htmlFor={field.control.id} className="font-bold">
           {label}
         </label>

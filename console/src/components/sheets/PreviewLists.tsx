@@ -27,7 +27,7 @@ export function RowList({ rows }: { rows: ImportedRow[] }): ReactElement {
           <p className="flex-2">
             <TwoLines caption={detail}>{name}</TwoLines>
           </p>
-          <dl className="grid flex-3 grid-cols-[5rem_minmax(0,1fr)] gap-x-3 gap-y-0.5 text-caption empty:hidden sm:grid-cols-[8.5rem_minmax(0,1fr)]">
+          <dl className="grid flex-3 gap-x-3 gap-y-0.5 text-caption empty:hidden xs:grid-cols-[5rem_minmax(0,1fr)] sm:grid-cols-[8.5rem_minmax(0,1fr)]">
             {changes.map((change) => (
               <Change key={change.field} change={change} isNew={false} />
             ))}

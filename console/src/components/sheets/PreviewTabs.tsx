@@ -51,7 +51,7 @@ export function PreviewTabs({ kind, report }: PreviewProps): ReactElement {
   const parts = PARTS.filter((part) => part !== 'notified' || kind === 'postings');
   return (
     <Tabs.Root defaultValue={BY_URGENCY.find((part) => report[part].count > 0)}>
-      <Tabs.List className="flex flex-wrap gap-2 *:grow *:basis-20">
+      <Tabs.List className="flex flex-wrap gap-2 *:grow *:basis-[5.5rem]">
         {parts.map((part) => (
           <CountTab key={part} part={part} count={report[part].count} />
         ))}

@@ -15,19 +15,18 @@ export function ApplicationsPage(): ReactElement {
   const common = useCommonWords();
   const [q, setQ] = useFilter('q');
   const [date, setDate] = useDateFilter();
-  const filters = (
-    <>
-      <SearchBox label={common('searchHires')} value={q} onChange={setQ} />
-      <DateFilter value={date} onChange={setDate} />
-    </>
-  );
   const tabs = APPLICATION_STATUSES.map((status) => ({
     name: status,
     label: t(status),
     content: <Queue status={status} q={q} date={date} />,
   }));
   return (
-    <Page title={t('title')} subtitle={t('subtitle')} actions={filters}>
+    <Page
+      title={t('title')}
+      subtitle={t('subtitle')}
+      filters={<SearchBox label={common('searchHires')} value={q} onChange={setQ} />}
+      actions={<DateFilter value={date} onChange={setDate} />}
+    >
       <Tabs filter="status" tabs={tabs} />
     </Page>
   );

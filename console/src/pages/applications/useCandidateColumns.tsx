@@ -10,9 +10,6 @@ import { useWords } from './wording';
 /** Their badge says it all, while a clash needs the other job spelled out. */
 const PLAIN_OBSTACLES = ['suspended', 'under_18_at_night', 'shift_ended'] as const;
 
-/** Narrower than a column that `wraps`, so that a small laptop still shows the row's buttons. */
-const SQUEEZABLE = 'wrap-anywhere whitespace-normal sm:min-w-26';
-
 function Standing({ row: { status, reportState, obstacle } }: { row: Candidate }): ReactElement {
   const t = useWords();
   if (obstacle?.code === 'job_full') return <StatusBadge label={STANDING_LABELS.standby} />;
@@ -52,16 +49,16 @@ export function useCandidateColumns(
   return [
     {
       heading: common('worker'),
-      cell: ({ worker }) => (
-        <p className={SQUEEZABLE}>
-          <WorkerLink worker={worker} />
-        </p>
-      ),
+      wraps: true,
+      selfEvident: true,
+      cell: ({ worker }) => <WorkerLink worker={worker} />,
     },
     {
       heading: t('shiftsDone'),
+      selfEvident: true,
       cell: ({ record: { shiftsDone, noShows } }) => (
         <>
+          <span className="hidden text-caption text-muted stacked:inline">{t('shiftsDone')} </span>
           {shiftsDone}
           {noShows > 0 && (
             <span className="block text-caption text-danger">
@@ -73,12 +70,15 @@ export function useCandidateColumns(
     },
     {
       heading: t('message'),
-      cell: ({ message }) => message && <p className={SQUEEZABLE}>{message}</p>,
+      wraps: true,
+      selfEvident: true,
+      cell: ({ message }) => message,
     },
     {
       heading: common('status'),
+      selfEvident: true,
       cell: (row) => (
-        <span className="grid grid-cols-[auto_1fr] items-center justify-items-start gap-1">
+        <span className="grid grid-cols-[auto_1fr] items-center justify-items-start gap-1 stacked:flex stacked:flex-wrap">
           <Standing row={row} />
           <Obstacle row={row} />
           <span className="text-caption text-muted empty:hidden">{noteOf?.(row)}</span>

@@ -18,7 +18,7 @@ function Earned({ week }: Pick<PayRow, 'week'>): ReactNode {
   if (!week) return null;
   const excess = week.requested - week.ceiling;
   return (
-    <span className="flex items-center justify-end gap-x-2 text-muted max-sm:flex-wrap-reverse">
+    <span className="flex items-center justify-end gap-x-2 text-muted stacked:flex-col-reverse stacked:items-start">
       {excess > 0 && <Badge tone="red">{t('overLimit', { amount: formatYen(excess) })}</Badge>}
       {formatYen(week.earned)}
     </span>

@@ -77,5 +77,6 @@ export const useWords = wording('postings', {
   cancelled: { en: 'The job is cancelled.', ja: '案件を中止しました。' },
   told_one: { en: '{{count}} worker will be told', ja: '{{count}}名に通知されます' },
   told_other: { en: '{{count}} workers will be told', ja: '{{count}}名に通知されます' },
+  othersTold: { en: '{{others}} more', ja: 'ほか{{others}}名' },
   nobodyTold: { en: 'Nobody needs to be told', ja: '通知の対象者はいません' },
 });

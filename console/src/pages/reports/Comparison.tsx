@@ -4,6 +4,7 @@ import { payFor } from '@hitohi/core/rules/pay';
 import { dateTypedTimes, workedMinutes } from '@hitohi/core/rules/report';
 import { japanDate, japanTime } from '@hitohi/core/time/japan';
 import { formatDuration, formatNextDayTime, formatYen } from '@hitohi/core/wording/format';
+import { clsx } from 'clsx';
 import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { useLanguage } from '../../i18n/language';
@@ -11,6 +12,8 @@ import { tappedTimes, TrueTime } from './TimeCells';
 import { useWords } from './wording';
 
 const LINES = ['start', 'end', 'break', 'worked', 'basePay'] as const;
+const ROW = 'flex-wrap max-sm:flex';
+
 type Side = { heading: string } & Partial<Record<(typeof LINES)[number], ReactNode>>;
 
 /** Scheduled, tapped, reported and approved times, side by side. */
@@ -45,20 +48,21 @@ export function Comparison({ sheet }: { sheet: Timesheet }): ReactElement {
     report ? sideOf(t('reported'), report) : { heading: t('reported') },
     report?.approval && sideOf(t('approved'), report.approval),
   ]);
+  // A small phone has room for the labels beside three sides, but only above four.
+  const label = clsx('w-15 sm:w-22', sides.length > 3 ? 'max-[25rem]:w-full' : 'max-xs:w-full');
 
   return (
-    <div
-      role="group"
-      aria-label={t('title')}
-      tabIndex={0}
-      className="overflow-x-auto rounded-card border bg-surface px-2 sm:px-3"
-    >
-      <table className="w-full break-keep max-sm:text-caption sm:table-fixed">
-        <thead>
-          <tr>
-            <td className="sm:w-20" />
+    <div className="rounded-card border bg-surface px-2 sm:px-3">
+      <table aria-label={t('title')} className="w-full table-fixed max-sm:text-caption">
+        <thead className="max-xs:hidden">
+          <tr className={ROW}>
+            <td className={label} />
             {sides.map(({ heading }) => (
-              <th key={heading} scope="col" className="px-1 py-2 sm:px-2 text-start text-caption">
+              <th
+                key={heading}
+                scope="col"
+                className="flex-1 py-2 text-start text-caption max-sm:font-normal"
+              >
                 {heading}
               </th>
             ))}
@@ -66,16 +70,25 @@ export function Comparison({ sheet }: { sheet: Timesheet }): ReactElement {
         </thead>
         <tbody>
           {LINES.map((line) => (
-            <tr key={line} className="border-t align-baseline">
-              <th scope="row" className="text-start text-caption font-normal text-muted">
+            <tr
+              key={line}
+              className={clsx(ROW, 'border-t align-baseline max-sm:py-1.5 max-xs:first:border-0')}
+            >
+              <th
+                scope="row"
+                className={clsx(label, 'text-start text-caption font-normal text-muted')}
+              >
                 {t(line)}
               </th>
               {sides.map((side) => (
                 <td
                   key={side.heading}
-                  className="px-1 py-1.5 sm:px-2 empty:text-muted empty:before:content-['—']"
+                  data-heading={side.heading}
+                  className="flex-1 flex-wrap justify-between gap-x-2 max-xs:flex max-xs:basis-full max-xs:before:content-[attr(data-heading)] sm:py-1.5"
                 >
-                  {side[line]}
+                  <div className="pr-1 break-keep empty:text-muted empty:before:content-['—'] max-xs:text-end">
+                    {side[line]}
+                  </div>
                 </td>
               ))}
             </tr>

@@ -17,7 +17,7 @@ interface RecordListProps {
 
 function RecordList({ title, empty, children }: RecordListProps): ReactElement {
   return (
-    <section className="min-w-0">
+    <section>
       <h3 className="border-b pb-1.5 text-caption font-bold">{title}</h3>
       <ol aria-label={title} className="divide-y *:py-2">
         {children.length > 0 ? children : <li className="text-muted">{empty}</li>}
@@ -32,13 +32,13 @@ function TapLine({ tap }: { tap: Tap }): ReactElement {
   const waitedForSignal = isClockWrong(tap.trueAt ?? tap.at, tap.receivedAt);
   const received = t('receivedAt', { time: formatMoment(tap.receivedAt, language) });
   return (
-    <li className="flex justify-between gap-3">
+    <li className="flex justify-between gap-x-3 max-xs:flex-col">
       <span>
         <TwoLines caption={tap.minutes !== null && formatDuration(tap.minutes, language)}>
           {STEP_LABELS[tap.step][language]}
         </TwoLines>
       </span>
-      <span className="text-end">
+      <span className="xs:text-end">
         <TwoLines caption={waitedForSignal && received}>
           {formatMoment(tap.at, language)}
           <TrueTime tap={tap} />

@@ -12,7 +12,7 @@ import { useLanguage } from '../../i18n/language';
 import { useWords } from './wording';
 
 export function BadgeRow({ children }: { children: ReactNode }): ReactElement {
-  return <span className="flex flex-wrap gap-1 max-sm:in-[td]:justify-end">{children}</span>;
+  return <span className="flex flex-wrap gap-1">{children}</span>;
 }
 
 /** A report's flags, and whatever else is unusual about its shift. */

@@ -29,7 +29,7 @@ function Decisions({ sheet }: { sheet: Timesheet }): ReactElement {
   const { report } = sheet;
   return (
     <DialogButtons>
-      <span className="mr-auto self-center empty:hidden">
+      <span className="mr-auto self-center empty:hidden max-sm:w-full">
         <PhoneLink phone={sheet.worker.phone} />
       </span>
       {(sheet.noShow || sheet.canFlagNoShow) && (

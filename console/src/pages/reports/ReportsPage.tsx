@@ -22,15 +22,19 @@ export function ReportsPage(): ReactElement {
     label: t(group),
     content: <ReportQueue group={group} date={date} q={q} />,
   }));
-  const actions = (
+  const filters = (
     <>
       <SearchBox label={common('searchHires')} value={q} onChange={setQ} />
       <DateFilter value={date} onChange={setDate} />
-      <ApproveUnflagged date={date} q={q} />
     </>
   );
   return (
-    <Page title={t('title')} subtitle={t('subtitle')} actions={actions}>
+    <Page
+      title={t('title')}
+      subtitle={t('subtitle')}
+      filters={filters}
+      actions={<ApproveUnflagged date={date} q={q} />}
+    >
       <Tabs filter="group" tabs={tabs} />
       <OpenTimesheet />
     </Page>

@@ -24,6 +24,7 @@ export function useReportColumns(group: ReportGroup): Column<Timesheet>[] {
     unreported: [
       {
         heading: fields('phone'),
+        selfEvident: true,
         cell: ({ worker }) => <PhoneLink phone={worker.phone} />,
       },
     ],
@@ -52,6 +53,7 @@ export function useReportColumns(group: ReportGroup): Column<Timesheet>[] {
     {
       heading: t('flags'),
       wraps: true,
+      selfEvident: true,
       cell: (row) => {
         const note = row.report?.approval?.reason ?? row.report?.comment;
         return (

@@ -34,14 +34,18 @@ function CoordinatorTable({ coordinators, onRemove }: CoordinatorTableProps): Re
       heading: labelOf('name'),
       wraps: true,
       cell: ({ id, name }) => (
-        <span className="flex items-center gap-2">
+        <span className="flex flex-wrap items-center gap-x-2 stacked:font-bold">
           {name}
           {id === me.id && <Badge tone="sky">{t('you')}</Badge>}
         </span>
       ),
     },
-    { heading: labelOf('email'), cell: ({ email }) => email },
-    { heading: labelOf('role'), cell: ({ role }) => ROLE_LABELS[role][language] },
+    { heading: labelOf('email'), wraps: true, selfEvident: true, cell: ({ email }) => email },
+    {
+      heading: labelOf('role'),
+      selfEvident: true,
+      cell: ({ role }) => ROLE_LABELS[role][language],
+    },
   ];
   if (onRemove) {
     columns.push({

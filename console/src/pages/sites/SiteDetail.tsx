@@ -70,9 +70,11 @@ function SiteFacts({ site }: { site: Site }): ReactElement {
         <Fact label={t('position')}>{formatPosition(site)}</Fact>
         <Fact label={labelOf('meetingPoint')}>{site.meetingPoint}</Fact>
         <Fact label={labelOf('siteContact')}>{site.siteContact}</Fact>
-        <Fact label={labelOf('sitePhone')}>{<PhoneLink phone={site.sitePhone} />}</Fact>
+        <Fact label={labelOf('sitePhone')}>
+          <PhoneLink phone={site.sitePhone} />
+        </Fact>
       </Facts>
-      <Link to={`/postings?${search}`} className="link self-start">
+      <Link to={`/postings?${search}`} className="link self-start pointer-coarse:py-3">
         {t('seePostings')}
       </Link>
     </>

@@ -29,11 +29,16 @@ export function Board({ date, rows }: { date: string; rows: BoardRow[] }): React
     {
       heading: common('worker'),
       wraps: true,
-      cell: ({ worker }) => <WorkerLink worker={worker} />,
+      cell: ({ worker }) => (
+        <div className="stacked:pr-10">
+          <WorkerLink worker={worker} />
+        </div>
+      ),
     },
     {
       heading: common('job'),
       wraps: true,
+      selfEvident: true,
       cell: ({ job }) => (
         <TwoLines caption={job.siteName}>
           <PostingLink job={job} />
@@ -42,11 +47,13 @@ export function Board({ date, rows }: { date: string; rows: BoardRow[] }): React
     },
     {
       heading: t('hours'),
+      selfEvident: true,
       cell: (row) => <TwoLines caption={noteOn(row)}>{formatHours(row.job, language)}</TwoLines>,
     },
-    { heading: t('state'), cell: (row) => <AttendanceBadges row={row} /> },
+    { heading: t('state'), selfEvident: true, cell: (row) => <AttendanceBadges row={row} /> },
     {
       heading: t('phone'),
+      selfEvident: true,
       cell: ({ worker }) => <PhoneLink phone={worker.phone} />,
     },
     { align: 'end', cell: (row) => <RowActions row={row} onReplace={() => setReplacing(row)} /> },

@@ -28,7 +28,7 @@ function Standby({ candidate, isChosen, onChoose }: StandbyProps): ReactElement 
   const problem = obstacle?.code === JOB_FULL.code ? undefined : obstacle?.message;
   return (
     <div className="relative flex flex-wrap items-center gap-x-3 rounded-card border bg-surface p-3 has-checked:border-accent has-checked:bg-accent-tint">
-      <label className="flex min-w-0 flex-1 basis-48 items-center gap-3 after:absolute after:inset-0 has-enabled:cursor-pointer">
+      <label className="flex flex-1 basis-[12rem] items-center gap-3 after:absolute after:inset-0 has-enabled:cursor-pointer">
         <input
           type="radio"
           name="standby"
@@ -37,13 +37,15 @@ function Standby({ candidate, isChosen, onChoose }: StandbyProps): ReactElement 
           checked={isChosen}
           onChange={onChoose}
         />
-        <span className="flex min-w-0 flex-col">
+        <span className="flex flex-col">
           <b>{worker.displayName}</b>
           <span className="text-caption text-muted">{t('record', record)}</span>
           {problem && <span className="text-caption text-danger">{problem}</span>}
         </span>
       </label>
-      <span className="relative">{<PhoneLink phone={worker.phone} />}</span>
+      <span className="relative ml-7">
+        <PhoneLink phone={worker.phone} />
+      </span>
     </div>
   );
 }

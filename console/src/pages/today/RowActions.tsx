@@ -26,7 +26,7 @@ export function RowActions({ row, onReplace }: RowActionsProps): ReactElement {
   const trigger = (
     <button
       aria-label={t('moreFor', { name: row.worker.displayName })}
-      className="-my-1.5 grid size-8 place-items-center rounded-control text-muted hover:bg-accent-tint hover:text-text pointer-coarse:size-11"
+      className="top-2 right-0 -my-1.5 grid size-8 shrink-0 place-items-center rounded-control text-muted hover:bg-accent-tint hover:text-text pointer-coarse:size-11 stacked:absolute stacked:size-11"
     >
       <Ellipsis className="size-4" />
     </button>

@@ -48,7 +48,6 @@ export function TodayPage(): ReactElement {
     <>
       <SearchBox label={common('searchHires')} value={q} onChange={setQ} />
       <Select aria-label={common('show')} options={groups} value={group} onChange={setGroup} />
-      <DateFilter value={date} today={today} onChange={setDate} />
     </>
   );
 
@@ -56,7 +55,8 @@ export function TodayPage(): ReactElement {
     <Page
       title={isToday ? t('title') : t('otherDay', { date: day })}
       subtitle={`${isToday ? day : formatDate(shown, language, 'full')} · ${t('subtitle')}`}
-      actions={filters}
+      filters={filters}
+      actions={<DateFilter value={date} today={today} onChange={setDate} />}
     >
       <DayTotals figures={figures} />
       <Paged

@@ -6,7 +6,7 @@ import { useWords } from './wording';
 export function WorkerBadges({ worker }: { worker: RegisteredWorker }): ReactElement {
   const t = useWords();
   return (
-    <span className="flex gap-1">
+    <span className="flex flex-wrap gap-1">
       {worker.suspended && <Badge tone="red">{t('suspended')}</Badge>}
       {!worker.canSignIn && <Badge tone="orange">{t('cannotSignIn')}</Badge>}
     </span>

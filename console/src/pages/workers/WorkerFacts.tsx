@@ -56,7 +56,9 @@ export function WorkerFacts({ file }: { file: WorkerFile }): ReactElement {
         <Figure label={t('noShows')} value={record.noShows} alarming={record.noShows > 0} />
       </Figures>
       <Facts>
-        <Fact label={labelOf('phone')}>{<PhoneLink phone={phone} />}</Fact>
+        <Fact label={labelOf('phone')}>
+          <PhoneLink phone={phone} />
+        </Fact>
         <Fact label={labelOf('email')}>{email}</Fact>
         <Fact label={labelOf('language')}>{LANGUAGE_LABELS[worker.language][language]}</Fact>
         <Fact label={labelOf('weeklyPayEligible')}>

@@ -61,13 +61,18 @@ export function WorkerJobs({ id }: { id: string }): ReactElement {
     {
       heading: common('job'),
       wraps: true,
+      selfEvident: true,
       cell: ({ job }) => (
         <TwoLines caption={job.siteName}>
           <PostingLink job={job} />
         </TwoLines>
       ),
     },
-    { heading: common('status'), cell: (row) => <Standing row={row} now={readAt} /> },
+    {
+      heading: common('status'),
+      selfEvident: true,
+      cell: (row) => <Standing row={row} now={readAt} />,
+    },
     { heading: t('estimatedPay'), align: 'end', cell: (row) => <Earnings row={row} /> },
   ];
 

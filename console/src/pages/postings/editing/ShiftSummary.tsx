@@ -13,7 +13,7 @@ import { useWords } from './wording';
 
 const Shift = v.pick(PostingInput, ['workDate', 'startTime', 'endTime', 'breakMinutes']);
 const BOX =
-  'flex min-h-9.5 items-center justify-between gap-2 rounded-control px-3 py-1.5 text-caption';
+  'flex min-h-9.5 flex-wrap items-center justify-between gap-x-2 rounded-control px-3 py-1.5 text-caption';
 
 /** The shift and its pay as a worker will read them, while they are being typed. */
 export function ShiftSummary({ form }: { form: CheckedForm<TypedPosting> }): ReactElement {

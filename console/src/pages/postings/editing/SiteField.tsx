@@ -42,9 +42,9 @@ export function SiteField({ form }: { form: CheckedForm<TypedPosting> }): ReactE
     >
       <p className="text-caption font-bold">{label}</p>
       {typed.siteName && (
-        <div className="flex items-center gap-3 rounded-control border bg-surface px-3 py-2">
-          <MapPin className="size-5 shrink-0 text-accent" />
-          <div className="min-w-0 flex-1">
+        <div className="flex flex-wrap items-center gap-x-3 rounded-control border bg-surface px-3 py-2">
+          <MapPin className="size-5 shrink-0 text-accent max-xs:hidden" />
+          <div className="flex-1 basis-[8rem]">
             <p className="truncate font-bold">{typed.siteName}</p>
             <p className="truncate text-caption text-muted">{whereIs(typed)}</p>
           </div>

@@ -33,6 +33,7 @@ function Receipts({ id, label }: { id: string; label: string }): ReactElement {
       hires={chained(unread, read)}
       about={{
         heading: common('status'),
+        selfEvident: true,
         cell: ({ detailsReadAt }) => <Receipt detailsReadAt={detailsReadAt} />,
       }}
     />

@@ -28,6 +28,7 @@ export function HiresTable({ label, hires, about }: HiresTableProps): ReactEleme
     about,
     {
       heading: labelOf('phone'),
+      selfEvident: true,
       cell: ({ worker: { phone } }) => <PhoneLink phone={phone} />,
     },
   ];

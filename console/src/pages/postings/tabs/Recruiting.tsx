@@ -6,7 +6,6 @@ import { formatMoment } from '@hitohi/core/wording/format';
 import { UserRoundPlus } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../../components/Button';
-import { Toolbar } from '../../../components/Page';
 import { useAction } from '../../../hooks/useAction';
 import { useLanguage } from '../../../i18n/language';
 import { SlotsFilled } from '../../applications/postingSummary';
@@ -23,13 +22,13 @@ export function Recruiting({ posting, now }: { posting: Posting; now: Date }): R
   const action = useAction(consoleApi[`${change}Posting`], t(`${change}Done`));
 
   const assign = slotsLeft(posting) > 0 && (
-    <Button look="link" icon={UserRoundPlus} onClick={() => setAssigning(true)}>
+    <Button look="link" icon={UserRoundPlus} className="ml-auto" onClick={() => setAssigning(true)}>
       {t('assign')}
     </Button>
   );
   return (
-    <Toolbar actions={assign}>
-      <p className="text-caption text-muted">
+    <div className="flex flex-wrap items-center gap-x-2">
+      <p className="text-caption text-muted max-sm:w-full">
         <SlotsFilled job={posting} /> ·{' '}
         {isInTime && change === 'close' ? t('closesAt', { moment }) : t('closed')}
       </p>
@@ -43,7 +42,8 @@ export function Recruiting({ posting, now }: { posting: Posting; now: Date }): R
           {t(change)}
         </Button>
       )}
+      {assign}
       {isAssigning && <AssignDialog posting={posting} onClose={() => setAssigning(false)} />}
-    </Toolbar>
+    </div>
   );
 }

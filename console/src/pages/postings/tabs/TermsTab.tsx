@@ -32,6 +32,9 @@ const PLAIN_FIELDS = [
   'code',
 ] as const;
 
+/** More would push the other terms off the screen, so they start folded. */
+const FEW_WAGES = 5;
+
 function KeptWages({ id }: { id: string }): ReactElement {
   const t = useWords();
   return (
@@ -61,7 +64,12 @@ function CurrentTerms(file: PostingFile): ReactElement {
       </Fact>
       <Fact label={labelOf('hourlyWage')}>
         {formatYen(posting.hourlyWage)}
-        {hires.betterPaid > 0 && <KeptWages id={posting.id} />}
+        {hires.betterPaid > 0 && (
+          <details open={hires.betterPaid <= FEW_WAGES}>
+            <summary>{t('keptWages', { count: hires.betterPaid })}</summary>
+            <KeptWages id={posting.id} />
+          </details>
+        )}
       </Fact>
       <Fact label={outside}>
         <div className="flex items-baseline justify-between gap-4">

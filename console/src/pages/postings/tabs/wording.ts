@@ -61,6 +61,10 @@ export const useWords = wording('postingTabs', {
     ja: '採用した全員が、現在の条件を確認済みです。',
   },
   changeCount: { en: 'Change the count', ja: '人数を変更' },
+  keptWages: {
+    en: '{{count}} hired at a higher wage',
+    ja: '採用時の時給が適用されるスタッフ{{count}}名',
+  },
   keepsWage: {
     en: '{{name}} keeps {{wage}}, as agreed.',
     ja: '{{name}}さんには採用時の{{wage}}が適用されます。',
