@@ -11,7 +11,7 @@ export function OverLimits({ hires }: { hires: WorkerFile['overLimits'] }): Reac
   const language = useLanguage();
   return (
     <Banner tone="red">
-      <p className="font-bold">{t('overLimits', { count: hires.length })}</p>
+      <p className="font-bold">{t('overLimits')}</p>
       <ul>
         {hires.map(({ job, message }) => (
           <li key={job.id} className="mt-2 *:[a]:underline">

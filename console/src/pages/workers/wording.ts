@@ -47,12 +47,8 @@ export const useWords = wording('workers', {
   signedIn_other: { en: 'Signed in on {{count}} phones', ja: '{{count}}台でログイン中' },
   notSignedIn: { en: 'Not signed in', ja: 'ログインしていません' },
   cannotSignIn: { en: 'Cannot sign in', ja: 'ログイン不可' },
-  overLimits_one: {
-    en: 'A hire breaks this worker’s limits. Cancel it, or correct the registration.',
-    ja: '勤務の制限に反する採用があります。採用を取り消すか、登録内容を修正してください。',
-  },
-  overLimits_other: {
-    en: 'These hires break this worker’s limits. Cancel enough of them, or correct the registration.',
+  overLimits: {
+    en: 'This worker is hired past their limits. Cancel a hire, or correct the registration.',
     ja: '勤務の制限に反する採用があります。採用を取り消すか、登録内容を修正してください。',
   },
   needsEmail: {
