@@ -5,11 +5,11 @@ import type { JobSummary } from '../entities/job';
 import type { Worker } from '../entities/worker';
 import type { ApplicationStatus } from '../enums';
 import { formatShift } from '../wording/format';
-import { findClash } from './apply';
+import { findClash, isLive } from './apply';
 import { objection, type Objection } from './objection';
 import { objectToPosting, type Opening, slotsLeft } from './posting';
 import { POSTING_CANCELLED } from './publishing';
-import { scheduledMinutes, shiftSpan } from './shift';
+import { type Hours, scheduledMinutes, shiftSpan } from './shift';
 import { type Booking, objectToWorkLimits, type WorkLimits } from './workLimits';
 
 export interface TitledBooking extends Booking {
@@ -165,4 +165,12 @@ export function objectToRescheduling(change: Rescheduling): Objection | null {
     `${displayName} (${registrationNumber}) could not work these hours. ${trouble.message.en}`,
     `${displayName}さん（${registrationNumber}）はこの日時に勤務できません。${trouble.message.ja}`,
   );
+}
+
+/** Two shifts in a day are allowed, but nobody should be hired for both unawares. */
+export function shiftsOnSameDay({ job, bookings }: Diary): Hours[] {
+  return bookings
+    .filter(isLive)
+    .map((booking) => booking.job)
+    .filter(({ id, workDate }) => id !== job.id && workDate === job.workDate);
 }

@@ -1,10 +1,12 @@
 import type { Candidate } from '@hitohi/core/contract/console/applications';
+import { formatHours } from '@hitohi/core/wording/format';
 import { STANDING_LABELS } from '@hitohi/core/wording/labels';
 import type { ReactElement, ReactNode } from 'react';
 import { Badge, StatusBadge } from '../../components/Badge';
 import { WorkerLink } from '../../components/Links';
 import type { Column } from '../../components/Table';
 import { useCommonWords } from '../../i18n/common';
+import { useLanguage } from '../../i18n/language';
 import { useWords } from './wording';
 
 /** Their badge says it all, while a clash needs the other job spelled out. */
@@ -38,6 +40,14 @@ function Obstacle({ row: { obstacle, worker } }: { row: Candidate }): ReactNode 
       </span>
     </>
   );
+}
+
+function SameDay({ row: { sameDay, obstacle } }: { row: Candidate }): ReactNode {
+  const t = useWords();
+  const language = useLanguage();
+  if (sameDay.length === 0 || obstacle?.code === 'overlap') return null;
+  const hours = sameDay.map((shift) => formatHours(shift, language)).join(', ');
+  return <span className="col-span-full text-caption text-muted">{t('sameDay', { hours })}</span>;
 }
 
 /** Who applied, their record, their message and where they stand. `noteOf` adds to the last. */
@@ -81,6 +91,7 @@ export function useCandidateColumns(
         <span className="grid grid-cols-[auto_1fr] items-center justify-items-start gap-1 stacked:flex stacked:flex-wrap">
           <Standing row={row} />
           <Obstacle row={row} />
+          <SameDay row={row} />
           <span className="text-caption text-muted empty:hidden">{noteOf?.(row)}</span>
         </span>
       ),

@@ -40,6 +40,7 @@ export const useWords = wording('applications', {
   under_18_at_night: { en: 'Under 18', ja: '18歳未満' },
   over_hours_cap: { en: 'Over {{hours}} h limit', ja: '上限{{hours}}時間超' },
   shift_ended: { en: 'Shift ended', ja: '勤務時間終了' },
+  sameDay: { en: 'Also {{hours}}', ja: '同日 {{hours}}' },
   cannotHire: { en: 'Cannot hire', ja: '採用不可' },
 
   hire: { en: 'Hire', ja: '採用する' },

@@ -31,6 +31,8 @@ export const Candidate = v.object({
   record: TrackRecord,
   /** Why a pending applicant cannot be hired now. */
   obstacle: RowOutcome.entries.refusal,
+  /** A pending applicant's other shifts on that date, hired or applied for. */
+  sameDay: v.array(v.pick(JobSummary, ['startTime', 'endTime'])),
 });
 export type Candidate = v.InferOutput<typeof Candidate>;
 

@@ -127,7 +127,12 @@ export const postingRoutes = {
     path: '/console/api/postings/:id/preview',
     access: 'coordinator',
     input: Edit,
-    output: v.object({ told: v.array(WorkerName), changes: v.array(TermChange) }),
+    output: v.object({
+      told: v.array(WorkerName),
+      changes: v.array(TermChange),
+      /** A lower wage holds only for those who are hired afterwards. */
+      lowersWage: v.boolean(),
+    }),
   },
   /** A `version` that is no longer the posting's gets a 409. */
   editPosting: {

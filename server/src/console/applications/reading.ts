@@ -2,17 +2,18 @@ import type { ConsoleApi } from '@hitohi/core/contract/console';
 import type { Candidate } from '@hitohi/core/contract/console/applications';
 import type { Page } from '@hitohi/core/contract/console/paging';
 import type { Input } from '@hitohi/core/contract/route';
+import { objectToHiring, shiftsOnSameDay } from '@hitohi/core/rules/hiring';
 import { japanDate } from '@hitohi/core/time/japan';
 import { inArray } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import { readRecords } from '../../applications/repository';
 import { toWorkDay } from '../../applications/view';
 import { applications } from '../../db/schema/applications';
-import { nonsenseIn } from '../../jobs/soundness';
+import { ifSound, nonsenseIn, objectToNonsense } from '../../jobs/soundness';
 import { inOrderOf, lookUpIn } from '../../rowsById';
 import type { ConsoleUnit } from '../unit';
 import { readTrackRecords } from '../workers/repository';
-import { readObstacles } from './bookings';
+import { readBookings } from './bookings';
 import { pageOfApplicants, pageOfQueue } from './repository';
 
 /** Fills a page of application ids with the applications and the workers behind them. */
@@ -23,21 +24,25 @@ export async function readCandidates(
   const ids = page.items.map(({ id }) => id);
   const records = await readRecords(unit.db, inArray(applications.id, ids));
   const workerIds = uniq(records.map(({ workerId }) => workerId));
-  const workers = await unit.workers.findMany(workerIds);
-  const [trackRecordOf, obstacleTo] = await Promise.all([
+  const waiting = records.filter(({ status, job }) => status === 'pending' && ifSound(job));
+  const [workerOf, trackRecordOf, bookingsOf] = await Promise.all([
+    unit.workers.findMany(workerIds).then(lookUpIn),
     readTrackRecords(unit.db, workerIds, unit.now),
-    readObstacles(unit, records, workers),
+    readBookings(unit.db, waiting),
   ]);
-  const workerOf = lookUpIn(workers);
   const items = inOrderOf(ids, records).map((record) => {
-    const obstacle = record.status === 'pending' ? obstacleTo(record) : null;
+    const { status, job, workerId } = record;
+    const isWaiting = status === 'pending';
+    const facts = { status, job, worker: workerOf(workerId), bookings: bookingsOf(workerId) };
+    const obstacle = isWaiting ? (objectToNonsense(job) ?? objectToHiring(facts, unit.now)) : null;
     return {
       ...record,
       reportState: toWorkDay(record).reportState,
-      job: { ...record.job, nonsense: nonsenseIn(record.job) },
-      worker: workerOf(record.workerId),
-      record: trackRecordOf(record.workerId),
+      job: { ...job, nonsense: nonsenseIn(job) },
+      worker: facts.worker,
+      record: trackRecordOf(workerId),
       obstacle: obstacle && { code: obstacle.code, message: obstacle.message[unit.language] },
+      sameDay: isWaiting ? shiftsOnSameDay(facts) : [],
     };
   });
   return { ...page, items };

@@ -155,3 +155,16 @@ it('leaves the slot to a hire by plain SQL that the feed has not yet reached', a
   const hireSecond = (unit) => hire({ ...unit, actor: COMMAND_LINE, language: 'en' }, second.id);
   await expect(store.runAt(THE_DAY_BEFORE, hireSecond)).rejects.toThrow('Every slot is filled.');
 });
+
+it('shows an applicant’s other shifts on the same day', async () => {
+  const [job, worker] = await Promise.all([addJob(), applicant()]);
+  await worker.getHiredFor(await addJob({ startTime: '22:00', endTime: '06:00' }));
+  await worker.getHiredFor(await addJob({ workDate: '2027-01-11' }));
+  const early = await addJob({ startTime: '05:00', endTime: '08:00' });
+  await call(consoleApi.reject, { ids: [await worker.applyTo(early)] });
+  await worker.applyTo(job);
+
+  expect((await call(consoleApi.listApplicants, { id: job.id })).items).toMatchObject([
+    { obstacle: null, sameDay: [{ startTime: '22:00', endTime: '06:00' }] },
+  ]);
+});

@@ -123,7 +123,8 @@ it('tells exactly those whom the preview named', async () => {
     [{ preWorkDetails: 'Use gate 2.' }, ['Kato Yui']],
     [{ meetingTime: '8:30' }, ['Kato Yui', 'Abe Sora']],
   ]) {
-    expect(namesIn(await send(consoleApi.previewEdit, job, edits))).toEqual(names);
+    const preview = await send(consoleApi.previewEdit, job, edits);
+    expect([namesIn(preview), preview.lowersWage]).toEqual([names, 'hourlyWage' in edits]);
     await edit(job, edits);
   }
   expect(namesIn(await call(consoleApi.previewCancellation, { id: job.id }))).toEqual([

@@ -63,7 +63,11 @@ export async function previewEdit(
   const { stored, after, told, objections } = await planEdit(unit, edit);
   refuseAll(objections, unit.language);
   const before = ifSound(found(stored));
-  return { told, changes: before ? wordChanges(before, after, unit.language) : [] };
+  return {
+    told,
+    changes: before ? wordChanges(before, after, unit.language) : [],
+    lowersWage: after.hourlyWage < (before?.hourlyWage ?? 0),
+  };
 }
 
 export async function editPosting(

@@ -5,6 +5,7 @@ import type { Posting } from '@hitohi/core/contract/console/postings';
 import type { Output } from '@hitohi/core/contract/route';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import type * as v from 'valibot';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Dialog, DialogButtons } from '../../../components/Dialog';
 import { useToast } from '../../../components/Toasts';
@@ -22,12 +23,13 @@ interface Question extends Output<ConsoleApi['previewEdit']> {
   answer: (goesAhead: boolean) => void;
 }
 
-function TellingDialog({ told, changes, answer }: Question): ReactElement {
+function TellingDialog({ told, changes, lowersWage, answer }: Question): ReactElement {
   const t = useWords();
   const common = useCommonWords();
   return (
     <Dialog title={t('confirmTitle')} onClose={() => answer(false)}>
       {changes.length > 0 && <Changes changes={changes} />}
+      {lowersWage && <Banner tone="sky">{t('hiredKeepWage')}</Banner>}
       <WhoIsTold told={told} />
       <DialogButtons>
         <Button onClick={() => answer(false)}>{common('back')}</Button>

@@ -25,6 +25,10 @@ export const useWords = wording('postingForm', {
   changeSite: { en: 'Change', ja: '変更' },
   keepSite: { en: 'Keep', ja: '変更しない' },
 
+  hiredKeepWage: {
+    en: 'Anyone already hired keeps their higher wage.',
+    ja: '採用済みのスタッフには、引き下げ前の時給が適用されます。',
+  },
   confirmTitle: { en: 'Save and tell the workers?', ja: '保存してスタッフに通知しますか？' },
   confirm: { en: 'Save and tell', ja: '保存して通知' },
   notSaved: { en: 'Nothing has been saved or sent yet.', ja: 'まだ保存も通知もされていません。' },
