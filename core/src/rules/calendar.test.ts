@@ -9,6 +9,7 @@ import { standingOf } from './standing';
 it.each([
   ['applied', 'applied', { status: 'pending' }, '08:00'],
   ['standby', 'applied', { status: 'pending', job: aJob({ slotsFilled: 2 }) }, '08:00'],
+  ['rejected', 'applied', { status: 'pending', job: aJob({ slotsFilled: 2 }) }, '17:00'],
   ['hired', 'hired', {}, '17:00'],
   ['on_break', 'hired', { steps: [{ step: 'arrived' }, { step: 'break_start' }] }, '12:00'],
   ['report_pending', 'report_pending', {}, '17:01'],
