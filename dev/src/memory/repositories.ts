@@ -66,10 +66,12 @@ export function memoryRepositories(tables: Tables): Repositories {
     },
     pay: {
       ...byId(tables, 'payRequests'),
-      list: (workerId, limit, madeOn) =>
+      list: (workerId, limit, dates) =>
         Promise.resolve(
           newestFirst(tables, 'payRequests', workerId)
-            .filter(({ createdAt }) => !madeOn || isWithin(japanDate(createdAt), madeOn))
+            .filter(
+              ({ paidAt, createdAt }) => !dates || isWithin(japanDate(paidAt ?? createdAt), dates),
+            )
             .slice(0, limit),
         ),
     },

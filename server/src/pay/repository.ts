@@ -1,30 +1,31 @@
 import { type DateRange, plusDays } from '@hitohi/core/time/dates';
 import { japanInstant } from '@hitohi/core/time/japan';
-import { and, desc, eq, gte, lt } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../db/connection';
 import { type PayRequestRow, payRequests } from '../db/schema/payRequests';
 
 export interface PayRepository {
-  /** Newest first. */
-  list: (workerId: string, limit: number, madeOn?: DateRange) => Promise<PayRequestRow[]>;
+  /** Newest first. A request falls on the date it was paid, or until then the date it was made. */
+  list: (workerId: string, limit: number, dates?: DateRange) => Promise<PayRequestRow[]>;
   lock: (id: string) => Promise<PayRequestRow | undefined>;
   insert: (row: PayRequestRow) => Promise<void>;
   update: (id: string, changes: Partial<PayRequestRow>) => Promise<void>;
 }
 
+function fallsOn({ from, to }: DateRange): SQL | undefined {
+  const { paidAt, createdAt } = payRequests;
+  const moment = sql`coalesce(${paidAt}, ${createdAt})`;
+  const startOf = (date: string): unknown => sql.param(japanInstant(date).toISOString(), createdAt);
+  return and(gte(moment, startOf(from)), lt(moment, startOf(plusDays(to, 1))));
+}
+
 export function payRepository(db: Database): PayRepository {
   return {
-    list: (workerId, limit, madeOn) =>
+    list: (workerId, limit, dates) =>
       db
         .select()
         .from(payRequests)
-        .where(
-          and(
-            eq(payRequests.workerId, workerId),
-            madeOn && gte(payRequests.createdAt, japanInstant(madeOn.from).toISOString()),
-            madeOn && lt(payRequests.createdAt, japanInstant(plusDays(madeOn.to, 1)).toISOString()),
-          ),
-        )
+        .where(and(eq(payRequests.workerId, workerId), dates && fallsOn(dates)))
         .orderBy(desc(payRequests.createdAt), desc(payRequests.id))
         .limit(limit),
     async lock(id) {

@@ -1,9 +1,10 @@
 import { at } from '@hitohi/core/__fixtures__/examples';
+import { monthOf } from '@hitohi/core/time/dates';
 import { afterAll, expect, it } from 'vitest';
 import { workReports } from '../db/schema/reports';
 import { settlePayRequest } from '../settlement/service';
 import { createTestStore } from '../store/__fixtures__/testStore';
-import { getWeeklyPay, requestPay } from './service';
+import { getWeeklyPay, listPayRequests, requestPay } from './service';
 
 const { db, drop, runAt, addJob, addApplication, noticesOf } = await createTestStore();
 afterAll(drop);
@@ -62,4 +63,21 @@ it('tells the worker of each change of status, once', async () => {
     'Weekly pay approved',
     'Weekly pay paid',
   ]);
+});
+
+it('lists a paid request under the month in which it was paid, as the payroll file does', async () => {
+  const workerId = await workerWhoEarned8000();
+  const { request } = await runAt(EVENING, requestPay, workerId, { amount: 5000 });
+  const countsByMonth = () =>
+    Promise.all(
+      ['2027-01-01', '2027-02-01'].map(
+        async (date) =>
+          (await runAt(EVENING, listPayRequests, workerId, monthOf(date))).requests.length,
+      ),
+    );
+  expect(await countsByMonth()).toEqual([1, 0]);
+
+  await db.$client.query("UPDATE pay_requests SET status = 'paid' WHERE id = ?", [request.id]);
+  await runAt(at('00:00', '2027-02-01'), settlePayRequest, request.id);
+  expect(await countsByMonth()).toEqual([0, 1]);
 });

@@ -55,8 +55,8 @@ export async function requestPay(
 export async function listPayRequests(
   unit: Unit,
   workerId: string,
-  madeOn: Input<WorkerApi['listPayRequests']>,
+  dates: Input<WorkerApi['listPayRequests']>,
 ): Promise<Output<WorkerApi['listPayRequests']>> {
-  refuseInput(objectToDates(madeOn, MAX_LISTED_DATES));
-  return { requests: await unit.pay.list(workerId, MAX_LISTED_DATES, madeOn) };
+  refuseInput(objectToDates(dates, MAX_LISTED_DATES));
+  return { requests: await unit.pay.list(workerId, MAX_LISTED_DATES, dates) };
 }

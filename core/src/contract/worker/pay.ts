@@ -31,7 +31,7 @@ export const payRoutes = {
     }),
     output: v.object({ request: PayRequest }),
   },
-  /** The requests made on these dates, newest first. */
+  /** Those paid on these dates, as payroll counts them, and the unpaid ones made on them. */
   listPayRequests: {
     method: 'GET',
     path: '/pay/requests',
