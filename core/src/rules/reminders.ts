@@ -2,7 +2,8 @@ import { subHours } from 'date-fns/subHours';
 import type { Application } from '../entities/application';
 import type { Language } from '../enums';
 import { plusDays } from '../time/dates';
-import { japanDate, japanInstant, japanTime } from '../time/japan';
+import { japanDate, japanInstant } from '../time/japan';
+import { wordMeeting } from '../wording/meeting';
 import type { Phrase } from '../wording/phrase';
 import { meetingInstant } from './shift';
 import { standingOf } from './standing';
@@ -18,17 +19,11 @@ export interface ShiftReminder {
 
 function remindersOf({ job }: Application, language: Language): ShiftReminder[] {
   const meeting = meetingInstant(job);
-  const time = japanTime(meeting);
-  const place = [job.siteName, job.meetingPoint].filter(Boolean);
-  const body = {
-    en: `Meet at ${time}: ${place.join(', ')}`,
-    ja: `${time}集合：${place.join(' ')}`,
-  }[language];
   const remind = (at: Date, title: Phrase): ShiftReminder => ({
     jobId: job.id,
     at,
     title: title[language],
-    body,
+    body: wordMeeting(job)[language],
   });
 
   return [

@@ -143,7 +143,7 @@ describe('mail', () => {
     expect(mailbox.received).toEqual([
       {
         to: signedIn.worker.email,
-        subject: '【Hitohi】採用が決まりました',
+        subject: '【Hitohi】採用が決まりました：Trade fair reception',
         text: expect.stringMatching(/^Trade fair reception.*03-0000-0100/s),
       },
     ]);
@@ -159,7 +159,7 @@ describe('mail', () => {
     await after({ minutes: 25 });
     expect(mailbox.received).toEqual([]);
     await after({ minutes: 5 });
-    expect(mailbox.received).toMatchObject([{ subject: 'Hitohi: Missed' }]);
+    expect(mailbox.received).toMatchObject([{ subject: 'Hitohi: Missed · Trade fair reception' }]);
   });
 
   it.each(['ios', 'android'])('takes over from a dead %s token, which is dropped', async (os) => {
@@ -194,7 +194,10 @@ describe('mail', () => {
     await tell(signedIn, { title: 'Hired\r\nBcc: other@example.com' });
     await settled();
     expect(mailbox.received).toMatchObject([
-      { to: signedIn.worker.email, subject: 'Hitohi: Hired Bcc: other@example.com' },
+      {
+        to: signedIn.worker.email,
+        subject: 'Hitohi: Hired Bcc: other@example.com · Trade fair reception',
+      },
     ]);
   });
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { NoSuchRecipient, type Push, type Send, SEND_TIMEOUT_MS } from './messages';
+import { NoSuchRecipient, type Push, type Send, SEND_TIMEOUT_MS, shorten } from './messages';
 
 const Receipt = v.object({
   counts: v.number(),
@@ -15,11 +15,6 @@ const DEAD_TOKEN =
 
 /** APNs and FCM take 4,096 bytes in all. A character takes up to four, and FCM gets the text twice. */
 const LONGEST = { title: 60, text: 300 };
-
-function shorten(text: string, most: number): string {
-  const characters = [...text];
-  return characters.length <= most ? text : `${characters.slice(0, most - 1).join('')}…`;
-}
 
 function toNotification({ token, platform, title, text, data }: Push, iosBundleId: string): object {
   return {

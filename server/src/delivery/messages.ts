@@ -33,3 +33,8 @@ export class NoSuchRecipient extends Error {}
 
 /** How long a mail server, gateway or relay may keep silent. */
 export const SEND_TIMEOUT_MS = 15_000;
+
+export function shorten(text: string, most: number): string {
+  const characters = [...text];
+  return characters.length <= most ? text : `${characters.slice(0, most - 1).join('')}…`;
+}

@@ -6,11 +6,12 @@ import type { NoticeRow } from '../db/schema/notices';
 import type { OutboxRow } from '../db/schema/outbox';
 import type { WorkerRow } from '../db/schema/workers';
 import type { MysqlUnit } from '../store/mysqlStore';
-import { type Mail, NoSuchRecipient, type Push, type Send } from './messages';
+import { type Mail, NoSuchRecipient, type Push, type Send, shorten } from './messages';
 import { fallbackTime, isWanted, mailAddressOf, planMessages, pushTime } from './plan';
 import { enqueue, hastenMail, takeNewNotices } from './repository';
 
 const NOTICES_AT_A_TIME = 500;
+const LONGEST_SUBJECT_DETAIL = 80;
 
 export interface DueNotice {
   row: OutboxRow;
@@ -48,9 +49,14 @@ export async function mailNotice(
 ): Promise<void> {
   const to = mailAddressOf(worker);
   if (to === undefined) return;
+  // Mail apps fold messages with one subject together, so six hires would look like repeats.
+  const about = shorten(notice.body.split('\n')[0] ?? '', LONGEST_SUBJECT_DETAIL);
   const { subject, closing } = {
-    en: { subject: `Hitohi: ${notice.title}`, closing: 'Open Hitohi for the details.' },
-    ja: { subject: `【Hitohi】${notice.title}`, closing: '詳しくはHitohiアプリでご確認ください。' },
+    en: { subject: `Hitohi: ${notice.title} · ${about}`, closing: 'Open Hitohi for the details.' },
+    ja: {
+      subject: `【Hitohi】${notice.title}：${about}`,
+      closing: '詳しくはHitohiアプリでご確認ください。',
+    },
   }[worker.language];
   const text = [notice.body, closing, `${agency.name}\n${agency.phone}`].join('\n\n');
   await send({ to, subject, text });

@@ -1,11 +1,15 @@
-/** What each notice says. It is written in every language, and stored in the worker's. */
+/**
+ * What each notice says. It is written in every language, and stored in the worker's. Copies of a
+ * posting share its title, so a notice about a job gives the date too, on its first line.
+ */
 import type { JobPosting, Terms } from '@hitohi/core/entities/job';
 import type { PayRequest } from '@hitohi/core/entities/pay';
 import type { NoticeType, PayStatus } from '@hitohi/core/enums';
 import { deservesNotice } from '@hitohi/core/rules/terms';
 import { formatDate, formatShift, formatYen } from '@hitohi/core/wording/format';
 import { NOTICE_TYPE_LABELS } from '@hitohi/core/wording/labels';
-import { inEachLanguage, type Phrase } from '@hitohi/core/wording/phrase';
+import { wordMeeting } from '@hitohi/core/wording/meeting';
+import { inEachLanguage, joinLines, type Phrase } from '@hitohi/core/wording/phrase';
 import { wordChanges } from '@hitohi/core/wording/terms';
 
 export interface News {
@@ -28,15 +32,23 @@ export function nameShift(
   };
 }
 
-function withReason(text: Phrase, reason: string | null): Phrase {
-  return reason ? { en: `${text.en}\nReason: ${reason}`, ja: `${text.ja}\n理由：${reason}` } : text;
+/** `Coffee tasting stand, Mon 11 Jan`. */
+function nameDay({ title, workDate }: Terms): Phrase {
+  return {
+    en: `${title}, ${formatDate(workDate, 'en')}`,
+    ja: `${formatDate(workDate, 'ja')}「${title}」`,
+  };
+}
+
+export function withReason(text: Phrase, reason: string | null): Phrase {
+  return reason ? joinLines(text, { en: `Reason: ${reason}`, ja: `理由：${reason}` }) : text;
 }
 
 export function hired(job: JobPosting): News {
   return {
     type: 'hired',
     title: { en: 'You are hired', ja: '採用が決まりました' },
-    body: nameShift(job),
+    body: joinLines(nameShift(job), wordMeeting(job)),
   };
 }
 
@@ -68,26 +80,27 @@ export function hireCancelled(job: JobPosting): News {
 }
 
 export function termsChanged(before: Terms, after: Terms): News {
-  const body = inEachLanguage((language) => {
+  const changes = inEachLanguage((language) => {
     const lines = wordChanges(before, after, language)
       .filter((change) => deservesNotice(change.topic))
       .map((change) => ({
         en: `${change.label}: ${change.after} (was ${change.before})`,
         ja: `${change.label}：${change.before} → ${change.after}`,
       }));
-    return [after.title, ...lines.map((line) => line[language])].join('\n');
+    return lines.map((line) => line[language]).join('\n');
   });
-  return titled('job_changed', body);
+  return titled('job_changed', joinLines(nameDay(after), changes));
 }
 
-export function preWorkDetails({ title }: JobPosting, details: string): News {
-  return titled('pre_work_details', { en: `${title}: ${details}`, ja: `${title}：${details}` });
+export function preWorkDetails(job: JobPosting, details: string): News {
+  return titled('pre_work_details', joinLines(nameDay(job), { en: details, ja: details }));
 }
 
-export function reportReminder({ title, workDate }: JobPosting): News {
+export function reportReminder(job: JobPosting): News {
+  const day = nameDay(job);
   return titled('report_reminder', {
-    en: `Send your report for ${title}, ${formatDate(workDate, 'en')}.`,
-    ja: `${formatDate(workDate, 'ja')}「${title}」の勤務報告を送信してください。`,
+    en: `Send your report for ${day.en}.`,
+    ja: `${day.ja}の勤務報告を送信してください。`,
   });
 }
 

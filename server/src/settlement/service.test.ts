@@ -86,7 +86,7 @@ describe('a change of terms', () => {
     await edit(job, { hourly_wage: 1600, site_name: 'Hall B' });
 
     expect((await noticesOf(english)).map((notice) => notice.body)).toEqual([
-      'Trade fair reception\nHourly wage: ¥1,600 (was ¥1,500)\nSite: Hall B (was Kyobashi Exhibition Hall)',
+      'Trade fair reception, Fri 8 Jan\nHourly wage: ¥1,600 (was ¥1,500)\nSite: Hall B (was Kyobashi Exhibition Hall)',
     ]);
     expect((await noticesOf(japanese))[0].body).toContain('時給：¥1,500 → ¥1,600');
     expect(await noticesOf(gone)).toEqual([]);
@@ -129,7 +129,10 @@ it('sends pre-work details to hired workers only, those hired later included', a
   await decide(applicant, 'hired');
   await settle(applicant.job);
   expect((await seenBy(applicant)).preWorkDetails).toBe('Gate 3');
-  expect(await typesTold(applicant)).toEqual(['hired', 'pre_work_details']);
+  expect(await noticesOf(applicant)).toMatchObject([
+    { type: 'hired', body: expect.stringContaining('\nMeet at 09:00: Kyobashi Exhibition Hall') },
+    { type: 'pre_work_details', body: 'Trade fair reception, Fri 8 Jan\nGate 3' },
+  ]);
 });
 
 describe('after the end', () => {
