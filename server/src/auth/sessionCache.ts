@@ -15,7 +15,7 @@ export interface SessionCache {
 
 /** A kept answer is checked again after this long, which is also when its use is recorded. */
 const TRUSTED_MS = 15 * millisecondsInMinute;
-const MAX_ENTRIES = 100_000;
+const MAX_SESSIONS = 100_000;
 
 interface Entry {
   caller: SignedInWorker;
@@ -23,9 +23,9 @@ interface Entry {
 }
 
 export function createSessionCache(store: Store, clock: Clock): SessionCache {
-  const bySession = new LRUCache<string, Entry>({ max: MAX_ENTRIES });
+  const bySession = new LRUCache<string, Entry>({ max: MAX_SESSIONS });
   /** An answer counts only while it is listed here, so one deletion forgets a whole worker. */
-  const byWorker = new LRUCache<string, WeakSet<Entry>>({ max: MAX_ENTRIES });
+  const byWorker = new LRUCache<string, WeakSet<Entry>>({ max: MAX_SESSIONS });
 
   async function check(sessionId: string): Promise<SignedInWorker | null> {
     const { sessions, workers, now } = store.read();

@@ -1,7 +1,9 @@
 import { createHmac, hash, randomBytes } from 'node:crypto';
 
+const TOKEN_BYTES = 32;
+
 export function newToken(): string {
-  return randomBytes(32).toString('base64url');
+  return randomBytes(TOKEN_BYTES).toString('base64url');
 }
 
 /** A token is too long to guess, so its hash needs no key. */
