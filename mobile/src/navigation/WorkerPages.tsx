@@ -14,6 +14,7 @@ import { ApplyConfirmScreen } from '../screens/applyConfirm/ApplyConfirmScreen';
 import { CalendarFeedScreen } from '../screens/calendarFeed/CalendarFeedScreen';
 import { CreditsScreen } from '../screens/credits/CreditsScreen';
 import { EarningsScreen } from '../screens/earnings/EarningsScreen';
+import { AlertedJobsScreen } from '../screens/jobAlerts/AlertedJobsScreen';
 import { JobAlertsScreen } from '../screens/jobAlerts/JobAlertsScreen';
 import { NewAlertScreen } from '../screens/jobAlerts/NewAlertScreen';
 import { JobDetailScreen } from '../screens/jobDetail/JobDetailScreen';
@@ -118,6 +119,11 @@ export function WorkerPages(): ReactElement {
               name="NewAlert"
               component={NewAlertScreen}
               options={{ title: t('new', { ns: 'jobAlerts' }) }}
+            />
+            <Pages.Screen
+              name="AlertedJobs"
+              component={AlertedJobsScreen}
+              options={{ title: t('newJobs', { ns: 'jobAlerts' }) }}
             />
             <Pages.Screen
               name="WeeklyPay"

@@ -20,6 +20,7 @@ export type StackParams = {
   HomeArea: { thenSearch: true } | undefined;
   JobAlerts: undefined;
   NewAlert: undefined;
+  AlertedJobs: { noticeId: string };
   WeeklyPay: undefined;
   Earnings: undefined;
   NotificationSettings: undefined;

@@ -166,6 +166,28 @@ describe('with two servers running', () => {
     expect(more).toEqual([]);
     expect(notice.title).toBe('More than 200 new jobs match your alerts');
     expect(notice.body.match(/Stand \d+/g)).toEqual(['Stand 0', 'Stand 1', 'Stand 2']);
+    expect(await aoi.call(workerApi.listAlertedJobs, { id: notice.id })).toMatchObject({
+      jobs: range(30).map((at) => ({ title: `Stand ${at}` })),
+      truncated: true,
+    });
+  });
+
+  it('a notice lists its own jobs from every alert, for as long as they are open', async () => {
+    await publish({ title: 'Older' });
+    await announceNow();
+    const aoi = await subscriber([{}, { place: placeAt(12) }]);
+    const [far, near, filled] = [13, 0, 2].map((km) =>
+      jobFields({ workDate, ...centre, lat: north(km) }),
+    );
+    await server.db.insert(jobPostings).values([far, near, filled]);
+    await announceNow();
+    await run('UPDATE job_postings SET slots_filled = 3 WHERE id = ?', filled.id);
+
+    const [{ id }] = await alertsOf(aoi);
+    expect(await aoi.call(workerApi.listAlertedJobs, { id })).toMatchObject({
+      jobs: [{ id: near.id }, { id: far.id }],
+      truncated: false,
+    });
   });
 
   it('a stream with no lull is still announced', async () => {

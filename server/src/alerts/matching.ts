@@ -7,11 +7,15 @@ import type { SavedSearch } from './savedSearches';
 
 const [EARLIEST, LATEST] = ['0000-01-01', '9999-12-31'];
 const NAMED_IN_NOTICE = 3;
+/** An import writes this many ids for each of thousands of workers. */
+export const LISTED_WITH_NOTICE = 30;
 const ITEMS_PER_TURN = 50;
 
 /** What one worker's alerts find between them. */
 export interface Match {
   workerId: string;
+  /** The nearest first. One more than a notice lists, to show that there are others. */
+  jobIds: string[];
   /** The nearest few. */
   named: JobPosting[];
   /** Counting stops, as a search does, once it is past `MAX_RESULTS`. */
@@ -60,7 +64,8 @@ export async function matchAlerts(
       const fresh = difference(jobIds, applicationsOf[workerId]?.map(({ jobId }) => jobId) ?? []);
       const named = fresh.slice(0, NAMED_IN_NOTICE).flatMap((id) => jobById.get(id) ?? []);
       if (named.length > 0) {
-        matches.push({ workerId, named, count: truncated ? MAX_RESULTS + 1 : fresh.length });
+        const count = truncated ? MAX_RESULTS + 1 : fresh.length;
+        matches.push({ workerId, jobIds: fresh.slice(0, LISTED_WITH_NOTICE + 1), named, count });
       }
     }
     await betweenTurns();

@@ -32,12 +32,13 @@ function lineFor(job: JobPosting): Phrase {
   return line;
 }
 
-export function alertNotice({ workerId, named, count }: Match): Addressed {
+export function alertNotice({ workerId, jobIds, named, count }: Match): Addressed {
   const lines = named.map(lineFor);
   return {
     type: 'job_alert',
     workerId,
     jobId: count === 1 ? (named[0]?.id ?? null) : null,
+    jobIds: count === 1 ? undefined : jobIds,
     title: headline(count),
     body: inEachLanguage((language) => lines.map((line) => line[language]).join('\n')),
   };

@@ -1,8 +1,12 @@
 import type { Input, Output } from '@hitohi/core/contract/route';
 import type { WorkerApi } from '@hitohi/core/contract/worker';
 import { objectToAlert } from '@hitohi/core/rules/jobAlerts';
-import { found, refuseConflict } from '../refusal';
+import { objectToPosting } from '@hitohi/core/rules/posting';
+import { ifSound } from '../jobs/soundness';
+import { found, ownedBy, refuseConflict } from '../refusal';
+import { inOrderOf } from '../rowsById';
 import type { Unit } from '../store/store';
+import { LISTED_WITH_NOTICE } from './matching';
 import { toJobAlert } from './view';
 
 const HOME_AREA = { label: null, lat: null, lng: null };
@@ -42,4 +46,18 @@ export async function deleteAlert(
   const own = await unit.alerts.list(workerId);
   await unit.alerts.remove(found(own.find((alert) => alert.id === id)).id);
   return {};
+}
+
+export async function listAlertedJobs(
+  unit: Unit,
+  workerId: string,
+  { id }: Input<WorkerApi['listAlertedJobs']>,
+): Promise<Output<WorkerApi['listAlertedJobs']>> {
+  const jobIds = ownedBy(workerId, await unit.notices.find(id)).jobIds ?? [];
+  const listed = jobIds.slice(0, LISTED_WITH_NOTICE);
+  const jobs = inOrderOf(listed, await unit.jobs.findMany(listed));
+  return {
+    jobs: jobs.filter((job) => ifSound(job) && !objectToPosting(job, unit.now)),
+    truncated: jobIds.length > listed.length,
+  };
 }

@@ -12,6 +12,7 @@ const NOTICES_PER_INSERT = 500;
 export interface Addressed extends News {
   workerId: string;
   jobId: string | null;
+  jobIds?: string[];
 }
 
 /** Stores each notice in its worker's language. Sockets, push and mail all follow from the row. */
@@ -23,6 +24,7 @@ export async function notify(unit: Unit, all: Addressed[]): Promise<void> {
       batch.map(({ title, body, ...notice }) => {
         const { language } = workerOf(notice.workerId);
         return {
+          jobIds: null,
           ...notice,
           id: unit.newId(),
           title: title[language],

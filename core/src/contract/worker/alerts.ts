@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { JobAlert } from '../../entities/alert';
+import { JobSummary } from '../../entities/job';
 import * as field from '../fields';
 import type { Route } from '../route';
 import { filterFields, radius } from '../search';
@@ -32,5 +33,13 @@ export const alertRoutes = {
     access: 'worker',
     input: v.object({ id: field.id }),
     output: v.object({}),
+  },
+  /** Of the postings that one notice announced together, those that still take applications. */
+  listAlertedJobs: {
+    method: 'GET',
+    path: '/notices/:id/jobs',
+    access: 'worker',
+    input: v.object({ id: field.id }),
+    output: v.object({ jobs: v.array(JobSummary), truncated: v.boolean() }),
   },
 } as const satisfies Record<string, Route>;

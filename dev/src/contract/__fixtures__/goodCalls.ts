@@ -21,6 +21,10 @@ function after<Staged extends SignedIn, const Input>(
 
 const signedIn = (server: ContractServer): Promise<SignedIn> => server.signIn();
 const noInput = after(signedIn, () => ({}));
+const ownNotice = after(hired, async ({ call }) => {
+  const { notices } = await call(api.listNotices, {});
+  return { id: found(notices[0]).id };
+});
 const ALERT = { place: { label: 'Tokyo Station', ...TOKYO_STATION }, radius: 3 };
 
 /** For every route, a worker and an input that it accepts. A new route must join this to compile. */
@@ -53,10 +57,7 @@ export const GOOD_CALLS: { [Name in keyof WorkerApi]: GoodCall<RawInput<WorkerAp
     return fullDay(id);
   }),
   listNotices: after(hired, () => ({})),
-  readNotice: after(hired, async ({ call }) => {
-    const { notices } = await call(api.listNotices, {});
-    return { id: found(notices[0]).id };
-  }),
+  readNotice: ownNotice,
   readNotices: after(hired, ({ job }) => ({ jobId: job.id })),
   getWeeklyPay: after(reported, () => ({})),
   requestPay: after(reported, () => ({ amount: 2000 })),
@@ -66,6 +67,7 @@ export const GOOD_CALLS: { [Name in keyof WorkerApi]: GoodCall<RawInput<WorkerAp
   deleteAlert: after(signedIn, async ({ call }) => ({
     id: (await call(api.saveAlert, ALERT)).alert.id,
   })),
+  listAlertedJobs: ownNotice,
   getCalendarFeed: noInput,
   createCalendarFeed: noInput,
   revokeCalendarFeed: noInput,

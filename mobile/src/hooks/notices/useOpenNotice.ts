@@ -6,13 +6,13 @@ import { addReading } from '../../data/notices/readings';
 import { patchQueries } from '../../data/queries';
 import { BACK_IF_OPEN, type Navigation } from '../../navigation/params';
 import { useAccount } from '../account/useAccount';
-import { useShowAlertedJobs } from '../search/useAlerts';
 import { useAppData } from '../useAppData';
 
-function goToSubject(navigation: Navigation, { type, jobId }: PushData): void {
+function goToSubject(navigation: Navigation, { noticeId, type, jobId }: PushData): void {
   const jobScreen = type === 'job_alert' || type === 'other' ? 'JobDetail' : 'MyJob';
   if (type === 'pay_update') navigation.navigate('WeeklyPay', undefined, BACK_IF_OPEN);
   else if (jobId !== null) navigation.navigate(jobScreen, { jobId }, BACK_IF_OPEN);
+  else if (type === 'job_alert') navigation.navigate('AlertedJobs', { noticeId }, BACK_IF_OPEN);
   else navigation.navigate('Tabs', { screen: 'Notifications' }, BACK_IF_OPEN);
 }
 
@@ -21,16 +21,14 @@ export function useOpenNotice(): (notice: PushData) => void {
   const navigation = useNavigation<Navigation>();
   const account = useAccount();
   const { queries, now } = useAppData();
-  const showAlertedJobs = useShowAlertedJobs();
 
   return useCallback(
     (notice) => {
       const readAt = now().toISOString();
       patchQueries<Inbox>(queries, [INBOX], (inbox) => withRead(inbox, notice.noticeId, readAt));
       void addReading(account, notice.noticeId);
-      if (notice.type === 'job_alert' && notice.jobId === null) void showAlertedJobs();
-      else goToSubject(navigation, notice);
+      goToSubject(navigation, notice);
     },
-    [now, queries, account, showAlertedJobs, navigation],
+    [now, queries, account, navigation],
   );
 }

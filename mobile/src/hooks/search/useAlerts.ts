@@ -36,16 +36,3 @@ export function useSearchByAlert(): (alert: JobAlert) => void {
     [choose, now, navigation],
   );
 }
-
-/** For a notice about several jobs. It covers all the alerts, so a worker with more than one picks. */
-export function useShowAlertedJobs(): () => Promise<void> {
-  const navigation = useNavigation<Navigation>();
-  const account = useAccount();
-  const { queries } = useAppData();
-  const searchByAlert = useSearchByAlert();
-  return useCallback(async () => {
-    const [alert, another] = await queries.ensureQueryData(alertsQuery(account)).catch(() => []);
-    if (alert && !another) searchByAlert(alert);
-    else navigation.navigate('JobAlerts', undefined, BACK_IF_OPEN);
-  }, [queries, account, searchByAlert, navigation]);
-}

@@ -30,6 +30,20 @@ export const jobAlerts = wording({
     en: 'Paused until you set a home area.',
     ja: '自宅エリアを設定するまで停止中です。',
   },
+  newJobs: { en: 'New jobs', ja: '新着のお仕事' },
+  stillOpen: {
+    en: 'Those that still take applications, nearest first.',
+    ja: '現在も募集中のお仕事を、近い順に表示しています。',
+  },
+  onlyNearest: {
+    en: 'These are only the nearest. Open an alert to see the rest.',
+    ja: '近いお仕事のみ表示しています。ほかのお仕事は、保存した条件から探せます。',
+  },
+  noneOpen: {
+    en: 'Nothing is left here. Open an alert to see the jobs that match it now.',
+    ja: '表示できるお仕事はありません。保存した条件から、募集中のお仕事を探せます。',
+  },
+  openAlerts: { en: 'See my alerts', ja: '保存した条件を見る' },
   delete: { en: 'Delete alert', ja: '削除する' },
   deleteNamed: { en: 'Delete the alert for {{where}}', ja: '{{where}}の新着通知を削除' },
   deleteQuestion: { en: 'Delete this alert?', ja: 'この新着通知を削除しますか？' },

@@ -1,6 +1,6 @@
 import { NOTICE_TYPES } from '@hitohi/core/enums';
 import { index, mediumtext, mysqlEnum, mysqlTable, varchar } from 'drizzle-orm/mysql-core';
-import { ID, instant, neverBlank, UTC_NOW } from '../columns';
+import { ID, instant, jsonText, neverBlank, UTC_NOW } from '../columns';
 import { workers } from './workers';
 
 export const notices = mysqlTable(
@@ -18,6 +18,8 @@ export const notices = mysqlTable(
     createdAt: instant().notNull().default(UTC_NOW),
     /** When it was handed to the outbox. Null on a new notice, whoever inserted it. */
     queuedAt: instant(),
+    /** The postings of a job alert about several, the nearest first. */
+    jobIds: jsonText().$type<string[]>(),
   },
   (table) => [
     index('notices_worker').on(table.workerId, table.createdAt),

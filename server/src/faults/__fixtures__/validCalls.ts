@@ -109,6 +109,13 @@ async function edit(stage: Stage): Promise<RawInput<ConsoleApi['editPosting']>> 
   return { id, version, hourlyWage: 1600 };
 }
 
+const notice: Make = async ({ server, worker: { id } }) => {
+  await server.db
+    .insert(notices)
+    .values({ id, workerId: id, type: 'pay_update', title: '', body: '' });
+  return { id };
+};
+
 const site: Make = async ({ desk }) => ({ id: (await desk(consoleApi.addSite, newSite())).id });
 
 async function mailedCode(
@@ -135,12 +142,8 @@ export const WORKER_CALLS: ValidCalls<WorkerApi> = {
   acknowledgeChanges: atWork,
   recordStep: plus(atWork, { step: 'arrived', at: NOW } as const),
   submitReport: plus(atWork, WORKED),
-  async readNotice({ server, worker: { id } }) {
-    await server.db
-      .insert(notices)
-      .values({ id, workerId: id, type: 'pay_update', title: '', body: '' });
-    return { id };
-  },
+  readNotice: notice,
+  listAlertedJobs: notice,
   requestPay: plus(reported, { amount: 1000 }),
   listPayRequests: () => JANUARY,
   saveAlert: () => ({ place: { label: '東京駅', ...TOKYO_STATION }, category: ['other'] }),
