@@ -32,7 +32,7 @@ it('words a change as old and new', () => {
   expect(
     wordChanges(aJob(), aJob({ hourlyWage: 1600, meetingTime: '08:30', slotsFilled: 1 }), 'en'),
   ).toEqual([
-    { topic: 'meetingTime', label: 'Meeting time', before: 'none', after: '08:30' },
+    { topic: 'meetingTime', label: 'Meeting time', before: 'None', after: '08:30' },
     { topic: 'wage', label: 'Hourly wage', before: '¥1,500', after: '¥1,600' },
   ]);
 });

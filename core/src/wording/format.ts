@@ -62,14 +62,19 @@ export function formatShift(schedule: Schedule, language: Language): string {
   return `${formatDate(schedule.workDate, language)} ${formatHours(schedule, language)}`;
 }
 
+/** `60 min`, `60分`. A break reads so, since it is typed in minutes. */
+export function formatMinutes(minutes: number, language: Language): string {
+  return { en: `${minutes} min`, ja: `${minutes}分` }[language];
+}
+
 /** `7 h 20 min`, `5 h`, `45 min`, `7時間20分`. */
 export function formatDuration(totalMinutes: number, language: Language): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  const parts: Phrase[] = [];
-  if (hours > 0) parts.push({ en: `${hours} h`, ja: `${hours}時間` });
-  if (minutes > 0 || hours === 0) parts.push({ en: `${minutes} min`, ja: `${minutes}分` });
-  return parts.map((part) => part[language]).join(language === 'en' ? ' ' : '');
+  const parts: string[] = [];
+  if (hours > 0) parts.push({ en: `${hours} h`, ja: `${hours}時間` }[language]);
+  if (minutes > 0 || hours === 0) parts.push(formatMinutes(minutes, language));
+  return parts.join(language === 'en' ? ' ' : '');
 }
 
 export function formatCount(count: number): string {

@@ -1,7 +1,7 @@
 import type { Terms } from '../entities/job';
 import type { Language } from '../enums';
 import { changedTopics, type TermTopic } from '../rules/terms';
-import { formatDuration, formatShift, formatYen } from './format';
+import { formatMinutes, formatShift, formatYen } from './format';
 import type { Phrase } from './phrase';
 
 interface TopicWording extends Phrase {
@@ -13,7 +13,8 @@ const TOPICS: Record<TermTopic, TopicWording> = {
   break: {
     en: 'Break',
     ja: '休憩',
-    read: (terms, language) => formatDuration(terms.breakMinutes, language),
+    read: ({ breakMinutes }, language) =>
+      breakMinutes > 0 ? formatMinutes(breakMinutes, language) : null,
   },
   meetingTime: { en: 'Meeting time', ja: '集合時刻', read: (terms) => terms.meetingTime },
   wage: { en: 'Hourly wage', ja: '時給', read: (terms) => formatYen(terms.hourlyWage) },
@@ -36,7 +37,7 @@ const TOPICS: Record<TermTopic, TopicWording> = {
   description: { en: 'Description', ja: '仕事内容', read: (terms) => terms.description },
 };
 
-const NONE: Phrase = { en: 'none', ja: 'なし' };
+const NONE: Phrase = { en: 'None', ja: 'なし' };
 
 export function topicLabel(topic: TermTopic, language: Language): string {
   return TOPICS[topic][language];
