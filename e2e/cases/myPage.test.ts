@@ -26,7 +26,7 @@ test('E100 My page shows the worker, calls the agency and credits its data', asy
 
   await phone.button(/^Call agency/).click();
   expect(await phone.openedLinks()).toEqual([expect.stringMatching(/^tel:\d+$/)]);
-  await phone.button('Data credits').click();
+  await phone.button('Credits and licences').click();
   await phone.button(/^OpenStreetMap/).click();
   await expect(dialog(phone)).toContainText('© OpenStreetMap contributors');
 });

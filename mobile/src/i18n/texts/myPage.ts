@@ -28,7 +28,8 @@ export const myPage = wording({
   followPhone: { en: 'Same as this phone', ja: '端末の設定に合わせる' },
   help: { en: 'Help', ja: 'サポート' },
   callAgency: { en: 'Call agency', ja: '派遣会社に電話' },
-  credits: { en: 'Data credits', ja: 'データの出典' },
+  credits: { en: 'Credits and licences', ja: '出典とライセンス' },
+  openSourceLicences: { en: 'Open-source licences', ja: 'オープンソースライセンス' },
   aboutCredits: {
     en: 'Place search runs on this phone, from a list that is built from these sources.',
     ja: '場所の検索は、次のデータをもとに作成した一覧を使って端末内で行っています。',
