@@ -3,6 +3,7 @@ import { EARTH_RADIUS_KM, type Point } from '@hitohi/core/rules/geo';
 import { TOKYO_STATION } from '@hitohi/dev-phone/protocol';
 import type { Locator } from 'playwright-core';
 import type { Phone } from './phone';
+import { asSeen } from './screen';
 
 export const KICHIJOJI = { lat: 35.7031, lng: 139.5798 };
 
@@ -16,11 +17,16 @@ export function resultRows(phone: Phone, title = '¥'): Locator {
 }
 
 /** From the top down. The list recycles its rows, so their order in the document says nothing. */
-export function listedTitles(phone: Phone): Promise<(string | undefined)[]> {
-  return resultRows(phone).evaluateAll((rows: HTMLElement[]) =>
+export async function listedTitles(phone: Phone): Promise<(string | undefined)[]> {
+  const texts = await resultRows(phone).evaluateAll((rows: HTMLElement[]) =>
     rows
       .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
-      .map((row) => row.innerText.split('\n').find((line) => /\p{L}/u.test(line))),
+      .map((row) => row.innerText),
+  );
+  return texts.map((text) =>
+    asSeen(text)
+      .split('\n')
+      .find((line) => /\p{L}/u.test(line)),
   );
 }
 

@@ -1,7 +1,7 @@
 /** Playwright's waiting assertions, which `playwright-core` leaves out, as Vitest matchers. */
 import { delay } from 'es-toolkit';
 import type { Locator } from 'playwright-core';
-import { PATIENCE_MS } from './screen';
+import { asSeen, PATIENCE_MS } from './screen';
 
 type Wanted = string | RegExp;
 type Matcher<Expected> = (
@@ -42,7 +42,7 @@ export const locatorMatchers = {
   toHaveCount: eventually<number, number>((locator) => locator.count(), Object.is, 'number'),
   toHaveValue: eventually<string, string>((locator) => locator.inputValue(), Object.is, 'hold'),
   toContainText: eventually(
-    (locator) => locator.innerText(),
+    async (locator) => asSeen(await locator.innerText()),
     (text, wanted: Wanted) =>
       typeof wanted === 'string' ? text.includes(wanted) : wanted.test(text),
     'contain',

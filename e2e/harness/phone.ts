@@ -2,8 +2,9 @@ import type { Worker } from '@hitohi/core/entities/worker';
 import type { FrontDoor } from '@hitohi/dev/standIns/frontDoor';
 import type { Signal } from '@hitohi/dev/standIns/signal';
 import { PHONE_PATH, type PhoneSettings, settingsFragment } from '@hitohi/dev-phone/protocol';
+import { unbroken } from '@hitohi/mobile/components/unbroken';
 import { without } from 'es-toolkit';
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import { Screen } from './screen';
 
 interface PhoneParts {
@@ -39,11 +40,18 @@ export class Phone extends Screen {
     await this.button('Sign in').click();
   }
 
+  /** The app joins a time range or a number and its unit with characters that do not show. */
+  override text(text: string | RegExp): Locator {
+    return super.text(
+      typeof text === 'string' ? unbroken(text) : new RegExp(unbroken(text.source), text.flags),
+    );
+  }
+
   async openTab(name: string): Promise<void> {
     await this.page.getByRole('tab', { name }).click();
   }
 
-  /** Changes the position or a permission, as the phone's owner would outside the app. */
+  /** Changes the position, a permission or the text size, as the phone's owner would outside the app. */
   async configure(changes: Partial<PhoneSettings>): Promise<void> {
     await this.page.evaluate((given) => phoneRemote.configure(given), changes);
   }

@@ -29,6 +29,11 @@ export const SCREEN_OPTIONS = [
   'clockErrorMinutes',
 ] as const satisfies (keyof ScreenOptions)[];
 
+/** Without the characters that only say where a line may end. */
+export function asSeen(text: string): string {
+  return text.replaceAll('\u2060', '').replaceAll('\u00a0', ' ');
+}
+
 /** A page with storage and cookies of its own. */
 export async function openPage(
   browser: Browser,

@@ -60,6 +60,18 @@ export function PhoneControls({ signal }: { signal: Signal }): ReactElement {
         choices={{ granted: 'Allowed', denied: 'Denied' }}
         onChange={(notifications) => change({ notifications })}
       />
+      <Choice
+        label="Text size"
+        value={String(settings.textSize * 100)}
+        choices={{ 100: '100%', 125: '125%', 150: '150%', 200: '200%' }}
+        onChange={(percent) => change({ textSize: Number(percent) / 100 })}
+      />
+      <Choice
+        label="Screen"
+        value={settings.notch ? 'phone' : 'plain'}
+        choices={{ plain: 'Plain', phone: 'With a notch and a keyboard' }}
+        onChange={(kind) => change({ notch: kind === 'phone', keyboard: kind === 'phone' })}
+      />
       <Button icon={RotateCw} className="mt-1" onClick={restartApp}>
         Close and reopen the app
       </Button>

@@ -1,6 +1,7 @@
 import { HitohiApp } from '@hitohi/mobile/App';
 import type { Device } from '@hitohi/mobile/device/device';
 import type { ReactElement } from 'react';
+import { BrowserDisplay } from './display/BrowserDisplay';
 import { links } from './links';
 import { location } from './location';
 import { OfflineMap } from './map/OfflineMap';
@@ -21,9 +22,9 @@ const device: Device = {
 
 export function BrowserPhone(): ReactElement {
   return (
-    <>
+    <BrowserDisplay>
       <HitohiApp device={device} />
       <SystemOverlay />
-    </>
+    </BrowserDisplay>
   );
 }

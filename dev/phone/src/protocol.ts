@@ -19,6 +19,9 @@ export const LOCATION_MODES = [
 
 export const TOKYO_STATION = { lat: 35.681236, lng: 139.767125 };
 
+/** What the status bar and the home bar take of a phone that has a notch, in points. */
+export const CUT_OUTS = { top: 48, bottom: 34 };
+
 export const Push = v.object({ title: v.string(), body: v.string(), data: PushData });
 export type Push = v.InferOutput<typeof Push>;
 
@@ -29,6 +32,11 @@ export const PhoneSettings = v.object({
   /** True for a phone whose owner has already answered both permission prompts. */
   prompted: v.optional(v.boolean(), false),
   platform: v.optional(v.picklist(PUSH_PLATFORMS), 'android'),
+  /** 2 is text at 200%. */
+  textSize: v.optional(v.number(), 1),
+  notch: v.optional(v.boolean(), false),
+  /** Whether a field that has the focus brings up something as large as a keyboard. */
+  keyboard: v.optional(v.boolean(), false),
   /** The push whose tap starts the app. */
   launchedBy: v.optional(v.nullable(PushData), null),
 });

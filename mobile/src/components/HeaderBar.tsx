@@ -8,8 +8,6 @@ import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-export const HEADER_HEIGHT = 56;
-
 export interface HeaderBarProps {
   title: string;
   icon?: IconName;
@@ -51,6 +49,6 @@ export function HeaderBar({ title, icon, onBack, action }: HeaderBarProps): Reac
 const useStyles = themed((colours) => ({
   band: { borderBottomWidth: 1, borderColor: colours.border, backgroundColor: colours.surface },
   bar: { paddingLeft: SPACE.xs, paddingRight: SPACE.sm },
-  lead: { minHeight: HEADER_HEIGHT, maxWidth: '100%' },
+  lead: { minHeight: 56, maxWidth: '100%' },
   inset: { paddingLeft: SPACE.md },
 }));

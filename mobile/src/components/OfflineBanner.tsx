@@ -6,8 +6,6 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-export const OFFLINE_BANNER_HEIGHT = 38;
-
 export function OfflineBanner(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -23,7 +21,6 @@ export function OfflineBanner(): ReactElement {
 
 const useStyles = themed((colours) => ({
   strip: {
-    minHeight: OFFLINE_BANNER_HEIGHT,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
     backgroundColor: colours.inverse,

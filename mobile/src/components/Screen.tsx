@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
 import { themed } from '../theme';
+import { BottomBar } from './BottomBar';
 import { useCramped } from './useCramped';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -52,7 +53,7 @@ export function Screen({
       ) : (
         <View style={styles.page}>{children}</View>
       )}
-      {Boolean(footer) && !footerScrolls && <View style={styles.footer}>{footer}</View>}
+      {Boolean(footer) && !footerScrolls && <BottomBar style={styles.footer}>{footer}</BottomBar>}
     </SafeAreaView>
   );
 }

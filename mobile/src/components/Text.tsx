@@ -1,7 +1,9 @@
 import { TYPE_SCALE } from '@hitohi/core/theme';
-import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { type ReactElement, use } from 'react';
+import { StyleSheet, type TextProps } from 'react-native';
+import { DisplayContext } from '../device/display';
 import { FONT, type Ink, inkColour, INKS, styleEach, themed } from '../theme';
+import { unbroken } from './unbroken';
 
 /** How far each size follows the phone's text size. Large type grows less, as the system's does. */
 export const GROWTH = { caption: 2, body: 2, heading: 1.8, title: 1.6, figure: 1.5, display: 1.3 };
@@ -25,8 +27,10 @@ export function Text({
   align,
   grow,
   style,
+  children,
   ...rest
 }: Props): ReactElement {
+  const { Text: NativeText } = use(DisplayContext);
   const inks = useInks();
   return (
     <NativeText
@@ -42,7 +46,9 @@ export function Text({
         style,
       ]}
       {...rest}
-    />
+    >
+      {typeof children === 'string' ? unbroken(children) : children}
+    </NativeText>
   );
 }
 

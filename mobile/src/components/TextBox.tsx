@@ -1,6 +1,7 @@
 import { RADIUS, SPACE, TOUCH_TARGET, TYPE_SCALE } from '@hitohi/core/theme';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
+import type { TextInputProps } from 'react-native';
+import { DisplayContext } from '../device/display';
 import { FONT, themed, useColours } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -28,6 +29,7 @@ export function TextBox({
   onBlur,
   ...input
 }: TextBoxProps): ReactElement {
+  const { TextInput } = use(DisplayContext);
   const styles = useStyles();
   const colours = useColours();
   const [focused, setFocused] = useState(false);

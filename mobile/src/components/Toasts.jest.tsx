@@ -6,7 +6,7 @@ import { showToast, Toasts } from './Toasts';
 
 beforeEach(() => {
   jest.useFakeTimers();
-  render(<Toasts offline={false} />, { wrapper: SafeAreaProvider });
+  render(<Toasts />, { wrapper: SafeAreaProvider });
 });
 
 afterEach(() => jest.useRealTimers());

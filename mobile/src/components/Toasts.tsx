@@ -5,12 +5,13 @@ import { createTamagui, TamaguiProvider } from '@tamagui/core';
 import { Toast, toast, type ToastItemRenderProps, useToastItem } from '@tamagui/toast';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../theme';
-import { HEADER_HEIGHT } from './HeaderBar';
+import { AboveKeyboard } from './AboveKeyboard';
+import { useBottomBars } from './BottomBar';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
-import { OFFLINE_BANNER_HEIGHT } from './OfflineBanner';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -23,8 +24,8 @@ const config = createTamagui({
 
 export const TOAST_MS = 5000;
 
-/** Under the header, so that a toast covers neither the way back nor a screen's main action. */
-const TOP = HEADER_HEIGHT + SPACE.sm;
+/** Any larger, and a toast would fill a small phone. */
+const TEXT_SCALE = 1.4;
 
 interface Extras {
   detail?: string;
@@ -66,11 +67,16 @@ function ToastCard({
       <Row gap="md">
         <Icon name={icon} ink="onInverse" />
         <Stack grow gap="none">
-          <Text bold={detail !== undefined} ink="onInverse">
+          <Text bold={detail !== undefined} ink="onInverse" maxFontSizeMultiplier={TEXT_SCALE}>
             {message}
           </Text>
           {detail !== undefined && (
-            <Text size="caption" ink="onInverse" numberOfLines={2}>
+            <Text
+              size="caption"
+              ink="onInverse"
+              numberOfLines={2}
+              maxFontSizeMultiplier={TEXT_SCALE}
+            >
               {detail}
             </Text>
           )}
@@ -89,22 +95,38 @@ function renderToast({ toast: shown, index }: ToastItemRenderProps): ReactElemen
   );
 }
 
-/** Where toasts appear. It is drawn once, over everything else, and shows the newest alone. */
-export function Toasts({ offline }: { offline: boolean }): ReactElement {
+/** Shows the newest toast just above the tabs, the main action or the keyboard. It is drawn once. */
+export function Toasts(): ReactElement {
   const { t } = useTranslation();
-  const offset = { top: TOP + (offline ? OFFLINE_BANNER_HEIGHT : 0), left: 0, right: 0 };
+  const styles = useStyles();
+  const marginBottom = useSafeAreaInsets().bottom + useBottomBars() + SPACE.sm;
   return (
     <TamaguiProvider config={config} defaultTheme="plain">
-      <Toast position="top-center" duration={TOAST_MS} visibleToasts={1}>
-        <Toast.Viewport portalToRoot={false} width="100%" offset={offset} label={t('messages')}>
-          <Toast.List renderItem={renderToast} />
-        </Toast.Viewport>
+      <Toast position="bottom-center" duration={TOAST_MS} visibleToasts={1}>
+        <View style={styles.window}>
+          <AboveKeyboard>
+            <View style={[styles.stage, { marginBottom }]}>
+              <Toast.Viewport
+                portalToRoot={false}
+                position="absolute"
+                bottom={0}
+                width="100%"
+                offset={0}
+                label={t('messages')}
+              >
+                <Toast.List renderItem={renderToast} />
+              </Toast.Viewport>
+            </View>
+          </AboveKeyboard>
+        </View>
       </Toast>
     </TamaguiProvider>
   );
 }
 
 const useStyles = themed((colours) => ({
+  window: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  stage: { flex: 1, pointerEvents: 'box-none' },
   card: {
     marginHorizontal: SPACE.md,
     paddingHorizontal: SPACE.lg,

@@ -1,8 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { type Colours, RADIUS, SPACE, TOUCH_TARGET, TYPE_SCALE } from '@hitohi/core/theme';
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { type ReactElement, use } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { FONT } from '../theme';
+import { DisplayContext } from './display';
 import type { MapMarker } from './map';
 
 const CLUSTER_SIZE = 36;
@@ -25,6 +26,7 @@ interface PinProps extends Pick<MapMarker, 'kind' | 'text'> {
 
 /** A native map draws a marker from its one child view, so that view must not be flattened away. */
 export function Pin({ kind, text, colours }: PinProps): ReactElement {
+  const { Text } = use(DisplayContext);
   if (kind === 'site') {
     return (
       <View collapsable={false} style={styles.site}>

@@ -3,8 +3,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { BottomBar } from '../components/BottomBar';
 import { Icon } from '../components/Icon';
-import { Row } from '../components/Layout';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { themed } from '../theme';
@@ -22,7 +22,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   const styles = useStyles();
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.bar}>
-      <Row role="tablist" gap="none">
+      <BottomBar role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => {
           const { title, tabBarBadge, tabBarAccessibilityLabel } = descriptors[key]?.options ?? {};
           const icon = TAB_ICONS[name as keyof TabParams];
@@ -54,13 +54,14 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
             </Tappable>
           );
         })}
-      </Row>
+      </BottomBar>
     </SafeAreaView>
   );
 }
 
 const useStyles = themed((colours) => ({
   bar: { borderTopWidth: 1, borderColor: colours.border, backgroundColor: colours.surface },
+  tabs: { flexDirection: 'row' },
   tab: { flexGrow: 1, minWidth: '23%', alignItems: 'center', paddingVertical: SPACE.sm },
   badge: {
     position: 'absolute',

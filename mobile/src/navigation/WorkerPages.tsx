@@ -9,7 +9,6 @@ import { AboveKeyboard } from '../components/AboveKeyboard';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { Toasts } from '../components/Toasts';
 import { useSession } from '../hooks/account/useSession';
-import { useOnline } from '../hooks/useOnline';
 import { ApplyConfirmScreen } from '../screens/applyConfirm/ApplyConfirmScreen';
 import { CalendarFeedScreen } from '../screens/calendarFeed/CalendarFeedScreen';
 import { CreditsScreen } from '../screens/credits/CreditsScreen';
@@ -61,7 +60,6 @@ function header({ options, back, navigation }: NativeStackHeaderProps): ReactEle
 export function WorkerPages(): ReactElement {
   const { t } = useTranslation();
   const { account } = useSession();
-  const online = useOnline();
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <Pages.Navigator
@@ -155,7 +153,7 @@ export function WorkerPages(): ReactElement {
           <Pages.Screen name="SignIn" component={SignInScreen} options={{ headerShown: false }} />
         )}
       </Pages.Navigator>
-      <Toasts offline={!online} />
+      <Toasts />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { CutOuts } from '../display/cutOuts';
+import { Keyboard } from '../display/keyboard';
 import { type CardText, clearShade, pullShade, tapNotification, useShade } from './shade';
 import './system.css';
 
@@ -11,7 +13,7 @@ function Lines({ title, body }: CardText): ReactElement {
   );
 }
 
-/** What a phone's system draws over the app: the notification shade, and a switch to another app. */
+/** What a phone's system draws over the app: the shade, another app, its bars and its keyboard. */
 export function SystemOverlay(): ReactElement {
   const { notifications, pulled, otherApp } = useShade();
   return (
@@ -43,6 +45,8 @@ export function SystemOverlay(): ReactElement {
           <Lines {...otherApp} />
         </output>
       )}
+      <CutOuts />
+      <Keyboard />
     </aside>
   );
 }

@@ -54,3 +54,37 @@
   white-space: pre-line;
   overflow-wrap: anywhere;
 }
+
+.system-notch,
+.system-home-bar,
+.system-keyboard {
+  position: fixed;
+  inset: auto 0 0;
+  display: grid;
+  place-content: center;
+  width: 100%;
+  pointer-events: auto;
+}
+
+.system-notch {
+  inset: 0 0 auto;
+  z-index: -1;
+}
+
+.system-notch::before,
+.system-home-bar::before {
+  content: '';
+  width: 120px;
+  height: 5px;
+  border-radius: 16px;
+  background: GrayText;
+}
+
+.system-notch::before {
+  height: 28px;
+}
+
+.system-keyboard {
+  background: light-dark(#d1d5db, #374151);
+  color: CanvasText;
+}

@@ -4,11 +4,12 @@ import { formatDate } from '@hitohi/core/wording/format';
 import { STEP_LABELS } from '@hitohi/core/wording/labels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useCramped } from '../../components/useCramped';
+import { useFontScale } from '../../device/display';
 import { useReportQueue } from '../../hooks/reports/useReportQueue';
 import { useLanguage } from '../../i18n/language';
 import type { JobNowProps, ReportingProps } from './props';
@@ -45,7 +46,7 @@ function NextOpening({ application, now }: JobNowProps): ReactElement | null {
 export function StepButtons({ application, now, onReport }: ReportingProps): ReactElement {
   const { t } = useTranslation('myJob');
   const language = useLanguage();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const cramped = useCramped();
   const { add } = useReportQueue();
   if (application.report) {
