@@ -1,5 +1,6 @@
 /** A coordinator's review of a work report. */
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { max } from 'date-fns/max';
 import type { Application } from '../entities/application';
 import type { WorkedTimes, WorkReport } from '../entities/report';
 import { legalBreakMinutes } from './breaks';
@@ -28,10 +29,19 @@ export interface ReviewFacts extends Pick<Application, 'status'> {
   isNoShow: boolean;
 }
 
+/** By the later of the arrival and the reported start. Zero for someone who was on time. */
+export function minutesLate(
+  job: Schedule,
+  { actualStart }: Pick<WorkedTimes, 'actualStart'>,
+  arrival: string | null,
+): number {
+  const { start } = shiftSpan(job);
+  return differenceInMinutes(max([start, actualStart, arrival ?? start]), start);
+}
+
 /** What deserves a look before the report is approved. */
 export function flagsOn(facts: ReviewFacts): ReportFlag[] {
   const { job, report, steps, receipts } = facts;
-  const { start } = shiftSpan(job);
   const worked = workedMinutes(report);
   const arrival = arrivalOf(atTrueTimes(steps)) ?? report.arrivedAt;
   const raised: Record<ReportFlag, boolean> = {
@@ -39,7 +49,7 @@ export function flagsOn(facts: ReviewFacts): ReportFlag[] {
     extra_time: worked > scheduledMinutes(job),
     // A tap can be made anywhere, so it does not outweigh a coordinator's word.
     no_arrival: arrival === null || facts.isNoShow,
-    late: [arrival ?? start, report.actualStart].some((at) => differenceInMinutes(at, start) > 0),
+    late: minutesLate(job, report, arrival) > 0,
     short_break: report.breakMinutes < legalBreakMinutes(worked),
     wrong_clock:
       steps.some((tap) => trueTimeOf(tap) !== null) ||
