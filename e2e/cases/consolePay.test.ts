@@ -81,3 +81,28 @@ test('E132 Enter on a tick goes to the buttons, past the rows below', async ({ a
     { amount: 3000 },
   ]);
 });
+
+test('E133 a request is neither exported twice nor marked as paid unexported without a warning', async ({
+  agency,
+}) => {
+  await addRequests(agency, 'requested');
+  await agency.sql("UPDATE pay_requests SET status = 'approved' WHERE amount = 3000");
+  const desk = await agency.openConsole({ path: '/pay?status=approved' });
+  const rowOf = (name: string) => desk.page.getByRole('row', { name });
+  await desk.button('Export requests').click();
+  const [file] = await Promise.all([
+    desk.page.waitForEvent('download'),
+    desk.button('Download').click(),
+  ]);
+  expect(file.suggestedFilename()).toMatch(/^Pay requests_Approved_2027-01-08_080\d\.xlsx$/);
+
+  await agency.sql("UPDATE pay_requests SET status = 'approved'");
+  await expect(rowOf('Mori Aoi')).toContainText('Fri 8 Jan 08:0');
+  await expect(rowOf('Sato Ren')).toContainText('Not yet');
+  await desk.button('Export requests').click();
+  await expect(desk.text(/^Some of these were already exported on Fri 8 Jan 08:0/)).toBeVisible();
+  await desk.button('Cancel').click();
+  await desk.labelled('Select all').check();
+  await desk.button('Mark as paid').last().click();
+  await expect(desk.text(/^Not in any exported file.*: Sato Ren · ¥5,000$/)).toBeVisible();
+});

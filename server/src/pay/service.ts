@@ -46,6 +46,7 @@ export async function requestPay(
     settledStatus: 'requested',
     refusalReason: null,
     createdAt: unit.now.toISOString(),
+    exportedAt: null,
     paidAt: null,
   };
   await unit.pay.insert(request);

@@ -2,10 +2,10 @@ import { consoleApi } from '@hitohi/core/contract/console';
 import { PAY_STATUSES } from '@hitohi/core/enums';
 import { type DateRange, isRealDate, monthOf, plusMonths } from '@hitohi/core/time/dates';
 import { japanDate } from '@hitohi/core/time/japan';
-import { formatCount } from '@hitohi/core/wording/format';
+import { formatCount, formatMoment } from '@hitohi/core/wording/format';
 import { PAY_STATUS_LABELS } from '@hitohi/core/wording/labels';
 import { useStore } from '@tanstack/react-form';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Link } from 'react-router';
 import { useRead } from '../../data/useRead';
 import { useCommonWords } from '../../i18n/common';
@@ -53,6 +53,21 @@ function Readiness({ form }: { form: ExportForm }): ReactElement {
   );
 }
 
+/** The oldest requests are on the first page, so one from an earlier run is found there. */
+function AlreadyExported({ form }: { form: ExportForm }): ReactNode {
+  const t = useExportWords();
+  const language = useLanguage();
+  const { status } = useStore(form.store, (state) => state.values);
+  const { data } = useRead(consoleApi.listPayRequests, status === 'approved' ? { status } : null);
+  const exportedAt = data?.items.find((request) => request.exportedAt)?.exportedAt;
+  if (!exportedAt) return null;
+  return (
+    <Banner tone="orange">
+      {t('alreadyExported', { moment: formatMoment(exportedAt, language) })}
+    </Banner>
+  );
+}
+
 export function PayExports(): ReactElement {
   const [t, common, language] = [useExportWords(), useCommonWords(), useLanguage()];
   const [open, setOpen] = useState<'bankRun' | 'payroll' | null>(null);
@@ -75,7 +90,10 @@ export function PayExports(): ReactElement {
           onClose={close}
         >
           {(form) => (
-            <SelectField form={form} name="status" label={common('status')} options={statuses} />
+            <>
+              <SelectField form={form} name="status" label={common('status')} options={statuses} />
+              <AlreadyExported form={form} />
+            </>
           )}
         </ExportDialog>
       )}

@@ -102,6 +102,10 @@ export const useExportWords = wording('export', {
     ja: '期間内の案件（中止を除く）を書き出します。編集して、再度取り込むこともできます。',
   },
   bankRun: { en: 'Export requests', ja: '申請の書き出し' },
+  alreadyExported: {
+    en: 'Some of these were already exported on {{moment}}. If the bank has that file, mark them as paid first, or they will be paid twice.',
+    ja: '{{moment}}に書き出し済みの申請が含まれます。そのファイルで振込済みの場合は、二重払いを防ぐため、先に振込済みにしてください。',
+  },
   bankRunAbout: {
     en: 'For the bank run. Once the transfers are made, mark the requests as paid.',
     ja: '振込に使う一覧です。振込が終わったら、申請を「振込済み」にしてください。',

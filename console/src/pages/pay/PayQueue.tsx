@@ -15,11 +15,11 @@ import { type PayColumn, usePayColumns } from './usePayColumns';
 import { usePayDecisions } from './usePayDecisions';
 import { useWords } from './wording';
 
-const TELLING_COLUMN: Record<PayStatus, PayColumn> = {
-  requested: 'earned',
-  approved: 'earned',
-  paid: 'paidAt',
-  refused: 'reason',
+const COLUMNS: Record<PayStatus, PayColumn[]> = {
+  requested: ['requestedAt', 'week', 'earned'],
+  approved: ['requestedAt', 'exportedAt', 'earned'],
+  paid: ['requestedAt', 'week', 'paidAt'],
+  refused: ['requestedAt', 'week', 'reason'],
 };
 
 export function PayQueue({ status }: { status: PayStatus }): ReactElement {
@@ -31,7 +31,7 @@ export function PayQueue({ status }: { status: PayStatus }): ReactElement {
   const decide = usePayDecisions();
   const advance = status === 'requested' ? 'approve' : 'markPaid';
 
-  const columns = usePayColumns('worker', 'requestedAt', 'week', TELLING_COLUMN[status], 'amount');
+  const columns = usePayColumns('worker', ...COLUMNS[status], 'amount');
   const buttons: Column<PayRow> = {
     align: 'end',
     cell: (row) => (

@@ -2,6 +2,7 @@ import { consoleApi } from '@hitohi/core/contract/console';
 import type { PayRow } from '@hitohi/core/contract/console/pay';
 import { formatYen } from '@hitohi/core/wording/format';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { Banner } from '../../components/Banner';
 import { ChosenList } from '../../components/ChosenList';
 import { ConfirmDialog, ReasonDialog } from '../../components/ConfirmDialog';
 import { useWrite } from '../../data/useWrite';
@@ -24,6 +25,16 @@ function Amounts({ rows }: { rows: PayRow[] }): ReactElement {
         aside: <b>{formatYen(amount)}</b>,
       })}
     />
+  );
+}
+
+/** A request approved after the bank's file was made. An agency that never exports is not nagged. */
+function LeftOutOfExport({ rows }: { rows: PayRow[] }): ReactNode {
+  const t = useWords();
+  const leftOut = rows.filter(({ exportedAt }) => !exportedAt);
+  if (leftOut.length === 0 || leftOut.length === rows.length) return null;
+  return (
+    <Banner tone="orange">{t('leftOut', { names: leftOut.map(nameRequest).join(', ') })}</Banner>
   );
 }
 
@@ -52,6 +63,7 @@ export function usePayDecisions(): PayDecisions {
           }
           onClose={() => setPaying([])}
         >
+          <LeftOutOfExport rows={paying} />
           <Amounts rows={paying} />
         </ConfirmDialog>
       )}

@@ -32,6 +32,10 @@ export const useWords = wording('pay', {
   week: { en: 'Week', ja: '対象週' },
   earned: { en: 'Earned that week', ja: '週の給与見込み' },
   overLimit: { en: '{{amount}} over the limit', ja: '上限を{{amount}}超過' },
+  unapproved_one: { en: '{{count}} report to review', ja: '未承認の報告 {{count}}件' },
+  unapproved_other: { en: '{{count}} reports to review', ja: '未承認の報告 {{count}}件' },
+  exportedAt: { en: 'Exported', ja: '書き出し日時' },
+  notExported: { en: 'Not yet', ja: '未書き出し' },
   amount: { en: 'Amount', ja: '申請額' },
   paidAt: { en: 'Marked as paid', ja: '振込の記録日時' },
   total: { en: '{{amount}} in all', ja: '合計 {{amount}}' },
@@ -44,6 +48,10 @@ export const useWords = wording('pay', {
   markPaidBody: {
     en: 'Do this once the transfer has been made. Each worker is told, and it cannot be undone.',
     ja: '振込を終えてから実行してください。スタッフに通知され、元に戻すことはできません。',
+  },
+  leftOut: {
+    en: 'Not in any exported file, so perhaps not transferred: {{names}}',
+    ja: '書き出したファイルに含まれていないため、未振込の可能性があります：{{names}}',
   },
   markPaidDone: { en: '{{amount}} marked as paid.', ja: '{{amount}}を振込済みにしました。' },
   refuse: { en: 'Refuse', ja: '却下' },

@@ -8,14 +8,23 @@ import { bulkFields, BulkResult } from './bulk';
 import { pageFields, pageOf } from './paging';
 import { WorkerName } from './workers';
 
+const PayWeek = v.object({
+  ...v.pick(WeeklyPay, ['earned', 'ceiling', 'requested']).entries,
+  /** How many of the reports behind `earned` are still only the worker's word. */
+  unapproved: v.number(),
+});
+export type PayWeek = v.InferOutput<typeof PayWeek>;
+
 export const PayRow = v.object({
   ...PayRequest.entries,
   worker: WorkerName,
+  /** When it first left in a file for the bank run. */
+  exportedAt: v.nullable(v.string()),
   /**
    * The request's week as it stands now, since a report may have been amended after the request.
    * Null once the request is paid or refused.
    */
-  week: v.nullable(v.pick(WeeklyPay, ['earned', 'ceiling', 'requested'])),
+  week: v.nullable(PayWeek),
 });
 export type PayRow = v.InferOutput<typeof PayRow>;
 

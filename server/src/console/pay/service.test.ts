@@ -92,8 +92,12 @@ it('shows a waiting request beside its week as it stands after an amendment', as
     approvedAt: at('19:00'),
     approvedEnd: at('14:00'),
   });
-  const { items } = await call(consoleApi.listPayRequests, { status: 'requested' });
-  expect(items).toMatchObject([{ week: { earned: 6000, ceiling: 4200, requested: 6000 } }]);
+  const week = async () =>
+    (await call(consoleApi.listPayRequests, { status: 'requested' })).items[0].week;
+  expect(await week()).toEqual({ earned: 6000, ceiling: 4200, requested: 6000, unapproved: 0 });
+
+  await db.update(workReports).set({ approvedAt: null, approvedEnd: null });
+  expect(await week()).toMatchObject({ earned: 10_500, unapproved: 1 });
 });
 
 it.each([

@@ -1,8 +1,8 @@
 import type { ConsoleApi } from '@hitohi/core/contract/console';
+import type { PayWeek } from '@hitohi/core/contract/console/pay';
 import type { Input, Output } from '@hitohi/core/contract/route';
-import type { WeeklyPay } from '@hitohi/core/entities/pay';
 import type { PayStatus } from '@hitohi/core/enums';
-import { weeklyPay } from '@hitohi/core/rules/pay';
+import { type PayFacts, weeklyPay } from '@hitohi/core/rules/pay';
 import { awaitsCoordinator, objectToPayStatus } from '@hitohi/core/rules/payStatus';
 import { isRealDate } from '@hitohi/core/time/dates';
 import { japanInstant } from '@hitohi/core/time/japan';
@@ -19,8 +19,15 @@ import { listRequestsSince, pageOfRequests } from './repository';
 
 const workerIdOf = ({ workerId }: { workerId: string }): string => workerId;
 
+function toPayWeek(facts: PayFacts, weekStart: string): PayWeek {
+  const monday = japanInstant(weekStart);
+  const applications = facts.applications.filter(({ report }) => !report?.approval);
+  const unapproved = weeklyPay({ ...facts, applications }, monday).shifts.length;
+  return { ...weeklyPay(facts, monday), unapproved };
+}
+
 /** The week of each request that still waits, by the request's id. */
-async function weeksOf(unit: ConsoleUnit, all: PayRequestRow[]): Promise<Map<string, WeeklyPay>> {
+async function weeksOf(unit: ConsoleUnit, all: PayRequestRow[]): Promise<Map<string, PayWeek>> {
   const waiting = all.filter(
     ({ status, weekStart }) => awaitsCoordinator(status) && isRealDate(weekStart),
   );
@@ -37,7 +44,7 @@ async function weeksOf(unit: ConsoleUnit, all: PayRequestRow[]): Promise<Map<str
   return new Map(
     waiting.map(({ id, workerId, weekStart }) => {
       const facts = { applications: reported[workerId] ?? [], requests: asked[workerId] ?? [] };
-      return [id, weeklyPay({ eligible: true, ...facts }, japanInstant(weekStart))];
+      return [id, toPayWeek({ eligible: true, ...facts }, weekStart)];
     }),
   );
 }

@@ -79,6 +79,13 @@ export function listRequests(
     .orderBy(registrationNumber, payRequests.createdAt);
 }
 
+export async function markExported(db: Database, ids: string[], now: Date): Promise<void> {
+  await db
+    .update(payRequests)
+    .set({ exportedAt: now.toISOString() })
+    .where(and(inArray(payRequests.id, ids), isNull(payRequests.exportedAt)));
+}
+
 /** By worker. An advance counts on the day on which it was paid, so it falls in exactly one period. */
 export async function sumAdvancesPaid(
   db: Database,

@@ -15,6 +15,8 @@ export const payRequests = mysqlTable(
     status: mysqlEnum(PAY_STATUSES).notNull().default('requested'),
     refusalReason: varchar({ length: 500 }),
     createdAt: instant().notNull().default(UTC_NOW),
+    /** When it first left in a file for the bank run. */
+    exportedAt: instant(),
     paidAt: instant(),
     /** The status that the worker has been told of. */
     settledStatus: mysqlEnum(PAY_STATUSES).notNull().default('requested'),

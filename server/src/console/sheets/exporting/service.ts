@@ -5,6 +5,7 @@ import { closesAtStart } from '@hitohi/core/rules/drafting';
 import { objection } from '@hitohi/core/rules/objection';
 import { MAX_SHEET_ROWS } from '@hitohi/core/rules/sheetLimits';
 import type { DateRange } from '@hitohi/core/time/dates';
+import { japanDate, japanTime } from '@hitohi/core/time/japan';
 import { formatCount } from '@hitohi/core/wording/format';
 import { PAY_STATUS_LABELS } from '@hitohi/core/wording/labels';
 import { refuseInput } from '../../../refusal';
@@ -13,7 +14,7 @@ import type { ConsoleUnit } from '../../unit';
 import type { Values } from '../columns';
 import { type Contents, type SheetFile, writeSheetFile } from '../files/writing';
 import { exportedCode } from '../postingCodes';
-import { listPostingsIn, listRequests, listSites, listWorkers } from '../repository';
+import { listPostingsIn, listRequests, listSites, listWorkers, markExported } from '../repository';
 import { payrollContents } from './payroll';
 import { type Column, tableOf } from './tables';
 
@@ -59,7 +60,7 @@ async function postingContents(unit: ConsoleUnit, period: DateRange): Promise<Co
 }
 
 async function bankRunContents(
-  { db, language }: ConsoleUnit,
+  { db, language, now }: ConsoleUnit,
   status: PayStatus,
 ): Promise<Contents> {
   const label = PAY_STATUS_LABELS[status][language];
@@ -69,8 +70,13 @@ async function bankRunContents(
     requestId: request.id,
     status: label,
   }));
+  const ids = records.map(({ id }) => id);
+  if (status === 'approved') await markExported(db, ids, now);
+
   const table = tableOf('payRequests', BANK_RUN, records, language);
-  return { name: `${table.name}_${label}`, table, readBy: 'program' };
+  // Dated, so that an earlier run's file is not taken for this one.
+  const stamp = `${japanDate(now)}_${japanTime(now).replace(':', '')}`;
+  return { name: `${table.name}_${label}_${stamp}`, table, readBy: 'program' };
 }
 
 async function contentsOf(unit: ConsoleUnit, request: ExportRequest): Promise<Contents> {

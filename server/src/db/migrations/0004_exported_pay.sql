@@ -1,0 +1,1 @@
+ALTER TABLE `pay_requests` ADD `exported_at` datetime(3);
