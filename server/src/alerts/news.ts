@@ -1,7 +1,7 @@
 import type { JobPosting } from '@hitohi/core/entities/job';
 import { MAX_RESULTS } from '@hitohi/core/rules/search';
 import { formatYen } from '@hitohi/core/wording/format';
-import { inEachLanguage, type Phrase } from '@hitohi/core/wording/phrase';
+import { joinLines, type Phrase } from '@hitohi/core/wording/phrase';
 import { nameShift } from '../notices/news';
 import type { Addressed } from '../notices/service';
 import type { Match } from './matching';
@@ -33,13 +33,12 @@ function lineFor(job: JobPosting): Phrase {
 }
 
 export function alertNotice({ workerId, jobIds, named, count }: Match): Addressed {
-  const lines = named.map(lineFor);
   return {
     type: 'job_alert',
     workerId,
     jobId: count === 1 ? (named[0]?.id ?? null) : null,
     jobIds: count === 1 ? undefined : jobIds,
     title: headline(count),
-    body: inEachLanguage((language) => lines.map((line) => line[language]).join('\n')),
+    body: joinLines(...named.map(lineFor)),
   };
 }
