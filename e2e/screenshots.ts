@@ -1,12 +1,12 @@
 /** Makes the pictures in docs/images from the real apps and the sample data. */
 import { fileURLToPath } from 'node:url';
-import { SAMPLE_STAFF } from '@hitohi/dev/sample/accounts';
+import type { Language } from '@hitohi/core/enums';
+import { SAMPLE_STAFF, SAMPLE_WORKERS } from '@hitohi/dev/sample/accounts';
 import { Agency } from './harness/agency';
 import { resultRows } from './harness/finding';
 import type { Screen } from './harness/screen';
 
 const PHONE = { width: 390, height: 800, scale: 2 };
-const [IN_ENGLISH, IN_JAPANESE] = [{ id: 'sample-w101' }, { id: 'sample-w102' }];
 /** Four phones at their own size, with the gaps and the page's margins. */
 const SHEET = { width: 1644, height: 1100 };
 const MOST_TRIES = 30;
@@ -28,13 +28,13 @@ async function capture({ page }: Screen): Promise<Buffer> {
 }
 
 async function capturePhones(agency: Agency): Promise<Buffer[]> {
-  const phone = await agency.openPhone({ ...PHONE, worker: IN_ENGLISH });
+  const phone = await agency.openPhone({ ...PHONE, worker: SAMPLE_WORKERS.main });
   await resultRows(phone).first().waitFor();
   const search = await capture(phone);
 
   await phone.button('Show list').click();
   await resultRows(phone)
-    .filter({ hasNotText: /Applied|Hired|Clashes|[\p{Script=Han}\p{Script=Katakana}]/u })
+    .filter({ hasNotText: /Applied|Hired|Clashes/ })
     .first()
     .click();
   await phone.button('Apply').waitFor();
@@ -44,13 +44,15 @@ async function capturePhones(agency: Agency): Promise<Buffer[]> {
   await phone.openTab('Calendar');
   await phone.button(/Picking and packing/).click();
   await phone.button('Arrived').waitFor();
-  const myJob = await capture(phone);
+  return [search, detail, await capture(phone)];
+}
 
-  const dark = { worker: IN_JAPANESE, language: 'ja', colourScheme: 'dark' } as const;
-  const other = await agency.openPhone({ ...PHONE, ...dark });
-  await other.openTab('カレンダー');
-  await other.page.getByTestId('dot-applied').nth(1).waitFor();
-  return [search, detail, myJob, await capture(other)];
+async function captureJapanesePhone(agency: Agency): Promise<Buffer> {
+  const dark = { worker: SAMPLE_WORKERS.japanese, language: 'ja', colourScheme: 'dark' } as const;
+  const phone = await agency.openPhone({ ...PHONE, ...dark });
+  await phone.openTab('カレンダー');
+  await phone.page.getByTestId('dot-applied').nth(1).waitFor();
+  return capture(phone);
 }
 
 async function captureConsole(agency: Agency): Promise<Buffer> {
@@ -70,12 +72,19 @@ async function saveSideBySide(agency: Agency, pictures: Buffer[], name: string):
   await page.locator('main').screenshot({ path: fileFor(name), omitBackground: true, quality: 85 });
 }
 
+async function arrange(agency: Agency, language: Language): Promise<void> {
+  await agency.reset();
+  await agency.clock.moveTo('13:00');
+  await agency.addSampleData(language);
+}
+
 const agency = await Agency.start();
 try {
-  await agency.clock.moveTo('13:00');
-  await agency.addSampleData();
-  await saveSideBySide(agency, await capturePhones(agency), 'phone.webp');
+  await arrange(agency, 'en');
+  const phones = await capturePhones(agency);
   await saveSideBySide(agency, [await captureConsole(agency)], 'console.webp');
+  await arrange(agency, 'ja');
+  await saveSideBySide(agency, [...phones, await captureJapanesePhone(agency)], 'phone.webp');
 } finally {
   await agency.close();
 }

@@ -57,7 +57,7 @@ async function start(): Promise<void> {
 
   const databaseUrl = databaseUrlOf(options);
   const settings = environmentFor(carriers, { publicUrl: door.url, databaseUrl });
-  keepRunning(serverCommand(options.fake, { ...settings, PORT: String(ports.server) }));
+  keepRunning(serverCommand(options, { ...settings, PORT: String(ports.server) }));
   keepRunning(viteCommand('dev/panel', ports.panel));
   if (!options.fake) keepRunning(viteCommand('console', ports.console));
   keepRunning(browserMetroCommand(ports.metro));

@@ -1,5 +1,6 @@
 /** The server under `npm run dev`. Vite serves the console, so nothing needs building first. */
 import { join } from 'node:path';
+import { LANGUAGES } from '@hitohi/core/enums';
 import { createSenders } from '@hitohi/server/delivery/senders';
 import { createLog } from '@hitohi/server/log';
 import { createServer } from '@hitohi/server/server';
@@ -19,7 +20,8 @@ const parts = {
 
 async function inMemory(): Promise<FastifyInstance> {
   const { app, store } = await createFakeServer(parts);
-  await store.write(({ now }, tables) => catchUp(tables, now));
+  const language = LANGUAGES.find((code) => process.argv.includes(code));
+  await store.write(({ now }, tables) => catchUp(tables, now, language));
   return app;
 }
 

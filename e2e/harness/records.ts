@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Language } from '@hitohi/core/enums';
 import { writeSampleData } from '@hitohi/dev/sample/database';
 import {
   insertApplication,
@@ -71,8 +72,8 @@ export class Records {
   }
 
   /** The data of `npm run dev`, arranged around the clock's time. */
-  async addSampleData(): Promise<void> {
-    await writeSampleData(this.db, this.clock.now());
+  async addSampleData(language?: Language): Promise<void> {
+    await writeSampleData(this.db, this.clock.now(), language);
     await this.settled();
   }
 

@@ -2,11 +2,15 @@ import { networkInterfaces } from 'node:os';
 import { StartupProblem } from '@hitohi/server/startupProblem';
 import { LOOPBACK } from '../standIns/frontDoor';
 import type { Command } from './children';
+import type { Options } from './options';
 import { EXPO_CLI, HEADLESS_EXPO, OFFLINE_EXPO, VITE_CLI } from './tools';
 
 /** It starts again whenever its source changes. */
-export function serverCommand(fake: boolean, settings: Record<string, string>): Command {
-  const entry = ['dev/src/server.ts', ...(fake ? ['--fake'] : [])];
+export function serverCommand(
+  { fake, sample }: Options,
+  settings: Record<string, string>,
+): Command {
+  const entry = ['dev/src/server.ts', ...(fake ? ['--fake', sample] : [])];
   return {
     name: 'The server',
     folder: '.',

@@ -9,7 +9,8 @@ import { writeSampleData } from '../sample/database';
 import { databaseUrlOf, prepareDatabase } from './database';
 
 test('a later start keeps what you did, and --reset begins again', async () => {
-  const options = { suffix: `test_${randomBytes(6).toString('hex')}`, reset: false };
+  const suffix = `test_${randomBytes(6).toString('hex')}`;
+  const options = { sample: 'en', suffix, reset: false } as const;
   const db = connect(databaseUrlOf(options));
   onTestFinished(() =>
     db.$client

@@ -8,10 +8,10 @@ import { createConnection } from 'mysql2/promise';
 import { writeSampleData } from '../sample/database';
 import type { Options } from './options';
 
-type Which = Pick<Options, 'suffix' | 'reset'>;
+type Which = Pick<Options, 'sample' | 'suffix' | 'reset'>;
 
-function databaseNameOf({ suffix }: Which): string {
-  return compact(['hitohi_dev', suffix]).join('_');
+function databaseNameOf({ sample, suffix }: Which): string {
+  return compact(['hitohi_dev', suffix, sample !== 'en' && sample]).join('_');
 }
 
 const SET_ADDRESS = 'set DATABASE_URL to mysql://user:password@host:3306';
@@ -56,7 +56,7 @@ export async function prepareDatabase(options: Which): Promise<void> {
   const db = connect(urlOf(name));
   try {
     await migrate(urlOf(name));
-    await writeSampleData(db, new Date());
+    await writeSampleData(db, new Date(), options.sample);
   } catch (error) {
     if (error instanceof StartupProblem) throw error;
     throw new StartupProblem(

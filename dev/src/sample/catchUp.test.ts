@@ -18,7 +18,7 @@ import { catchUp } from './catchUp';
 const FRIDAY_NOON = japanInstant('2027-01-08', '12:07');
 const workerId = SAMPLE_WORKERS.main.id;
 
-async function expectSomethingToTry(tables: Tables, now: Date) {
+async function expectSomethingToTry(tables: Tables, now: Date, language = 'en') {
   const [own, pay] = await transact(tables, now, (unit) =>
     Promise.all([findApplications(unit, { workerId }), getWeeklyPay(unit, workerId)]),
   );
@@ -38,9 +38,9 @@ async function expectSomethingToTry(tables: Tables, now: Date) {
     { ...TOKYO_STATION, radius: 5, ...everything },
     now,
   );
-  const inEnglish = jobs.filter(({ title }) => /^[A-Z]/.test(title));
-  expect(inEnglish.length).toBeGreaterThan(10);
-  expect(jobs.length - inEnglish.length).toBeGreaterThan(10);
+  expect(jobs.length).toBeGreaterThan(20);
+  const languages = tables.all('jobs').map(({ title }) => (/^[A-Z]/.test(title) ? 'en' : 'ja'));
+  expect(new Set(languages)).toEqual(new Set([language]));
 
   expect(tables.all('notices').filter(({ queuedAt }) => queuedAt === null)).toEqual([]);
   expect(
@@ -49,13 +49,13 @@ async function expectSomethingToTry(tables: Tables, now: Date) {
 }
 
 test.each([
-  ['2027-01-10', '23:59'],
-  ['2027-01-11', '00:00'],
-  ['2027-03-01', '04:30'],
-])('a first start on %s at %s has something to try in every state', async (date, time) => {
+  ['2027-01-10', '23:59', 'en'],
+  ['2027-01-11', '00:00', 'en'],
+  ['2027-03-01', '04:30', 'ja'],
+] as const)('a first start on %s at %s, in %s, has much to try', async (date, time, language) => {
   const tables = new Tables();
-  await catchUp(tables, japanInstant(date, time));
-  await expectSomethingToTry(tables, japanInstant(date, time));
+  await catchUp(tables, japanInstant(date, time), language);
+  await expectSomethingToTry(tables, japanInstant(date, time), language);
 });
 
 test('a kept database has as much to try, days and weeks later, even with nonsense in it', async () => {

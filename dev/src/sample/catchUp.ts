@@ -1,3 +1,4 @@
+import type { Language } from '@hitohi/core/enums';
 import { addHours } from 'date-fns/addHours';
 import type { Tables } from '../memory/tables';
 import { advancePay } from './advances';
@@ -5,14 +6,14 @@ import { roll } from './dice';
 import { keepRoster } from './roster';
 import { setScenes } from './scenes';
 import { isYours, workTheDays } from './workdays';
-import { WORKERS } from './workers';
+import { workersIn } from './workers';
 
 /** Brings the sample agency up to `now`, from nothing or from an earlier run. It undoes nothing. */
-export async function catchUp(tables: Tables, now: Date): Promise<void> {
+export async function catchUp(tables: Tables, now: Date, language: Language = 'en'): Promise<void> {
   const before = tables.snapshot();
-  const stage = { tables, now };
+  const stage = { tables, now, language };
 
-  tables.insert('workers', ...WORKERS.filter(({ id }) => !tables.find('workers', id)));
+  tables.insert('workers', ...workersIn(language).filter(({ id }) => !tables.find('workers', id)));
   await keepRoster(stage);
   await setScenes(stage);
   await workTheDays(stage);

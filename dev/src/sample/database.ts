@@ -1,5 +1,5 @@
 import { ROLES } from '@hitohi/core/contract/console/coordinators';
-import { LANGUAGES } from '@hitohi/core/enums';
+import type { Language } from '@hitohi/core/enums';
 import { siteKey } from '@hitohi/core/rules/sites';
 import type { Database } from '@hitohi/server/db/connection';
 import { applications } from '@hitohi/server/db/schema/applications';
@@ -15,7 +15,6 @@ import { chunk, partition } from 'es-toolkit';
 import { Tables } from '../memory/tables';
 import { SAMPLE_STAFF, SAMPLE_WORKERS } from './accounts';
 import { catchUp } from './catchUp';
-import { inTurn } from './dice';
 import { siteColumns, SITES } from './sites';
 
 /** Each comes after the tables that it refers to. */
@@ -38,24 +37,28 @@ async function addStaff(db: Database): Promise<void> {
   await db.insert(coordinators).ignore().values(staff);
 }
 
-async function addSites(db: Database): Promise<void> {
+async function addSites(db: Database, language: Language): Promise<void> {
   const rows = [...SITES.tokyo, ...SITES.elsewhere].map((site, index) => {
-    const columns = siteColumns(site, inTurn(LANGUAGES, index));
+    const columns = siteColumns(site, language);
     return { ...columns, id: `sample-site-${index}`, nameKey: siteKey(columns.siteName) };
   });
   await db.insert(sites).ignore().values(rows);
 }
 
 /** Catches up in memory and writes back what differs, which saves some ten thousand queries. */
-export function writeSampleData(pool: Database, now: Date): Promise<void> {
+export function writeSampleData(
+  pool: Database,
+  now: Date,
+  language: Language = 'en',
+): Promise<void> {
   return pool.transaction(async (db) => {
     const tables = new Tables();
     for (const [name, table] of WRITTEN) tables.insert(name, ...(await db.select().from(table)));
     const before = tables.snapshot();
-    await catchUp(tables, now);
+    await catchUp(tables, now, language);
 
     const isFirstStart = !before.find('workers', SAMPLE_WORKERS.main.id);
-    if (isFirstStart) await Promise.all([addStaff(db), addSites(db)]);
+    if (isFirstStart) await Promise.all([addStaff(db), addSites(db, language)]);
     for (const [name, table] of WRITTEN) {
       const changed = tables.changedSince(before, name);
       const [added, updated] = partition(changed, ({ id }) => !before.find(name, id));

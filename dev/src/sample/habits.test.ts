@@ -9,24 +9,26 @@ import { listApplications } from '../memory/repositories';
 import { Tables } from '../memory/tables';
 import { setScenes } from './scenes';
 import { workTheDays } from './workdays';
-import { CREW, WORKERS } from './workers';
+import { CREW, workersIn } from './workers';
 
 test.each(['00:00', '09:14', '23:46'])(
   'at %s the crew shows every state and flag',
   async (time) => {
-    const stage = { tables: new Tables(), now: japanInstant('2027-01-10', time) };
-    stage.tables.insert('workers', ...WORKERS);
+    const now = japanInstant('2027-01-10', time);
+    const stage = { tables: new Tables(), now, language: 'en' } as const;
+    const workers = workersIn('en');
+    stage.tables.insert('workers', ...workers);
     await setScenes(stage);
     await workTheDays(stage);
 
-    const records = listApplications(stage.tables, { workerIds: CREW.map(({ id }) => id) });
+    const records = listApplications(stage.tables, { workerIds: CREW });
     const signs = records.filter(({ status }) => status === 'hired').map(toSigns);
-    expect(new Set(signs.map((hire) => attendanceAt(hire, stage.now).state))).toEqual(
+    expect(new Set(signs.map((hire) => attendanceAt(hire, now).state))).toEqual(
       new Set(without(ATTENDANCE_STATES, 'no_show')),
     );
     expect(signs.filter(({ hasUnseenChange }) => hasUnseenChange)).toHaveLength(1);
     expect(
-      new Set(records.flatMap((record) => toTimesheet(record, CREW[0], [], stage.now).flags)),
+      new Set(records.flatMap((record) => toTimesheet(record, workers[0], [], now).flags)),
     ).toEqual(new Set(REPORT_FLAGS));
   },
 );

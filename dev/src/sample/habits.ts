@@ -92,7 +92,7 @@ export const TEAMS = CASTS.map((team) => ({
 }));
 
 export function habitOf({ workerId, jobId }: ApplicationRow): Habit {
-  const placeInCrew = CREW.findIndex(({ id }) => id === workerId);
+  const placeInCrew = CREW.indexOf(workerId);
   if (placeInCrew >= 0) return CASTS.flatMap(({ cast }) => cast)[placeInCrew] ?? ON_TIME;
   return [SILENT, LATE, STAYS_ON][roll(jobId + workerId, 20)] ?? ON_TIME;
 }

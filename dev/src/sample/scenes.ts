@@ -6,7 +6,6 @@ import { plusDays, weekOf } from '@hitohi/core/time/dates';
 import { japanDate, japanInstant, japanTime } from '@hitohi/core/time/japan';
 import { acknowledgeChanges } from '@hitohi/server/applications/service';
 import { toWorkDay } from '@hitohi/server/applications/view';
-import type { WorkerRow } from '@hitohi/server/db/schema/workers';
 import { settleJob } from '@hitohi/server/settlement/service';
 import { addMinutes } from 'date-fns/addMinutes';
 import { min } from 'date-fns/min';
@@ -14,12 +13,13 @@ import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
 import { compact } from 'es-toolkit';
 import { listApplications } from '../memory/repositories';
+import { SAMPLE_WORKERS } from './accounts';
 import { roll } from './dice';
 import { ON_TIME, TEAMS } from './habits';
 import { type Draft, draftPosting, scheduleOn, workTitled } from './postings';
 import { act, apply, decide, type Stage } from './stage';
 import { workShift } from './workdays';
-import { LEADS, STUDENT } from './workers';
+import { LEADS } from './workers';
 
 /** Minutes from the next quarter of an hour. */
 function around(now: Date, from: number, to: number): Schedule {
@@ -29,20 +29,20 @@ function around(now: Date, from: number, to: number): Schedule {
 }
 
 /** `when` is a schedule, or a number of days from today at the role's usual hours. */
-function jobFor(stage: Stage, worker: WorkerRow, title: string, when: Schedule | number): Draft {
+function jobFor(stage: Stage, workerId: string, title: string, when: Schedule | number): Draft {
   // Shifts that follow one another within minutes are at one site.
-  const work = workTitled(title, typeof when === 'number' ? `${worker.id} ${when}` : worker.id);
+  const work = workTitled(title, typeof when === 'number' ? `${workerId} ${when}` : workerId);
   const schedule =
     typeof when === 'number'
       ? scheduleOn(plusDays(japanDate(stage.now), when), work.role.hours[0])
       : when;
-  const label = `${schedule.startTime.replace(':', '')}-${worker.id.slice(-3)}`;
-  return draftPosting(label, work, schedule, worker.language);
+  const label = `${schedule.startTime.replace(':', '')}-${workerId.slice(-3)}`;
+  return draftPosting(label, work, schedule, stage.language);
 }
 
 async function book(
   stage: Stage,
-  { id: workerId }: WorkerRow,
+  workerId: string,
   job: Draft,
   status: ApplicationStatus = 'hired',
 ): Promise<string | null> {
@@ -64,9 +64,9 @@ const PAST_WORK = [
 ] as const;
 
 /** Adds only what the worker's calendar lacks, so a restart piles nothing up. */
-async function fillCalendar(stage: Stage, lead: WorkerRow): Promise<void> {
+async function fillCalendar(stage: Stage, lead: string): Promise<void> {
   const { tables, now } = stage;
-  const own = listApplications(tables, { workerId: lead.id });
+  const own = listApplications(tables, { workerId: lead });
   const today = japanDate(now);
   const has = (mark: DayMark, fromDay: number): boolean =>
     own
@@ -122,11 +122,12 @@ async function callCrew(stage: Stage): Promise<void> {
 
 /** Twenty-one of her 28 hours, so that a long shift in the same seven days is refused. */
 async function bookStudent(stage: Stage): Promise<void> {
+  const workerId = SAMPLE_WORKERS.student.id;
   const from = japanDate(stage.now);
-  if (listApplications(stage.tables, { workerId: STUDENT.id, from }).length > 0) return;
+  if (listApplications(stage.tables, { workerId, from }).length > 0) return;
   for (const days of [1, 2, 4]) {
-    const job = jobFor(stage, STUDENT, 'Trade fair reception', days);
-    await book(stage, STUDENT, { ...job, slotsTotal: 1 });
+    const job = jobFor(stage, workerId, 'Trade fair reception', days);
+    await book(stage, workerId, { ...job, slotsTotal: 1 });
   }
 }
 

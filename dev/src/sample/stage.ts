@@ -2,7 +2,7 @@
  * Sample data is acted out through the real services, each act at its own time in the past. So it
  * holds only what the rules allow, with the notices and slot counts that follow.
  */
-import type { ApplicationStatus } from '@hitohi/core/enums';
+import type { ApplicationStatus, Language } from '@hitohi/core/enums';
 import { lockApplication } from '@hitohi/server/applications/locking';
 import { applyToJob } from '@hitohi/server/applications/service';
 import { found, Refusal } from '@hitohi/server/refusal';
@@ -17,6 +17,8 @@ import type { Draft } from './postings';
 export interface Stage {
   tables: Tables;
   now: Date;
+  /** Every worker sees the same postings, so the whole agency writes in one. */
+  language: Language;
 }
 
 /** Null when the act's time has not come, or a rule refuses it. */

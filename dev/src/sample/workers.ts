@@ -1,3 +1,4 @@
+import type { Language } from '@hitohi/core/enums';
 import type { WorkerRow } from '@hitohi/server/db/schema/workers';
 import { range } from 'es-toolkit';
 import { SAMPLE_WORKERS } from './accounts';
@@ -23,12 +24,14 @@ const GIVEN_NAMES: Choices<Name> = [
   ['Yuma', '悠真'], ['Kaori', '香織'], ['Koji', '浩二'], ['Misaki', '美咲'],
 ];
 
+const idOf = (number: number): string => `sample-w${number}`;
+
 export function sampleWorker(number: number, given: Partial<WorkerRow> = {}): WorkerRow {
-  const language = number % 5 < 3 ? 'en' : 'ja';
+  const { language = 'en' } = given;
   const script = language === 'en' ? 0 : 1;
   const [family, first] = [inTurn(FAMILY_NAMES, number), inTurn(GIVEN_NAMES, number)];
   return {
-    id: `sample-w${number}`,
+    id: idOf(number),
     registrationNumber: `W-0${number}`,
     authSubject: null,
     displayName: `${family[script]} ${first[script]}`,
@@ -53,44 +56,43 @@ export function sampleWorker(number: number, given: Partial<WorkerRow> = {}): Wo
 
 const { main, japanese, student, phoneOnly } = SAMPLE_WORKERS;
 
-/** The two who have a job in every calendar state: one in English, one in Japanese. */
-export const LEADS = [
-  sampleWorker(101, {
-    displayName: main.name,
-    email: main.login,
-    language: 'en',
-    homeLat: 35.6968,
-    homeLng: 139.8144,
-    homeLabel: 'Kinshicho',
-  }),
-  sampleWorker(102, {
-    displayName: japanese.name,
-    email: japanese.login,
-    language: 'ja',
-    homeLat: 35.6897,
-    homeLng: 139.7004,
-    homeLabel: '新宿',
-  }),
-];
+/** The two who have a job in every calendar state. */
+export const LEADS = [main.id, japanese.id];
 
-export const STUDENT = sampleWorker(103, {
-  displayName: student.name,
-  email: student.login,
-  language: 'en',
-  birthDate: '2005-06-14',
-  hoursCap: 28,
-});
-
+const CREW_NUMBERS = [...range(105, 115), ...range(161, 169)];
 /** Kept free of the daily roster, so that they can be at work whatever the hour. */
-export const CREW = [...range(105, 115), ...range(161, 169)].map((number) => sampleWorker(number));
+export const CREW = CREW_NUMBERS.map(idOf);
 
-export const REGULARS = range(115, 160).map((number) => sampleWorker(number));
+const REGULAR_NUMBERS = range(115, 160);
+export const REGULARS = REGULAR_NUMBERS.map(idOf);
 
-export const WORKERS = [
-  ...LEADS,
-  STUDENT,
-  sampleWorker(104, { displayName: phoneOnly.name, email: null, language: 'en' }),
-  ...CREW,
-  ...REGULARS,
-  sampleWorker(160, { suspended: true }),
-];
+export function workersIn(language: Language): WorkerRow[] {
+  const worker = (number: number, given?: Partial<WorkerRow>): WorkerRow =>
+    sampleWorker(number, { language, ...given });
+  return [
+    worker(101, {
+      displayName: main.name,
+      email: main.login,
+      homeLat: 35.6968,
+      homeLng: 139.8144,
+      homeLabel: { en: 'Kinshicho', ja: '錦糸町' }[language],
+    }),
+    worker(102, {
+      displayName: japanese.name,
+      email: japanese.login,
+      language: 'ja',
+      homeLat: 35.6897,
+      homeLng: 139.7004,
+      homeLabel: '新宿',
+    }),
+    worker(103, {
+      displayName: student.name,
+      email: student.login,
+      birthDate: '2005-06-14',
+      hoursCap: 28,
+    }),
+    worker(104, { displayName: phoneOnly.name, email: null }),
+    ...[...CREW_NUMBERS, ...REGULAR_NUMBERS].map((number) => worker(number)),
+    worker(160, { suspended: true }),
+  ];
+}
