@@ -15,8 +15,8 @@ const REAL_DEVICE = '/mobile/src/device/native/phone.ts';
 
 const SourceMap = v.pipe(v.string(), v.parseJson(), v.object({ sources: v.array(v.string()) }));
 
-/** Throws if a platform's bytecode is too large or holds what must not ship. Gives its size in MB. */
-export function checkBundle(folder: string): number {
+/** Throws if a platform's bytecode is too large or holds what must not ship. */
+export function checkBundle(folder: string): { megabytes: number; sources: string[] } {
   const [name, ...others] = readdirSync(folder).filter((file) => file.endsWith('.hbc'));
   assert(name && others.length === 0, `${folder} should hold one Hermes bundle.`);
   const bytecode = join(folder, name);
@@ -29,5 +29,5 @@ export function checkBundle(folder: string): number {
 
   const megabytes = statSync(bytecode).size / 1e6;
   assert(megabytes < MAX_MEGABYTES, `${bytecode} is ${megabytes} MB, over ${MAX_MEGABYTES}.`);
-  return megabytes;
+  return { megabytes, sources };
 }

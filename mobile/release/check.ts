@@ -2,6 +2,7 @@
 import { execSync } from 'node:child_process';
 import { join } from 'node:path';
 import { checkBundle } from './bundle';
+import { checkLicences } from './licences';
 import { checkNativeConfig } from './nativeConfig';
 
 const env = {
@@ -19,7 +20,11 @@ checkNativeConfig(execSync('expo config --type introspect --json', { env, encodi
 console.log('Native config: foreground location and notifications, no cleartext, no backup.');
 
 execSync('npm run build', { env, stdio: 'inherit' });
-for (const platform of ['android', 'ios']) {
-  const megabytes = checkBundle(join('dist/_expo/static/js', platform));
+const bundled = ['android', 'ios'].flatMap((platform) => {
+  const { megabytes, sources } = checkBundle(join('dist/_expo/static/js', platform));
   console.log(`${platform}: ${megabytes.toFixed(2)} MB of bytecode, and nothing from dev/.`);
-}
+  return sources;
+});
+
+checkLicences(bundled);
+console.log('Licences: the app shows one for each package in the bundles.');

@@ -1,4 +1,4 @@
-import { ATLAS_CREDITS, type Credit } from '@hitohi/atlas/credits';
+import { ATLAS_CREDITS } from '@hitohi/atlas/credits';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -8,15 +8,31 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useLinks } from '../../hooks/useLinks';
 import { useLanguage } from '../../i18n/language';
+import licences from './licences.json';
 
 export function CreditsScreen(): ReactElement {
   const { t } = useTranslation('myPage');
+  const language = useLanguage();
+  const libraries = licences
+    .flatMap(({ works, terms, text }) => works.map((name) => ({ name, terms, text })))
+    .sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
   return (
     <Screen>
       <Text ink="muted">{t('aboutCredits')}</Text>
       <Menu>
-        {ATLAS_CREDITS.map((credit) => (
-          <CreditRow key={credit.name} {...credit} />
+        {ATLAS_CREDITS.map(({ name, gives, terms, notice, url }) => (
+          <CreditRow
+            key={name}
+            name={name}
+            terms={`${gives[language]} · ${terms}`}
+            text={notice}
+            url={url}
+          />
+        ))}
+      </Menu>
+      <Menu title={t('openSourceLicences')}>
+        {libraries.map((library) => (
+          <CreditRow key={library.name} {...library} />
         ))}
       </Menu>
     </Screen>
@@ -24,42 +40,51 @@ export function CreditsScreen(): ReactElement {
 }
 
 /** Licences come wrapped for a terminal, which a phone's width would make ragged. */
-function paragraphsOf(notice: string): string[] {
-  return notice.split(/\n\s*\n/).map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());
+function paragraphsOf(text: string): string[] {
+  return text
+    .trim()
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());
 }
 
-function CreditRow({ name, gives, terms, notice, url }: Credit): ReactElement {
+interface RowProps {
+  name: string;
+  terms: string;
+  text: string;
+  url?: string;
+}
+
+function CreditRow({ name, terms, text, url }: RowProps): ReactElement {
   const { t } = useTranslation('myPage');
-  const language = useLanguage();
   const links = useLinks();
-  const [open, setOpen] = useState(false);
+  // There are over a hundred rows, so each makes its sheet only when it is first pressed.
+  const [sheet, setSheet] = useState<'unmade' | 'open' | 'closed'>('unmade');
   return (
     <>
-      <MenuRow
-        icon="document-text"
-        label={name}
-        detail={`${gives[language]} · ${terms}`}
-        onPress={() => setOpen(true)}
-      />
-      <Sheet
-        visible={open}
-        title={name}
-        onClose={() => setOpen(false)}
-        footer={
-          <Button
-            kind="secondary"
-            icon="open-outline"
-            label={t('openSource')}
-            onPress={() => links.openPage(url)}
-          />
-        }
-      >
-        {paragraphsOf(notice).map((paragraph, index) => (
-          <Text key={index} size="caption" ink="muted">
-            {paragraph}
-          </Text>
-        ))}
-      </Sheet>
+      <MenuRow icon="document-text" label={name} detail={terms} onPress={() => setSheet('open')} />
+      {sheet !== 'unmade' && (
+        <Sheet
+          visible={sheet === 'open'}
+          title={name}
+          onClose={() => setSheet('closed')}
+          footer={
+            url !== undefined && (
+              <Button
+                kind="secondary"
+                icon="open-outline"
+                label={t('openSource')}
+                onPress={() => links.openPage(url)}
+              />
+            )
+          }
+        >
+          {paragraphsOf(text).map((paragraph, index) => (
+            <Text key={index} size="caption" ink="muted">
+              {paragraph}
+            </Text>
+          ))}
+        </Sheet>
+      )}
     </>
   );
 }
