@@ -2,7 +2,7 @@ import { ATTENDANCE_STATES, attendanceAt } from '@hitohi/core/rules/attendance';
 import { REPORT_FLAGS } from '@hitohi/core/rules/review';
 import { japanInstant } from '@hitohi/core/time/japan';
 import { toTimesheet } from '@hitohi/server/console/reports/view';
-import { toSigns } from '@hitohi/server/console/today/view';
+import { toAttendanceFacts } from '@hitohi/server/console/today/view';
 import { without } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { listApplications } from '../memory/repositories';
@@ -22,11 +22,11 @@ test.each(['00:00', '09:14', '23:46'])(
     await workTheDays(stage);
 
     const records = listApplications(stage.tables, { workerIds: CREW });
-    const signs = records.filter(({ status }) => status === 'hired').map(toSigns);
-    expect(new Set(signs.map((hire) => attendanceAt(hire, now).state))).toEqual(
+    const hires = records.filter(({ status }) => status === 'hired').map(toAttendanceFacts);
+    expect(new Set(hires.map((hire) => attendanceAt(hire, now).state))).toEqual(
       new Set(without(ATTENDANCE_STATES, 'no_show')),
     );
-    expect(signs.filter(({ hasUnseenChange }) => hasUnseenChange)).toHaveLength(1);
+    expect(hires.filter(({ hasUnseenChange }) => hasUnseenChange)).toHaveLength(1);
     expect(
       new Set(records.flatMap((record) => toTimesheet(record, workers[0], [], now).flags)),
     ).toEqual(new Set(REPORT_FLAGS));
