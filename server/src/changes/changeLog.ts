@@ -2,12 +2,12 @@
  * An id is given at insert, but a transaction may commit long after, so a reader that asks for
  * "ids after my last" misses changes. Readers go by `seq`, which only committed entries are given.
  */
-import { and, eq, gt, isNull, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, lte, min, or, sql } from 'drizzle-orm';
 import { takeWhile } from 'es-toolkit';
 import type { Database } from '../db/connection';
 import { prepared } from '../db/prepared';
 import { changeLog, changeMarks } from '../db/schema/changes';
-import type { Change } from './change';
+import type { Change, ChangeKind } from './change';
 
 /** Small enough that handling one batch holds up no request for long. */
 export const BATCH_SIZE = 500;
@@ -96,4 +96,19 @@ export async function pruneLog(db: Database, keptSeconds: number): Promise<boole
   if (!through) return false;
   await db.delete(changeLog).where(lte(changeLog.seq, through));
   return true;
+}
+
+/** The rows changed after a place in the change log, or null if it no longer reaches back there. */
+export async function listChangedAfter(
+  db: Database,
+  kind: ChangeKind,
+  seq: number,
+): Promise<string[] | null> {
+  const changes = await db
+    .selectDistinct({ id: changeLog.rowId })
+    .from(changeLog)
+    .where(and(eq(changeLog.kind, kind), or(gt(changeLog.seq, seq), isNull(changeLog.seq))));
+  const [log] = await db.select({ first: min(changeLog.seq) }).from(changeLog);
+  const first = log?.first ?? (await readMark(db, 'stamped')) + 1;
+  return first <= seq + 1 ? changes.map(({ id }) => id) : null;
 }

@@ -50,15 +50,6 @@ export function refuseAll(objections: Objection[], language: Language): void {
   throw new Refusal(409, first, { fields: byField(objections, language) });
 }
 
-/** A unique key decides when another coordinator takes a name or code after the plan was made. */
-export async function unlessTaken(taken: Objection, write: () => Promise<void>): Promise<void> {
-  try {
-    await write();
-  } catch (error) {
-    throw errorCodeOf(error) === 'ER_DUP_ENTRY' ? new Refusal(409, taken) : error;
-  }
-}
-
 /** Takes a plan that was made in the same transaction, or a part of one. */
 export async function writePlan<Plan extends Planned<unknown>>(
   unit: ConsoleUnit,
@@ -72,6 +63,9 @@ export async function writePlan<Plan extends Planned<unknown>>(
   );
   const due = plan.filter(({ outcome }) => outcome !== 'unchanged');
   for (const batch of chunk(due, ROWS_PER_STATEMENT)) {
-    await unlessTaken(taken, () => writeBatch(unit, batch));
+    await writeBatch(unit, batch).catch((error: unknown) => {
+      // A unique key decides when another coordinator takes a name or code after the plan was made.
+      throw errorCodeOf(error) === 'ER_DUP_ENTRY' ? new Refusal(409, taken) : error;
+    });
   }
 }

@@ -1,7 +1,7 @@
-import { type DateRange, plusDays } from '@hitohi/core/time/dates';
-import { japanInstant } from '@hitohi/core/time/japan';
-import { and, desc, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
+import type { DateRange } from '@hitohi/core/time/dates';
+import { and, desc, eq, isNull, or, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/connection';
+import { isOnDates } from '../db/dates';
 import { type PayRequestRow, payRequests } from '../db/schema/payRequests';
 
 export interface PayRepository {
@@ -12,11 +12,9 @@ export interface PayRepository {
   update: (id: string, changes: Partial<PayRequestRow>) => Promise<void>;
 }
 
-function fallsOn({ from, to }: DateRange): SQL | undefined {
+function fallsOn(dates: DateRange): SQL | undefined {
   const { paidAt, createdAt } = payRequests;
-  const moment = sql`coalesce(${paidAt}, ${createdAt})`;
-  const startOf = (date: string): unknown => sql.param(japanInstant(date).toISOString(), createdAt);
-  return and(gte(moment, startOf(from)), lt(moment, startOf(plusDays(to, 1))));
+  return or(isOnDates(paidAt, dates), and(isNull(paidAt), isOnDates(createdAt, dates)));
 }
 
 export function payRepository(db: Database): PayRepository {

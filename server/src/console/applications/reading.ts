@@ -4,17 +4,14 @@ import type { Page } from '@hitohi/core/contract/console/paging';
 import type { Input } from '@hitohi/core/contract/route';
 import { objectToHiring, shiftsOnSameDay } from '@hitohi/core/rules/hiring';
 import { japanDate } from '@hitohi/core/time/japan';
-import { inArray } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
-import { readRecords } from '../../applications/repository';
 import { toWorkDay } from '../../applications/view';
-import { applications } from '../../db/schema/applications';
 import { ifSound, nonsenseIn, objectToNonsense } from '../../jobs/soundness';
-import { inOrderOf, lookUpIn } from '../../rowsById';
+import { lookUpIn } from '../../rowsById';
 import type { ConsoleUnit } from '../unit';
 import { readTrackRecords } from '../workers/repository';
 import { readBookings } from './bookings';
-import { pageOfApplicants, pageOfQueue } from './repository';
+import { findRecords, pageOfApplicants, pageOfQueue } from './repository';
 
 /** Fills a page of application ids with the applications and the workers behind them. */
 export async function readCandidates(
@@ -22,7 +19,7 @@ export async function readCandidates(
   page: Page<{ id: string }>,
 ): Promise<Page<Candidate>> {
   const ids = page.items.map(({ id }) => id);
-  const records = await readRecords(unit.db, inArray(applications.id, ids));
+  const records = await findRecords(unit.db, ids);
   const workerIds = uniq(records.map(({ workerId }) => workerId));
   const waiting = records.filter(({ status, job }) => status === 'pending' && ifSound(job));
   const [workerOf, trackRecordOf, bookingsOf] = await Promise.all([
@@ -30,7 +27,7 @@ export async function readCandidates(
     readTrackRecords(unit.db, workerIds, unit.now),
     readBookings(unit.db, waiting),
   ]);
-  const items = inOrderOf(ids, records).map((record) => {
+  const items = records.map((record) => {
     const { status, job, workerId } = record;
     const isWaiting = status === 'pending';
     const facts = { status, job, worker: workerOf(workerId), bookings: bookingsOf(workerId) };

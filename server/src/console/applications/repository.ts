@@ -2,17 +2,19 @@ import type { ConsoleApi } from '@hitohi/core/contract/console';
 import type { Page } from '@hitohi/core/contract/console/paging';
 import type { Input } from '@hitohi/core/contract/route';
 import type { ApplicationStatus } from '@hitohi/core/enums';
-import { type DateRange, plusDays } from '@hitohi/core/time/dates';
+import type { DateRange } from '@hitohi/core/time/dates';
 import { japanInstant } from '@hitohi/core/time/japan';
-import { and, eq, gte, inArray, isNull, lt, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { ApplicationRecord } from '../../applications/record';
 import { readRecords } from '../../applications/repository';
 import type { Database } from '../../db/connection';
+import { isOnDates } from '../../db/dates';
 import { applications } from '../../db/schema/applications';
 import { jobPostings } from '../../db/schema/jobPostings';
 import { workReports } from '../../db/schema/reports';
 import { type WorkerRow, workers } from '../../db/schema/workers';
+import { inOrderOf } from '../../rowsById';
 import { inBatches } from '../batches';
 import { holdsKeyword } from '../keyword';
 import { readPage } from '../paging';
@@ -20,10 +22,6 @@ import { readPage } from '../paging';
 const { id, jobId, workerId, status, shiftStart, createdAt } = applications;
 
 const startsFrom = (date: string): SQL => gte(shiftStart, japanInstant(date).toISOString());
-
-export function startsWithin({ from, to }: DateRange): SQL | undefined {
-  return and(startsFrom(from), lt(shiftStart, japanInstant(plusDays(to, 1)).toISOString()));
-}
 
 /** Subqueries, since with a join the server may leave the queue's index for a scan of the postings. */
 export const SEARCHED = [
@@ -44,7 +42,7 @@ export function pageOfQueue(
   return readPage(queue, {
     where: and(
       eq(status, filter.status),
-      date ? startsWithin({ from: date, to: date }) : startsFrom(today),
+      date ? isOnDates(shiftStart, { from: date, to: date }) : startsFrom(today),
       holdsKeyword(q, ...SEARCHED),
     ),
     orderBy: [shiftStart, jobId, id],
@@ -83,6 +81,11 @@ export function pageAmong(
   return pageAsApplied(db, inArray(id, ids), after);
 }
 
+/** In the order of the ids, even those whose posting holds nonsense. */
+export async function findRecords(db: Database, ids: string[]): Promise<ApplicationRecord[]> {
+  return inOrderOf(ids, await readRecords(db, inArray(id, ids)));
+}
+
 /** The applications to these postings, even to one that holds nonsense. */
 export function listApplicationsTo(
   db: Database,
@@ -110,7 +113,7 @@ export function listBookings(
       .where(
         or(
           ...batch.map((diary) =>
-            and(eq(workerId, diary.workerId), or(isNull(shiftStart), startsWithin(diary))),
+            and(eq(workerId, diary.workerId), or(isNull(shiftStart), isOnDates(shiftStart, diary))),
           ),
         ),
       ),

@@ -10,7 +10,8 @@ import {
   objectToRejectingRest,
 } from '@hitohi/core/rules/hiring';
 import { lockApplication } from '../../applications/locking';
-import { type ApplicationRecord, newApplicationRow } from '../../applications/record';
+import type { ApplicationRecord } from '../../applications/record';
+import { addApplication } from '../../applications/service';
 import { toWorkDay } from '../../applications/view';
 import type { JobRow } from '../../db/schema/jobPostings';
 import { lockSoundJob } from '../../jobs/locking';
@@ -103,23 +104,6 @@ export async function rejectRest(
   return { count: waiting.length };
 }
 
-async function applyFor(
-  unit: ConsoleUnit,
-  job: JobRow,
-  workerId: string,
-): Promise<ApplicationRecord> {
-  const row = newApplicationRow({
-    id: unit.newId(),
-    workerId,
-    jobId: job.id,
-    status: 'pending',
-    message: null,
-    createdAt: unit.now.toISOString(),
-  });
-  await unit.applications.insert(row);
-  return { ...row, job, steps: [], report: null };
-}
-
 export async function assignWorker(
   unit: ConsoleUnit,
   { id, workerId }: Input<ConsoleApi['assignWorker']>,
@@ -129,6 +113,6 @@ export async function assignWorker(
   const applied = (await unit.applications.list({ jobId: id, workerId })).find(isLive);
   if (applied) refuseConflict(objectToDeciding(applied.status));
   refuseConflict(objectToAssigning(await lockFacts(unit, job, workerId)));
-  await decide(unit, [applied ?? (await applyFor(unit, job, workerId))], 'assigned');
+  await decide(unit, [applied ?? (await addApplication(unit, job, workerId, null))], 'assigned');
   return {};
 }

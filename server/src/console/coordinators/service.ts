@@ -8,14 +8,12 @@ import { audit, changesBetween } from '../audit/service';
 import type { ConsoleUnit } from '../unit';
 import { lockEveryone, saveCoordinator } from './repository';
 
-const ALREADY_ADDED = {
-  ...objection(
-    'already_coordinator',
-    'A coordinator already has this address.',
-    'このメールアドレスの担当者はすでに登録されています。',
-  ),
-  field: 'email',
-};
+const ALREADY_ADDED = objection(
+  'already_coordinator',
+  'A coordinator already has this address.',
+  'このメールアドレスの担当者はすでに登録されています。',
+  'email',
+);
 
 /** Someone who was removed comes back under their old id. */
 export async function addCoordinator(

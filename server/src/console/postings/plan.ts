@@ -2,7 +2,6 @@
 import { setImmediate } from 'node:timers/promises';
 import {
   POSTING_FIELDS,
-  type PostingEdits,
   type PostingFields,
   type PostingInput,
 } from '@hitohi/core/contract/console/postingFields';
@@ -18,13 +17,13 @@ import { ifSound } from '../../jobs/soundness';
 import { found } from '../../refusal';
 import { listApplicationsTo } from '../applications/repository';
 import { inBatches } from '../batches';
-import { changedValues, outcomeOf, type Planned } from '../planning';
+import { changedValues, outcomeOf, type Planned, type SaveRequest } from '../planning';
 import { getSettings } from '../settings/service';
 import type { ConsoleUnit } from '../unit';
 import { readImpact } from './impact';
 import { findByCodes, lockPostings } from './repository';
 
-type PostingRequest = { id: null; edits: PostingInput } | { id: string; edits: PostingEdits };
+type PostingRequest = SaveRequest<PostingInput>;
 
 export interface PlannedPosting extends Planned<PostingFields> {
   told: WorkerName[];
@@ -40,14 +39,12 @@ interface Known {
   liveByJob: Partial<Record<string, ApplicationRecord[]>>;
 }
 
-export const CODE_TAKEN = {
-  ...objection(
-    'code_taken',
-    'Another posting has this code.',
-    'この案件コードはすでに使われています。',
-  ),
-  field: 'code',
-};
+export const CODE_TAKEN = objection(
+  'code_taken',
+  'Another posting has this code.',
+  'この案件コードはすでに使われています。',
+  'code',
+);
 
 function planAlone(unit: ConsoleUnit, request: PostingRequest, known: Known): PlannedPosting {
   const id = request.id ?? unit.newId();

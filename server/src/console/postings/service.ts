@@ -28,14 +28,12 @@ function alreadyCopiedTo(dates: string[]): Objection {
   const { en, ja } = inEachLanguage((language) =>
     new Intl.ListFormat(language).format(dates.map((date) => formatDate(date, language))),
   );
-  return {
-    ...objection(
-      'already_copied',
-      `This job is already posted for ${en}. To take more people, add slots there.`,
-      `${ja}には同じ案件がすでにあります。増員する場合は、その案件の募集人数を変更してください。`,
-    ),
-    field: 'dates',
-  };
+  return objection(
+    'already_copied',
+    `This job is already posted for ${en}. To take more people, add slots there.`,
+    `${ja}には同じ案件がすでにあります。増員する場合は、その案件の募集人数を変更してください。`,
+    'dates',
+  );
 }
 
 export async function createPosting(

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { POSTING_FIELDS, type PostingFields } from '@hitohi/core/contract/console/postingFields';
 import type { PostingRow } from '@hitohi/core/contract/console/postings';
 import type { JobRow } from '../../db/schema/jobPostings';
@@ -7,7 +7,7 @@ import { nonsenseIn } from '../../jobs/soundness';
 /** Worked out from the fields themselves, so another tool's edit changes it too. */
 export function versionOf(job: PostingFields): string {
   const values = JSON.stringify(POSTING_FIELDS.map((name) => job[name]));
-  return createHash('sha256').update(values).digest('base64url');
+  return hash('sha256', values, 'base64url');
 }
 
 export function toPostingRow(job: JobRow, waitingByJob: Map<string, number>): JobRow & PostingRow {

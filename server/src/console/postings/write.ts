@@ -1,11 +1,10 @@
 /** The second half of the one way in which postings are saved. */
 import { statusBySlots } from '@hitohi/core/rules/posting';
-import { chunk } from 'es-toolkit';
 import { jobPostings } from '../../db/schema/jobPostings';
 import { settleJob } from '../../settlement/service';
 import { audit, changesBetween, type Deed } from '../audit/service';
-import { ROWS_PER_STATEMENT, updateEach } from '../batches';
-import { changedValues, refuseAll, unlessTaken } from '../planning';
+import { updateEach } from '../batches';
+import { changedValues, writePlan } from '../planning';
 import type { ConsoleUnit } from '../unit';
 import { aboutPosting } from './deeds';
 import { CODE_TAKEN, type PlannedPosting } from './plan';
@@ -37,14 +36,6 @@ async function writeBatch(unit: ConsoleUnit, batch: PlannedPosting[]): Promise<v
   await audit(unit, batch.map(deedOf));
 }
 
-/** Takes a plan that was made in the same transaction, or a part of one. */
-export async function writePostings(unit: ConsoleUnit, plan: PlannedPosting[]): Promise<void> {
-  refuseAll(
-    plan.flatMap(({ objections }) => objections),
-    unit.language,
-  );
-  const due = plan.filter(({ outcome }) => outcome !== 'unchanged');
-  for (const batch of chunk(due, ROWS_PER_STATEMENT)) {
-    await unlessTaken(CODE_TAKEN, () => writeBatch(unit, batch));
-  }
+export function writePostings(unit: ConsoleUnit, plan: PlannedPosting[]): Promise<void> {
+  return writePlan(unit, plan, CODE_TAKEN, writeBatch);
 }

@@ -2,13 +2,11 @@ import type { ConsoleApi } from '@hitohi/core/contract/console';
 import type { Page } from '@hitohi/core/contract/console/paging';
 import type { ReportVersion, Timesheet } from '@hitohi/core/contract/console/reports';
 import type { Input, Output } from '@hitohi/core/contract/route';
-import { eq, inArray } from 'drizzle-orm';
 import type { ApplicationRecord } from '../../applications/record';
-import { readRecords } from '../../applications/repository';
-import { applications } from '../../db/schema/applications';
 import { found } from '../../refusal';
 import { unkeptVersionOf, wasHired } from '../../reports/filing';
-import { inOrderOf, lookUpIn } from '../../rowsById';
+import { lookUpIn } from '../../rowsById';
+import { findRecords } from '../applications/repository';
 import type { ConsoleUnit } from '../unit';
 import { listVersions, pageOfReported, pageOfUnreported } from './repository';
 import { toTimesheet } from './view';
@@ -22,12 +20,12 @@ export async function listTimesheets(
   const readIds = filter.group === 'unreported' ? pageOfUnreported : pageOfReported;
   const page = await readIds(unit.db, filter, unit.now);
   const ids = page.items.map(({ id }) => id);
-  const records = await readRecords(unit.db, inArray(applications.id, ids));
+  const records = await findRecords(unit.db, ids);
   const workerOf = lookUpIn(await unit.workers.findMany(records.map(({ workerId }) => workerId)));
   const reportIds = records.flatMap(({ report }) => report?.id ?? []);
   const versions = await listVersions(unit.db, reportIds);
 
-  const items = inOrderOf(ids, records).map((record) => {
+  const items = records.map((record) => {
     const own = versions.filter(({ reportId }) => reportId === record.report?.id);
     return toTimesheet(record, workerOf(record.workerId), own, unit.now);
   });
@@ -52,6 +50,6 @@ export async function getTimesheet(
   unit: ConsoleUnit,
   { id }: Input<ConsoleApi['getTimesheet']>,
 ): Promise<TimesheetFile> {
-  const [record] = await readRecords(unit.db, eq(applications.id, id));
+  const [record] = await findRecords(unit.db, [id]);
   return readFile(unit, found(record));
 }

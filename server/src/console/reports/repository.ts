@@ -18,6 +18,7 @@ import {
 } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import type { Database } from '../../db/connection';
+import { isOnDates } from '../../db/dates';
 import { applications } from '../../db/schema/applications';
 import { coordinators } from '../../db/schema/coordinators';
 import {
@@ -26,7 +27,7 @@ import {
   reportVersions,
   workReports,
 } from '../../db/schema/reports';
-import { SEARCHED, startsWithin } from '../applications/repository';
+import { SEARCHED } from '../applications/repository';
 import { holdsKeyword } from '../keyword';
 import { readPage } from '../paging';
 
@@ -39,7 +40,7 @@ const { approvedAt, submittedAt } = workReports;
 function matching({ date, q }: Filter): SQL | undefined {
   // Naming every status lets the index that begins with it find the date.
   const onDate = (day: string): SQL | undefined =>
-    and(inArray(status, APPLICATION_STATUSES), startsWithin({ from: day, to: day }));
+    and(inArray(status, APPLICATION_STATUSES), isOnDates(shiftStart, { from: day, to: day }));
   return and(date ? onDate(date) : undefined, holdsKeyword(q, ...SEARCHED));
 }
 

@@ -1,22 +1,20 @@
 import type { PayStatus } from '@hitohi/core/enums';
-import { type DateRange, plusDays } from '@hitohi/core/time/dates';
-import { japanInstant } from '@hitohi/core/time/japan';
+import type { DateRange } from '@hitohi/core/time/dates';
 import {
   and,
   between,
   count,
   eq,
-  gte,
   inArray,
   isNotNull,
   isNull,
-  lt,
   ne,
   or,
   type SQL,
   sum,
 } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { isOnDates } from '../../db/dates';
 import { applications } from '../../db/schema/applications';
 import { jobPostings, type JobRow } from '../../db/schema/jobPostings';
 import { type PayRequestRow, payRequests } from '../../db/schema/payRequests';
@@ -89,19 +87,13 @@ export async function markExported(db: Database, ids: string[], now: Date): Prom
 /** By worker. An advance counts on the day on which it was paid, so it falls in exactly one period. */
 export async function sumAdvancesPaid(
   db: Database,
-  { from, to }: DateRange,
+  period: DateRange,
 ): Promise<Map<string, number>> {
   const { workerId, status, amount, paidAt } = payRequests;
   const rows = await db
     .select({ workerId, paid: sum(amount).mapWith(Number) })
     .from(payRequests)
-    .where(
-      and(
-        eq(status, 'paid'),
-        gte(paidAt, japanInstant(from).toISOString()),
-        lt(paidAt, japanInstant(plusDays(to, 1)).toISOString()),
-      ),
-    )
+    .where(and(eq(status, 'paid'), isOnDates(paidAt, period)))
     .groupBy(workerId);
   return new Map(rows.map((row) => [row.workerId, row.paid]));
 }

@@ -1,9 +1,10 @@
 import { plusDays } from '@hitohi/core/time/dates';
 import { and, eq, gt, inArray, lt, ne, or, sql, sum } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { isOnDates } from '../../db/dates';
 import { applications } from '../../db/schema/applications';
 import { jobPostings } from '../../db/schema/jobPostings';
-import { SEARCHED, startsWithin } from '../applications/repository';
+import { SEARCHED } from '../applications/repository';
 import { holdsKeyword } from '../keyword';
 
 const { workDate, startTime, endTime, slotsTotal, slotsFilled } = jobPostings;
@@ -23,7 +24,7 @@ export async function listHireIds(
       and(
         among && inArray(applications.id, among),
         eq(applications.status, 'hired'),
-        startsWithin({ from: eve, to: date }),
+        isOnDates(applications.shiftStart, { from: eve, to: date }),
         or(
           eq(workDate, date),
           and(lt(endTime, startTime), gt(endTime, '00:00')),

@@ -5,10 +5,9 @@
 import type { AttendanceFacts } from '@hitohi/core/rules/attendance';
 import { difference, limitAsync, sortBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
-import { readMark } from '../../changes/changeLog';
+import { listChangedAfter, readMark } from '../../changes/changeLog';
 import type { MysqlUnit } from '../../store/mysqlStore';
 import { inBatches } from '../batches';
-import { listChangedAfter } from '../changed';
 import { listHireIds } from './repository';
 import { toAttendanceFacts } from './view';
 

@@ -9,11 +9,10 @@ import type { Input } from '@hitohi/core/contract/route';
 import { formatMobile } from '@hitohi/core/text/contact';
 import { fold, foldedWords } from '@hitohi/core/text/fold';
 import { compact } from '@hitohi/core/text/typed';
-import { Mutex, sortBy } from 'es-toolkit';
+import { limitAsync, sortBy } from 'es-toolkit';
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
-import { readMark } from '../../changes/changeLog';
+import { listChangedAfter, readMark } from '../../changes/changeLog';
 import type { Database } from '../../db/connection';
-import { listChangedAfter } from '../changed';
 import { listSearchable, type SearchableWorker } from './repository';
 
 /** Gives a page of ids, by registration number. */
@@ -49,7 +48,6 @@ const numberOf = ({ worker }: Entry): string => worker.registrationNumber;
 const MOST_REPLACED = 2000;
 
 export function createDirectory(): Directory {
-  const oneAtATime = new Mutex();
   let entries: Entry[] = [];
   let byId = new Map<string, Entry>();
   let readUpTo: number | null = null;
@@ -84,9 +82,10 @@ export function createDirectory(): Directory {
     readUpTo = stamped;
   }
 
+  const catchUpInTurn = limitAsync(catchUp, 1);
+
   return async (db, { q, group, after }) => {
-    await oneAtATime.acquire();
-    await catchUp(db).finally(() => oneAtATime.release());
+    await catchUpInTurn(db);
 
     const words = foldedWords(q).map(runTogether);
     const items: string[] = [];
