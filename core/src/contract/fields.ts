@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import { readEmail, readIdentifier, readMobile } from '../text/contact';
 import { countCharacters } from '../text/fold';
-import { compact, readNumber, readTime } from '../text/typed';
+import { withoutSpaces, readNumber, readTime } from '../text/typed';
 import { isRealDate } from '../time/dates';
 import { formatCount } from '../wording/format';
 import type { Phrase } from '../wording/phrase';
@@ -149,7 +149,7 @@ export const identifier = readWith(readIdentifier, {
 });
 
 export const signInCode = readWith(
-  (typed) => /^\d{6}$/.exec(compact(typed).replaceAll('-', ''))?.[0] ?? null,
+  (typed) => /^\d{6}$/.exec(withoutSpaces(typed).replaceAll('-', ''))?.[0] ?? null,
   { en: 'Enter the 6-digit code.', ja: '6桁のコードを入力してください。' },
 );
 

@@ -1,12 +1,12 @@
 /** Reads e-mail addresses and phone numbers as people type them, into the form that is stored. */
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
-import { compact } from './typed';
+import { withoutSpaces } from './typed';
 
 // Japanese carriers once issued local parts with doubled and trailing dots, so those are allowed.
 const EMAIL = /^[\w.%+'/=?-]{1,64}@(?:[a-z\d](?:[a-z\d-]{0,61}[a-z\d])?\.)+[a-z]{2,}$/;
 
 export function readEmail(typed: string): string | null {
-  const address = compact(typed).toLowerCase().replaceAll('。', '.');
+  const address = withoutSpaces(typed).toLowerCase().replaceAll('。', '.');
   return address.length <= 254 && EMAIL.test(address) ? address : null;
 }
 
@@ -15,7 +15,7 @@ const JAPANESE_MOBILE = /^\+81(?!800)[6-9]0\d{8}$/;
 
 /** A mobile number in E.164. A number without a country code is taken as Japanese. */
 export function readMobile(typed: string): string | null {
-  const number = parsePhoneNumberFromString(compact(typed), {
+  const number = parsePhoneNumberFromString(withoutSpaces(typed), {
     defaultCountry: 'JP',
     extract: false,
   });

@@ -1,7 +1,7 @@
 /** Reads numbers and times as people type them. Each reader gives `null` for what it cannot read. */
 
 /** Half-width characters, plain hyphens, and no spaces, visible or not. */
-export function compact(typed: string): string {
+export function withoutSpaces(typed: string): string {
   return typed
     .normalize('NFKC')
     .replace(/[\u2010-\u2015\u2212\u30fc]/g, '-')
@@ -11,7 +11,7 @@ export function compact(typed: string): string {
 /** `1500`, `１，５００円`, `¥1,500`, `60分`, `10名`, and `\1,500`, which is how Shift_JIS writes yen. */
 export function readNumber(typed: string): number | null {
   const match = /^[¥\\]?(-?(?:[1-9]\d{0,2}(?:[,、]\d{3})+|\d+)(?:\.\d+)?)(?:円|分|名|人)?$/.exec(
-    compact(typed),
+    withoutSpaces(typed),
   );
   return match?.[1] === undefined ? null : Number(match[1].replace(/[,、]/g, ''));
 }
@@ -27,7 +27,7 @@ const TIME =
 
 /** `9:00`, `０９：００`, `900`, `9`, `9:00:00`, `9時30分`, `9時半`, `5:00 PM`, `午後5時` and `30:00`. */
 export function readTime(typed: string): TypedTime | null {
-  const match = TIME.exec(compact(typed).toLowerCase());
+  const match = TIME.exec(withoutSpaces(typed).toLowerCase());
   if (!match) return null;
 
   const [, japaneseHalf, hourText, minuteText, japaneseMinute, halfPast, englishHalf] = match;

@@ -1,6 +1,6 @@
 import type { PushPlatform } from '@hitohi/core/enums';
 import type { Point } from '@hitohi/core/rules/geo';
-import { compact } from '@hitohi/core/text/typed';
+import { withoutSpaces } from '@hitohi/core/text/typed';
 
 /** Each resolves with false when the phone has no app for it. None rejects. */
 export interface LinkOpener {
@@ -16,7 +16,7 @@ export interface LinkOpener {
 
 /** The first number in the text, however it was typed. An extension's digits would misdial it. */
 export function callUrl(phone: string): string {
-  const [number = ''] = /\+?\d[\d().-]{7,}/.exec(compact(phone)) ?? [];
+  const [number = ''] = /\+?\d[\d().-]{7,}/.exec(withoutSpaces(phone)) ?? [];
   return `tel:${number.replace(/[^\d+]/g, '')}`;
 }
 

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { Point } from '../../rules/geo';
 import { MAX_SITE_NAME_LENGTH, objectToPosition } from '../../rules/sites';
 import { linkIn, readDegrees, readPosition } from '../../text/position';
-import { compact } from '../../text/typed';
+import { withoutSpaces } from '../../text/typed';
 import type { Phrase } from '../../wording/phrase';
 import { say } from '../check';
 import * as field from '../fields';
@@ -46,7 +46,7 @@ const degrees: field.Field<number | string, number> = v.pipe(
 
 /** A landline too, kept with its hyphens. */
 const anyPhone = field.readWith(
-  (typed) => /^(\+?[\d()-]{6,31})?$/.exec(compact(typed))?.[0] ?? null,
+  (typed) => /^(\+?[\d()-]{6,31})?$/.exec(withoutSpaces(typed))?.[0] ?? null,
   {
     en: 'Enter a phone number, such as 03-1234-5678.',
     ja: '03-1234-5678 のように電話番号を入力してください。',

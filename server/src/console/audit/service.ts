@@ -4,7 +4,7 @@ import type { Input, Output } from '@hitohi/core/contract/route';
 import type { ConsoleUnit } from '../unit';
 import { insertEntries, pageOfEntries } from './repository';
 
-export interface Deed extends Pick<AuditEntry, 'action' | 'subject' | 'subjectId' | 'label'> {
+export interface AuditEvent extends Pick<AuditEntry, 'action' | 'subject' | 'subjectId' | 'label'> {
   /** Another record whose history shows this too, such as an application's posting. */
   parentId?: string;
   changes?: FieldChange[];
@@ -27,17 +27,19 @@ export function changesBetween<Names extends string>(
 }
 
 /** Records what the unit's actor did, in the same transaction as the change itself. */
-export function audit(unit: ConsoleUnit, deeds: Deed | Deed[]): Promise<void> {
-  const rows = [deeds].flat().map(({ parentId = null, changes = [], reason = null, ...deed }) => ({
-    ...deed,
-    id: unit.newId(),
-    at: unit.now.toISOString(),
-    actorId: unit.actor.id,
-    actorName: unit.actor.name,
-    parentId,
-    changes,
-    reason,
-  }));
+export function audit(unit: ConsoleUnit, events: AuditEvent | AuditEvent[]): Promise<void> {
+  const rows = [events]
+    .flat()
+    .map(({ parentId = null, changes = [], reason = null, ...event }) => ({
+      ...event,
+      id: unit.newId(),
+      at: unit.now.toISOString(),
+      actorId: unit.actor.id,
+      actorName: unit.actor.name,
+      parentId,
+      changes,
+      reason,
+    }));
   return insertEntries(unit.db, rows);
 }
 

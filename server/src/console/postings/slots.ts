@@ -7,7 +7,7 @@ import { settleJob } from '../../settlement/service';
 import { listApplicationsTo } from '../applications/repository';
 import { audit, changesBetween } from '../audit/service';
 import type { ConsoleUnit } from '../unit';
-import { aboutPosting } from './deeds';
+import { aboutPosting } from './audit';
 
 /** It counts the hires afresh, so it also corrects whatever another tool left in `slots_filled`. */
 export async function recordOutsideHires(

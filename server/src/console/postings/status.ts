@@ -9,7 +9,7 @@ import { settleJob } from '../../settlement/service';
 import { listApplicationsTo } from '../applications/repository';
 import { audit, changesBetween } from '../audit/service';
 import type { ConsoleUnit } from '../unit';
-import { aboutPosting } from './deeds';
+import { aboutPosting } from './audit';
 import { readImpact } from './impact';
 
 const ACTIONS = { open: 'reopened', closed: 'closed', cancelled: 'cancelled' } as const;

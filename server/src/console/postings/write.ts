@@ -2,14 +2,14 @@
 import { statusBySlots } from '@hitohi/core/rules/posting';
 import { jobPostings } from '../../db/schema/jobPostings';
 import { settleJob } from '../../settlement/service';
-import { audit, changesBetween, type Deed } from '../audit/service';
+import { audit, changesBetween, type AuditEvent } from '../audit/service';
 import { updateEach } from '../batches';
 import { changedValues, writePlan } from '../planning';
 import type { ConsoleUnit } from '../unit';
-import { aboutPosting } from './deeds';
+import { aboutPosting } from './audit';
 import { CODE_TAKEN, type PlannedPosting } from './plan';
 
-function deedOf({ id, before, after }: PlannedPosting): Deed {
+function auditEventOf({ id, before, after }: PlannedPosting): AuditEvent {
   const about = aboutPosting(id, after);
   const changes = changesBetween(before, after);
   if (!before) return { ...about, action: 'added', changes: changes.filter(({ to }) => to !== '') };
@@ -33,7 +33,7 @@ async function writeBatch(unit: ConsoleUnit, batch: PlannedPosting[]): Promise<v
   if (added.length > 0) await unit.db.insert(jobPostings).values(added);
 
   for (const { id, live } of batch) if (live.length > 0) await settleJob(unit, id);
-  await audit(unit, batch.map(deedOf));
+  await audit(unit, batch.map(auditEventOf));
 }
 
 export function writePostings(unit: ConsoleUnit, plan: PlannedPosting[]): Promise<void> {

@@ -6,7 +6,7 @@ import type { ApplicationRecord } from '../../applications/record';
 import { found, refuseConflict } from '../../refusal';
 import { changeApplication } from '../../settlement/service';
 import { cancelHire, hire, lockRecord } from '../applications/service';
-import { audit, type Deed } from '../audit/service';
+import { audit, type AuditEvent } from '../audit/service';
 import type { ConsoleUnit } from '../unit';
 import { toAttendanceFacts } from './view';
 
@@ -14,11 +14,11 @@ import { toAttendanceFacts } from './view';
 export async function auditShift(
   unit: ConsoleUnit,
   { id, workerId, job }: ApplicationRecord,
-  deed: Omit<Deed, 'subjectId' | 'parentId' | 'label'>,
+  event: Omit<AuditEvent, 'subjectId' | 'parentId' | 'label'>,
 ): Promise<void> {
   const { displayName } = found(await unit.workers.find(workerId));
   const label = `${displayName} · ${job.title}`;
-  await audit(unit, { ...deed, subjectId: id, parentId: workerId, label });
+  await audit(unit, { ...event, subjectId: id, parentId: workerId, label });
 }
 
 export async function flagNoShow(unit: ConsoleUnit, id: string): Promise<void> {

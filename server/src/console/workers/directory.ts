@@ -8,7 +8,7 @@ import type { WorkerGroup } from '@hitohi/core/contract/console/workers';
 import type { Input } from '@hitohi/core/contract/route';
 import { formatMobile } from '@hitohi/core/text/contact';
 import { fold, foldedWords } from '@hitohi/core/text/fold';
-import { compact } from '@hitohi/core/text/typed';
+import { withoutSpaces } from '@hitohi/core/text/typed';
 import { limitAsync, sortBy } from 'es-toolkit';
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 import { listChangedAfter, readMark } from '../../changes/changeLog';
@@ -34,7 +34,7 @@ const GROUPS: Record<WorkerGroup, (worker: SearchableWorker) => boolean> = {
 };
 
 /** People leave out the space in a name and the hyphens in a number, or put them in. */
-const runTogether = (folded: string): string => compact(folded).replaceAll('-', '');
+const runTogether = (folded: string): string => withoutSpaces(folded).replaceAll('-', '');
 
 function toEntry(worker: SearchableWorker): Entry {
   const { displayName, registrationNumber, email, phone } = worker;

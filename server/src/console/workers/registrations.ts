@@ -1,6 +1,6 @@
 /** The one way in which registrations are written, by the form and by a spreadsheet alike. */
 import type { Registration } from '@hitohi/core/contract/console/workers';
-import { audit, changesBetween, type Deed } from '../audit/service';
+import { audit, changesBetween, type AuditEvent } from '../audit/service';
 import type { ConsoleUnit } from '../unit';
 import { insertWorkers } from './repository';
 
@@ -17,13 +17,13 @@ export async function saveRegistrations(
   unit: ConsoleUnit,
   all: RegistrationChange[],
 ): Promise<void> {
-  const deeds: Deed[] = [];
+  const events: AuditEvent[] = [];
   for (const { id, before, after } of all) {
     const changes = changesBetween(before, after);
     if (changes.length === 0) continue;
     if (before) await unit.workers.update(id, after);
     const action = before ? 'edited' : 'added';
-    deeds.push({ action, subject: 'worker', subjectId: id, label: after.displayName, changes });
+    events.push({ action, subject: 'worker', subjectId: id, label: after.displayName, changes });
   }
 
   const createdAt = unit.now.toISOString();
@@ -32,5 +32,5 @@ export async function saveRegistrations(
     unit.db,
     added.map(({ id, after }) => ({ ...after, id, createdAt })),
   );
-  await audit(unit, deeds);
+  await audit(unit, events);
 }

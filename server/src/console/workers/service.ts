@@ -6,7 +6,7 @@ import { endSessions, liftPause } from '../../auth/service';
 import { errorCodeOf } from '../../db/errors';
 import type { WorkerRow } from '../../db/schema/workers';
 import { found, refuseConflict, refuseInput } from '../../refusal';
-import { audit, changesBetween, type Deed } from '../audit/service';
+import { audit, changesBetween, type AuditEvent } from '../audit/service';
 import type { ConsoleUnit } from '../unit';
 import { type RegistrationChange, saveRegistrations } from './registrations';
 import { findHolder } from './repository';
@@ -15,7 +15,7 @@ import { toRegistration } from './view';
 type ById = Input<ConsoleApi['getWorker']>;
 type Done = Output<ConsoleApi['editWorker']>;
 
-function about({ id, displayName }: WorkerRow): Omit<Deed, 'action'> {
+function about({ id, displayName }: WorkerRow): Omit<AuditEvent, 'action'> {
   return { subject: 'worker', subjectId: id, label: displayName };
 }
 

@@ -1,6 +1,6 @@
 /** Dates and times as spreadsheets hold them, put into the form that the contract reads. */
 import { objection, type Objection } from '@hitohi/core/rules/objection';
-import { compact } from '@hitohi/core/text/typed';
+import { withoutSpaces } from '@hitohi/core/text/typed';
 import { isRealDate, plusDays, utcDay } from '@hitohi/core/time/dates';
 import { minutesInDay } from 'date-fns/constants';
 
@@ -148,7 +148,7 @@ export function readTimeCell(cell: string): string | Objection {
   const [, hour, rest] = /^1900[/-]0?1[/-]0?1 (\d{1,2})(:[\d:]+)$/.exec(cell) ?? [];
   if (hour) return `${Number(hour) + 24}${rest}`;
 
-  const text = compact(cell);
+  const text = withoutSpaces(cell);
   if (!/^\d+\.\d+$/.test(text)) return text;
   const minutes = Number(text) * minutesInDay;
   // Excel writes no zero at the end of a fraction, so 0.30 is somebody's half past midnight.

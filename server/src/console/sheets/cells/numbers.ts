@@ -1,6 +1,6 @@
 /** Adds what only a spreadsheet makes to the numbers that a form takes. */
 import { objection, type Objection } from '@hitohi/core/rules/objection';
-import { compact } from '@hitohi/core/text/typed';
+import { withoutSpaces } from '@hitohi/core/text/typed';
 
 const UNCLEAR_POINT = objection(
   'ambiguous_number',
@@ -19,7 +19,7 @@ export function objectToExponent(cell: string): Objection | null {
 
 /** `1,500円/時`, `JPY 1500`, `1500,00`, and `なし` for zero. */
 export function readAmountCell(cell: string): string | Objection {
-  const text = compact(cell).replace(/^jpy|(jpy|yen|¥)?(\/(時間?|h|hr|hour))?$/gi, '');
+  const text = withoutSpaces(cell).replace(/^jpy|(jpy|yen|¥)?(\/(時間?|h|hr|hour))?$/gi, '');
   if (/^(なし|無し?|none|-)$/i.test(text)) return '0';
   if (/^\D?\d{1,3}(\.\d{3})+\D?$/.test(text)) return UNCLEAR_POINT;
   const hasDecimalComma = /^\D?(\d+|\d{1,3}(\.\d{3})+),00?\D?$/.test(text);
@@ -28,7 +28,7 @@ export function readAmountCell(cell: string): string | Objection {
 
 /** `60`, `60 min`, `1:00`, `1時間30分`, `1.5h`. */
 export function readMinutesCell(cell: string): string | Objection {
-  const text = compact(cell).replace(/(?<=\d)m(in(ute)?s?)?$/i, '分');
+  const text = withoutSpaces(cell).replace(/(?<=\d)m(in(ute)?s?)?$/i, '分');
   const [, hours, minutes = 0] =
     /^(\d{1,2}):([0-5]\d)(?::00)?$/.exec(text) ??
     /^(\d{1,2}(?:\.\d+)?)(?:時間|h|hrs?|hours?)(?:(\d{1,2})分?)?$/i.exec(text) ??
@@ -37,7 +37,7 @@ export function readMinutesCell(cell: string): string | Objection {
 }
 
 export function readHoursCell(cell: string): string {
-  return compact(cell).replace(/(?<=\d)(時間|h|hours?)$|^(なし|none|-)$/i, '');
+  return withoutSpaces(cell).replace(/(?<=\d)(時間|h|hours?)$|^(なし|none|-)$/i, '');
 }
 
 /** Degrees have no thousands, so a comma among them is a decimal one. */
