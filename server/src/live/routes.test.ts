@@ -12,9 +12,9 @@ import { createApp } from '../http/app';
 import { createLog } from '../log';
 import { posting } from '../search/__fixtures__/postings';
 import { listen, openSocket } from './__fixtures__/client';
-import type { LiveParts } from './conversation';
 import { createLiveHub } from './hub';
 import { SOCKET_LIMITS, type SocketLimits } from './limits';
+import type { LiveParts } from './protocol';
 import { serveLive } from './routes';
 
 const TOKEN = 'signed-in';
