@@ -13,7 +13,7 @@
 
 /* A table has no room for its columns, so each row is a block. */
 @custom-variant stacked {
-  @container many-columns (width < 60rem) {
+  @container many-columns (width < 65rem) {
     @slot;
   }
   @container few-columns (width < 44rem) {
@@ -29,8 +29,7 @@
 
   body {
     line-break: strict;
-    word-break: auto-phrase;
-    @apply text-body wrap-break-word text-text antialiased;
+    @apply text-body wrap-break-word text-text antialiased xs:[word-break:auto-phrase];
   }
 
   p {
@@ -66,8 +65,18 @@
     @apply rounded-badge text-accent hover:underline;
   }
 
+  /* A person's own words. */
+  .quote {
+    @apply mt-1 border-l-2 border-accent pl-2 whitespace-pre-line;
+  }
+
   /* The box of an input, select or textarea. An iPhone zooms in on one whose text is under 16px. */
   .control {
     @apply min-h-9.5 rounded-control border bg-page px-3 py-1.5 -outline-offset-1 disabled:bg-surface disabled:text-muted aria-invalid:border-danger aria-invalid:outline-danger pointer-coarse:min-h-11 pointer-coarse:text-[1rem];
+
+    /* Its text can neither wrap nor scroll. */
+    &[type='datetime-local'] {
+      @apply max-xs:text-[5.5vw];
+    }
   }
 }

@@ -221,7 +221,7 @@ test('E150 a site is pinned by a station and a click, after a short link and a s
     .button(/^Umeda Station/)
     .first()
     .click();
-  await expect(desk.text(/^0\.0 km from/)).toBeVisible();
+  await expect(desk.text(/^At .* Station$/)).toBeVisible();
   const [stationLat] = (await position.inputValue()).split(',').map(Number);
   await desk.labelled('Map of the site').click({ position: { x: 200, y: 100 } });
   expect(await desk.accessibilityProblems()).toEqual([]);

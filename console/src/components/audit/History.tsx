@@ -57,7 +57,11 @@ function Particulars({ entry: { action, changes, reason } }: { entry: AuditEntry
   return (
     <dl className="-col-end-1 grid grid-cols-[minmax(0,1fr)] gap-x-4 gap-y-0.5 text-caption empty:hidden sm:grid-cols-[9rem_minmax(0,1fr)]">
       {changes.map((change) => (
-        <Change key={change.field} change={change} isNew={action === 'added'} />
+        <Change
+          key={change.field}
+          change={change}
+          isNew={action !== 'edited' && change.from === null}
+        />
       ))}
       {reason && (
         <>
@@ -81,7 +85,7 @@ function Entry({ entry, namesRecord }: { entry: AuditEntry; namesRecord: boolean
       <p className="flex flex-wrap items-baseline gap-x-2">
         <StatusBadge label={ACTION_LABELS[entry.action]} />
         {namesRecord && <RecordName entry={entry} />}
-        <span className="ml-auto text-caption text-muted">{entry.actorName}</span>
+        <span className="text-caption text-muted sm:ml-auto">{entry.actorName}</span>
       </p>
       {isFolded ? (
         <details className="-col-end-1">

@@ -1,6 +1,7 @@
 import { consoleApi } from '@hitohi/core/contract/console';
 import type { Timesheet } from '@hitohi/core/contract/console/reports';
 import { useMutation } from '@tanstack/react-query';
+import { partition } from 'es-toolkit';
 import { CheckCheck } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
@@ -24,15 +25,17 @@ async function readUnflagged(filters: Filters, after = ''): Promise<Timesheet[]>
   return next ? [...unflagged, ...(await readUnflagged(filters, next))] : unflagged;
 }
 
+/** A comment raises no flag, so those that have one come first, where they are read. */
 function Times({ sheets }: { sheets: Timesheet[] }): ReactElement {
   const language = useLanguage();
   return (
     <ChosenList
-      rows={sheets}
+      rows={partition(sheets, ({ report }) => Boolean(report?.comment)).flat()}
       describe={({ worker, job, report }) => ({
         name: worker.displayName,
         caption: nameJob(job, language),
         aside: <WorkedCell times={report} />,
+        quote: report?.comment,
       })}
     />
   );

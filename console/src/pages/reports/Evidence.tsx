@@ -74,9 +74,7 @@ export function Evidence({ sheet, versions }: EvidenceProps): ReactElement {
             >
               {formatWorkedTimes(version, language)}
             </TwoLines>
-            {version.comment && (
-              <p className="mt-1 border-l-2 pl-2 whitespace-pre-line">{version.comment}</p>
-            )}
+            {version.comment && <p className="quote">{version.comment}</p>}
           </li>
         ))}
       </RecordList>

@@ -21,6 +21,7 @@ import { useWrite } from '../../data/useWrite';
 import { useCommonWords } from '../../i18n/common';
 import { useFieldLabels } from '../../i18n/fields';
 import { useLanguage } from '../../i18n/language';
+import { TappedCell } from './TimeCells';
 import { useWords } from './wording';
 
 const TimesAlone = v.omit(TimesForm, ['reason']);
@@ -85,6 +86,10 @@ export function TimesDialog({ opened, onClose }: TimesDialogProps): ReactElement
           {t('changedMeanwhile', { times: formatWorkedTimes(news.approval ?? news, language) })}
         </Banner>
       )}
+      <p className="flex flex-wrap items-baseline gap-x-2">
+        <span className="text-caption text-muted">{t('tapped')}</span>
+        <TappedCell sheet={latest} />
+      </p>
       <FieldRow>
         {(['actualStart', 'actualEnd'] as const).map((field) => (
           <TextField

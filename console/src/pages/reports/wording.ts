@@ -53,7 +53,7 @@ export const useWords = wording('reports', {
   cancelled_hire: { en: 'Hire was cancelled', ja: '採用取消済み' },
   extra_time: { en: '{{time}} over schedule', ja: '予定を{{time}}超過' },
   no_arrival: { en: 'No arrival', ja: '到着未確認' },
-  late: { en: 'Late', ja: '遅刻' },
+  late: { en: '{{time}} late', ja: '{{time}}遅刻' },
   short_break: { en: 'Short break', ja: '休憩不足' },
   wrong_clock: { en: 'Wrong phone clock', ja: '端末の時刻ずれ' },
   corrected: { en: 'Corrected', ja: '訂正あり' },

@@ -29,6 +29,7 @@ export const useWords = wording('sites', {
   },
   zoomIn: { en: 'Zoom in', ja: '拡大' },
   zoomOut: { en: 'Zoom out', ja: '縮小' },
+  at: { en: 'At {{place}}', ja: '{{place}}付近' },
   near: { en: '{{distance}} from {{place}}', ja: '{{place}}から{{distance}}' },
 
   name: { en: 'Site name', ja: '勤務地名' },

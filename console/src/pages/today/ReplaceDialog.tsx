@@ -15,6 +15,11 @@ import { useWrite } from '../../data/useWrite';
 import { useCommonWords } from '../../i18n/common';
 import { useWords } from './wording';
 
+/** The replacement frees a slot, so the lack of one stops nobody. */
+function problemOf({ obstacle }: Candidate): string | undefined {
+  return obstacle?.code === JOB_FULL.code ? undefined : obstacle?.message;
+}
+
 interface StandbyProps {
   candidate: Candidate;
   isChosen: boolean;
@@ -23,9 +28,8 @@ interface StandbyProps {
 
 function Standby({ candidate, isChosen, onChoose }: StandbyProps): ReactElement {
   const t = useWords();
-  const { worker, record, obstacle } = candidate;
-  // The replacement frees a slot, so the lack of one stops nobody.
-  const problem = obstacle?.code === JOB_FULL.code ? undefined : obstacle?.message;
+  const { worker, record } = candidate;
+  const problem = problemOf(candidate);
   return (
     <div className="relative flex flex-wrap items-center gap-x-3 rounded-card border bg-surface p-3 has-checked:border-accent has-checked:bg-accent-tint">
       <label className="flex flex-1 basis-[12rem] items-center gap-3 after:absolute after:inset-0 has-enabled:cursor-pointer">
@@ -43,7 +47,7 @@ function Standby({ candidate, isChosen, onChoose }: StandbyProps): ReactElement 
           {problem && <span className="text-caption text-danger">{problem}</span>}
         </span>
       </label>
-      <span className="relative ml-7">
+      <span className="relative xs:ml-7">
         <PhoneLink phone={worker.phone} />
       </span>
     </div>
@@ -62,6 +66,8 @@ export function ReplaceDialog({ row, onClose }: ReplaceDialogProps): ReactElemen
   const name = row.worker.displayName;
   const pages = usePages(consoleApi.listApplicants, { id: row.job.id });
   const [chosen, choose] = useState<Candidate | null>(null);
+  const [first, second] = pages.data?.filter((candidate) => !problemOf(candidate)) ?? [];
+  if (!chosen && first && !second) choose(first);
   const send = useWrite(consoleApi.replaceHire);
   const replace = useMutation({
     mutationFn: (standby: Candidate) => send({ id: row.id, standbyId: standby.id }),

@@ -8,6 +8,8 @@ import { Menu, MenuItem } from '../../components/Menu';
 import { useNoShow } from '../reports/useNoShow';
 import { useWords } from './wording';
 
+const LINK = 'link pointer-coarse:py-2.75';
+
 interface RowActionsProps {
   row: BoardRow;
   onReplace: () => void;
@@ -38,8 +40,13 @@ export function RowActions({ row, onReplace }: RowActionsProps): ReactElement {
           {replace}
         </Button>
       )}
+      {isMissing && !replace && (
+        <Link to={`/postings/${encodeURIComponent(row.job.id)}`} className={LINK}>
+          {t('findReplacement')}
+        </Link>
+      )}
       {row.awaitsApproval && (
-        <Link to={timesheet} preventScrollReset className="link">
+        <Link to={timesheet} preventScrollReset className={LINK}>
           {t('review')}
         </Link>
       )}

@@ -19,6 +19,7 @@ import { useLanguage } from '../../i18n/language';
 import { OpenTimesheet } from '../reports/OpenTimesheet';
 import { Board } from './Board';
 import { DayTotals } from './DayTotals';
+import { FirstSteps } from './FirstSteps';
 import { useWords } from './wording';
 
 /** Someone becomes overdue by the clock alone, which sends no live signal. */
@@ -58,6 +59,7 @@ export function TodayPage(): ReactElement {
       filters={filters}
       actions={<DateFilter value={date} today={today} onChange={setDate} />}
     >
+      {figures?.hired === 0 && <FirstSteps />}
       <DayTotals figures={figures} />
       <Paged
         pages={pages}

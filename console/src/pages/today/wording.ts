@@ -11,6 +11,12 @@ export const useWords = wording('today', {
     en: 'Nobody is hired for this day. Choose another date, or hire from Applications.',
     ja: 'この日に勤務するスタッフはいません。別の日付を選ぶか、応募者を採用してください。',
   },
+  firstSteps: {
+    en: 'To begin, register or import your workers, and publish a posting for them.',
+    ja: 'はじめに、スタッフを登録（または取り込み）して、案件を公開してください。',
+  },
+  openWorkers: { en: 'Open Workers', ja: 'スタッフを開く' },
+  openPostings: { en: 'Open Postings', ja: '案件を開く' },
   noMatch: {
     en: 'Nobody matches. Change the search or show everyone.',
     ja: '該当するスタッフはいません。検索条件を変更してください。',
@@ -48,6 +54,7 @@ export const useWords = wording('today', {
   seeTimes: { en: 'Taps and report', ja: '打刻と勤務報告' },
   callSite: { en: 'Call site {{phone}}', ja: '現場に電話 {{phone}}' },
   replaceCount: { en: 'Replace from standby ({{count}})', ja: 'キャンセル待ちと交代（{{count}}）' },
+  findReplacement: { en: 'Find a replacement', ja: '代わりを手配' },
   replaceTitle: { en: 'Replace {{name}}', ja: '{{name}}さんの代わりを手配' },
   replaceBody: {
     en: 'This cancels the hire of {{name}} and hires the applicant that you choose. Both are told. Call first, to be sure that they can come.',

@@ -3,6 +3,7 @@ import type { RegisteredWorker } from '@hitohi/core/contract/console/workers';
 import { formatMobile } from '@hitohi/core/text/contact';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Chooser } from '../../../components/Chooser';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
@@ -61,7 +62,9 @@ export function AssignDialog({ posting, onClose }: PostingDialogProps): ReactEle
           submitLabel={t('assignConfirm')}
           onConfirm={() => assign(chosen)}
           onClose={() => choose(null)}
-        />
+        >
+          {!chosen.email && <Banner tone="orange">{t('noEmail')}</Banner>}
+        </ConfirmDialog>
       )}
     </Dialog>
   );

@@ -36,6 +36,10 @@ export const useWords = wording('postingTabs', {
   assignSearch: { en: 'Name, number or phone', ja: '氏名・登録番号・電話番号' },
   noWorker: { en: 'No worker matches.', ja: '該当するスタッフはいません。' },
   assignTitle: { en: 'Assign {{name}}?', ja: '{{name}}さんを手配しますか？' },
+  noEmail: {
+    en: 'They have no e-mail address, so only the app tells them. Give them the details by phone too.',
+    ja: 'メールアドレスが未登録のため、通知はアプリにのみ届きます。電話でも詳細を伝えてください。',
+  },
   assignConfirm: { en: 'Assign', ja: '手配する' },
   assigned: { en: '{{name}} is hired.', ja: '{{name}}さんを採用しました。' },
 

@@ -9,13 +9,14 @@ import { useLanguage } from '../../../i18n/language';
 import { useWords } from '../wording';
 
 const SHOWN = 6;
+const AT_PLACE_KM = 0.05;
 
 export function StationSearch({ onChoose }: { onChoose: (point: Point) => void }): ReactElement {
   const t = useWords();
   const language = useLanguage();
   const [query, setQuery] = useState('');
   return (
-    <div className="absolute inset-x-2.5 top-2.5 z-10">
+    <div className="absolute inset-x-2.5 top-2.5 z-10 max-h-11/12 overflow-y-auto rounded-control">
       <Chooser
         label={t('searchStation')}
         query={query}
@@ -41,13 +42,16 @@ export function NearestPlace({ lat, lng }: Point): ReactNode {
   const language = useLanguage();
   const place = useMemo(() => nearestPlace({ lat, lng }), [lat, lng]);
   if (!place) return null;
-  const distance = formatDistance(distanceKm({ lat, lng }, place));
+  const km = distanceKm({ lat, lng }, place);
+  const name = placeName(place, language);
   return (
     <p
       role="status"
       className="absolute bottom-6 left-2.5 mr-14 rounded-badge border bg-page px-2 py-0.5 text-caption"
     >
-      {t('near', { distance, place: placeName(place, language) })}
+      {km < AT_PLACE_KM
+        ? t('at', { place: name })
+        : t('near', { distance: formatDistance(km), place: name })}
     </p>
   );
 }
