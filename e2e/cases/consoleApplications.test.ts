@@ -42,6 +42,7 @@ test('E160 the queue is soonest first, and a bulk hire says what happened to eac
   await desk.button('Reject').first().click();
   await desk.page.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();
   await expect(desk.text(/^Nobody is waiting/)).toBeVisible();
+  await expect(desk.page.locator('[role=tabpanel]:focus')).toBeVisible();
   expect(await standings(agency)).toEqual({
     'Mori Aoi': 'hired',
     'Abe Sora': 'rejected',

@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
 import { X } from 'lucide-react';
 import { Dialog as Radix } from 'radix-ui';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
+import { useFocusReturn } from '../hooks/useFocusReturn';
 import { useCommonWords } from '../i18n/common';
 
 const WIDTHS = { narrow: 'max-w-md', medium: 'max-w-2xl', wide: 'max-w-4xl' };
@@ -23,7 +24,15 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const t = useCommonWords();
-  const [opener] = useState(document.activeElement);
+  const returnFocus = useFocusReturn();
+
+  // A toast takes the Escape from Radix's dialog, which would then need a second one.
+  function closeOnEscape(event: KeyboardEvent): void {
+    if (event.key !== 'Escape' || event.isDefaultPrevented()) return;
+    event.preventDefault();
+    onClose();
+  }
+
   return (
     <Radix.Root open onOpenChange={onClose}>
       <Radix.Portal>
@@ -31,7 +40,8 @@ export function Dialog({
         <div className="pointer-events-auto fixed inset-0 z-40 flex items-center justify-center overflow-hidden overscroll-contain bg-backdrop p-2 transition-opacity sm:p-6 starting:opacity-0">
           <Radix.Content
             {...(description === undefined && { 'aria-describedby': undefined })}
-            onCloseAutoFocus={() => opener instanceof HTMLElement && opener.focus()}
+            onCloseAutoFocus={returnFocus}
+            onKeyDown={closeOnEscape}
             onInteractOutside={(event) => event.preventDefault()}
             className={clsx(
               'relative flex max-h-full w-full flex-col gap-4 overflow-y-auto overscroll-contain rounded-sheet border bg-page px-4 pt-5 outline-none *:shrink-0 sm:px-5 tall:scroll-py-24',
@@ -39,7 +49,9 @@ export function Dialog({
             )}
           >
             <div className="flex flex-col gap-1">
-              <Radix.Title className="pr-9 text-heading font-bold">{title}</Radix.Title>
+              <Radix.Title className="text-heading font-bold before:float-right before:h-7 before:w-10">
+                {title}
+              </Radix.Title>
               {description && (
                 <Radix.Description className="text-muted">{description}</Radix.Description>
               )}
@@ -69,7 +81,7 @@ export function DialogButtons({ above, children }: DialogButtonsProps): ReactEle
   return (
     <div className="bottom-0 z-10 -mx-4 mt-1 flex flex-col gap-3 border-t bg-page px-4 py-3 sm:-mx-5 sm:px-5 tall:sticky">
       {above}
-      <div className="flex flex-wrap justify-end gap-2">{children}</div>
+      <div className="flex flex-wrap justify-end gap-2 max-xs:*:grow">{children}</div>
     </div>
   );
 }

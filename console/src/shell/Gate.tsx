@@ -32,7 +32,11 @@ function Desk({ signedIn }: { signedIn: Coordinator | null }): ReactElement {
             <TopBar />
             {signedIn && <LiveStatus />}
           </header>
-          <main id="page" className="isolate mx-auto max-w-400 p-4 sm:px-6 sm:py-5">
+          <main
+            id="page"
+            tabIndex={-1}
+            className="outline-none isolate mx-auto max-w-400 p-4 sm:px-6 sm:py-5"
+          >
             <Outlet />
           </main>
           <ScrollRestoration />

@@ -3,7 +3,7 @@ import { isWithin, monthOf } from '@hitohi/core/time/dates';
 import { formatDate } from '@hitohi/core/wording/format';
 import { clsx } from 'clsx';
 import { ToggleGroup } from 'radix-ui';
-import type { ReactElement } from 'react';
+import type { KeyboardEvent, ReactElement } from 'react';
 import { useLanguage } from '../../i18n/language';
 
 interface MonthPickerProps {
@@ -14,6 +14,15 @@ interface MonthPickerProps {
   marked: string;
   chosen: string[];
   onChange: (dates: string[]) => void;
+}
+
+/** Radix would move one day for these keys too. */
+function moveByWeek(event: KeyboardEvent<HTMLButtonElement>): void {
+  const step = { ArrowDown: 7, ArrowUp: -7 }[event.key];
+  if (!step) return;
+  event.preventDefault();
+  const days = [...(event.currentTarget.parentElement?.querySelectorAll('button') ?? [])];
+  days[days.indexOf(event.currentTarget) + step]?.focus();
 }
 
 /** A month in which any number of days can be chosen. It is one tab stop, and arrows move in it. */
@@ -33,11 +42,15 @@ export function MonthPicker({
       aria-label={name}
       value={chosen}
       onValueChange={onChange}
-      className="grid grid-cols-7 content-start gap-0.5 text-center"
+      className="grid grid-cols-7 content-start gap-0.5 text-center max-xs:text-[7vw]"
     >
-      <p className="col-span-full py-2 font-bold">{name}</p>
+      <p className="col-span-full px-11 py-2 font-bold">{name}</p>
       {dates.slice(0, 7).map((date) => (
-        <span key={`weekday ${date}`} aria-hidden className="py-1 text-caption text-muted">
+        <span
+          key={`weekday ${date}`}
+          aria-hidden
+          className="py-1 text-caption text-muted max-xs:text-[5vw]"
+        >
           {formatDate(date, language, 'weekday')}
         </span>
       ))}
@@ -46,6 +59,7 @@ export function MonthPicker({
           <ToggleGroup.Item
             key={date}
             value={date}
+            onKeyDown={moveByWeek}
             disabled={date < earliest}
             aria-label={formatDate(date, language)}
             className={clsx(

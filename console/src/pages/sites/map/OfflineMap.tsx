@@ -93,7 +93,7 @@ export function OfflineMap({ point, onPick }: OfflineMapProps): ReactElement {
   );
 
   function goTo({ lat, lng }: Point): void {
-    map?.setView([lat, lng], CLOSE_ZOOM);
+    map?.setView([lat, lng], CLOSE_ZOOM).getContainer().focus();
     onPick?.({ lat, lng });
   }
 
