@@ -32,7 +32,7 @@ export function Menu({ trigger, children }: MenuProps): ReactElement {
           align="end"
           collisionPadding={8}
           onCloseAutoFocus={runChosen}
-          className="z-30 max-h-(--radix-dropdown-menu-content-available-height) w-[16rem] max-w-[calc(100vw-16px)] overflow-y-auto rounded-card border bg-page p-1.5 outline-none"
+          className="z-30 max-h-(--radix-dropdown-menu-content-available-height) w-[16rem] max-w-[calc(100vw-16px)] overflow-y-auto rounded-card border bg-page p-1.5 shadow-lg outline-none"
         >
           <ChooseContext value={choose}>{children}</ChooseContext>
         </Radix.Content>

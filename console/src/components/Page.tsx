@@ -10,20 +10,31 @@ interface PageProps {
   children: ReactNode;
 }
 
+/** On a phone, buttons that wrap to a line of their own fill it. */
+function Actions({ children }: { children: ReactNode }): ReactNode {
+  return (
+    children && (
+      <div className="flex grow flex-wrap items-center gap-2 max-sm:*:[button,fieldset]:grow">
+        {children}
+      </div>
+    )
+  );
+}
+
 export function Page({ title, subtitle, filters, actions, children }: PageProps): ReactElement {
   return (
     <div className="group/page flex flex-col gap-4">
       <title>{`${title} · Hitohi`}</title>
       {/* On a narrow window an open record takes the place of its list, and of the list's heading. */}
       <div className="flex flex-wrap items-center gap-2 max-lg:group-has-data-record/page:hidden">
-        <div className="mr-auto pr-2">
+        <div className="grow-999 pr-2">
           <h1 className="text-title font-bold">{title}</h1>
           <p className="text-caption text-muted max-sm:hidden">{subtitle}</p>
         </div>
         {filters && (
           <div className="flex flex-wrap gap-2 max-lg:order-last max-lg:w-full">{filters}</div>
         )}
-        {actions && <div className="flex flex-wrap items-center gap-2">{actions}</div>}
+        <Actions>{actions}</Actions>
       </div>
       {children}
     </div>
@@ -36,9 +47,9 @@ export function Toolbar({
   children,
 }: Pick<PageProps, 'actions' | 'children'>): ReactElement {
   return (
-    <div className="flex flex-wrap items-center justify-between gap-x-4 gap-y-2">
-      <div className="flex grow flex-wrap items-center gap-x-2">{children}</div>
-      {actions && <div className="flex flex-wrap items-center gap-2">{actions}</div>}
+    <div className="flex flex-wrap items-center gap-x-4 gap-y-2">
+      <div className="flex grow-999 flex-wrap items-center gap-x-2">{children}</div>
+      <Actions>{actions}</Actions>
     </div>
   );
 }

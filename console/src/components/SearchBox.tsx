@@ -24,7 +24,7 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElem
   );
 
   return (
-    <span className="relative flex max-w-md flex-1 basis-42 items-center">
+    <span className="relative flex lg:max-w-md grow-999 basis-[9.5rem] items-center">
       <Search className="pointer-events-none absolute left-3 size-4 text-muted" />
       <input
         type="search"

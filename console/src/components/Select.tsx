@@ -26,7 +26,7 @@ export function Select<Value extends string>({
   return (
     <span className={clsx('relative flex items-center', className)}>
       <select
-        className="control field-sizing-content w-full appearance-none pr-8"
+        className="control field-sizing-content w-full appearance-none pr-8 text-ellipsis"
         onChange={({ target }) => {
           const chosen = options[target.selectedIndex];
           if (chosen) onChange(chosen.value);

@@ -22,7 +22,11 @@ export function SelectionBar<Row>({
   if (selection.selectable.length === 0) return null;
   const count = selection.selected.length;
   const buttons = (
-    <fieldset id={selection.buttonsId} disabled={count === 0} className="flex flex-wrap gap-2">
+    <fieldset
+      id={selection.buttonsId}
+      disabled={count === 0}
+      className="flex flex-wrap gap-2 *:grow"
+    >
       {children}
     </fieldset>
   );

@@ -2,6 +2,7 @@ import { CallFailure } from '@hitohi/core/client/failure';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { CloudAlert, Inbox, LoaderCircle, type LucideIcon, SearchX } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
+import { refresh } from '../data/api';
 import type { Pages } from '../data/usePages';
 import { useCommonWords } from '../i18n/common';
 import { Button } from './Button';
@@ -22,7 +23,7 @@ export function Empty({ icon: Icon = Inbox, action, children }: EmptyProps): Rea
       <span className="grid size-11 place-items-center rounded-card bg-accent-tint text-accent">
         <Icon className="size-5" />
       </span>
-      <p className="max-w-md text-balance text-muted">{children}</p>
+      <p className="w-full max-w-md text-balance text-muted">{children}</p>
       {action}
     </div>
   );
@@ -31,7 +32,10 @@ export function Empty({ icon: Icon = Inbox, action, children }: EmptyProps): Rea
 export function Loading(): ReactElement {
   const t = useCommonWords();
   return (
-    <div role="status" className="flex flex-col items-center gap-2 py-20 text-caption text-muted">
+    <div
+      role="status"
+      className="flex flex-col items-center gap-2 py-20 text-caption text-muted in-[form]:py-3"
+    >
       <LoaderCircle className="size-6 animate-spin" />
       {t('loading')}
     </div>
@@ -39,7 +43,7 @@ export function Loading(): ReactElement {
 }
 
 interface LoadedProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
+  query: Pick<UseQueryResult<Data>, 'data' | 'error'>;
   children: (data: Data) => ReactNode;
 }
 
@@ -52,7 +56,7 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode 
     return <Empty icon={SearchX}>{query.error.message}</Empty>;
   }
   return (
-    <Empty icon={CloudAlert} action={<Button onClick={() => query.refetch()}>{t('retry')}</Button>}>
+    <Empty icon={CloudAlert} action={<Button onClick={() => void refresh()}>{t('retry')}</Button>}>
       {query.error.message}
     </Empty>
   );
@@ -76,7 +80,7 @@ export function Paged<Item>({ pages, empty, emptyIcon, children }: PagedProps<It
       {pages.hasNextPage && (
         <div className="flex flex-col items-center gap-2 py-2">
           {pages.isFetchNextPageError && (
-            <p role="alert" className="text-caption text-danger">
+            <p role="alert" className="text-center text-caption text-danger">
               {pages.error?.message}
             </p>
           )}

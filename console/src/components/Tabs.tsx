@@ -14,10 +14,14 @@ interface TabsProps {
   filter?: string;
 }
 
-/** Scrolls the row of tabs alone, where `scrollIntoView` would move the page as well. */
-function reveal(tab: HTMLElement | null): void {
-  const row = tab?.parentElement;
-  if (tab && row) row.scrollTo({ left: tab.offsetLeft - (row.clientWidth - tab.offsetWidth) / 2 });
+/** Keeps a tab in view by scrolling its row alone, where `scrollIntoView` would move the page too. */
+function reveal(tab: HTMLButtonElement): () => void {
+  const row = tab.parentElement ?? tab;
+  const resizing = new ResizeObserver(() =>
+    row.scrollTo({ left: tab.offsetLeft - (row.clientWidth - tab.offsetWidth) / 2 }),
+  );
+  resizing.observe(row);
+  return () => resizing.disconnect();
 }
 
 export function Tabs({ tabs, filter = 'tab' }: TabsProps): ReactElement {
@@ -25,7 +29,7 @@ export function Tabs({ tabs, filter = 'tab' }: TabsProps): ReactElement {
   const current = tabs.find(({ name }) => name === named) ?? tabs[0];
   return (
     <Radix.Root value={current?.name} onValueChange={open} activationMode="manual">
-      <Radix.List className="relative flex gap-4 overflow-x-auto shadow-[inset_0_-1px] shadow-border max-sm:-mx-4 max-sm:px-4 sm:gap-5">
+      <Radix.List className="relative flex gap-x-4 overflow-x-auto shadow-[inset_0_-1px] shadow-border max-sm:-mx-4 max-sm:mask-r-from-[calc(100%-24px)] max-sm:pr-6 max-sm:pl-4 max-xs:flex-wrap sm:gap-5">
         {tabs.map(({ name, label }) => (
           <Radix.Trigger
             key={name}

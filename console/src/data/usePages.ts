@@ -18,7 +18,7 @@ interface PagedRoute extends Route {
 export type Pages<Item> = Pick<
   UseInfiniteQueryResult<Item[]>,
   'data' | 'error' | 'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'
-> & { refetch: () => unknown; fetchNextPage: () => unknown };
+> & { fetchNextPage: () => unknown };
 
 export function usePages<R extends PagedRoute>(
   route: R,

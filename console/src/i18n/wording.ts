@@ -14,7 +14,9 @@ type Words<Phrases extends Record<string, Phrase>> = <
   Key extends WithoutPlural<keyof Phrases> & string,
 >(
   key: Key,
-  ...fillers: Fillers<Phrases[(Key | `${Key}_other`) & keyof Phrases]['en']>
+  ...fillers: Fillers<
+    Key extends keyof Phrases ? Phrases[Key]['en'] : Phrases[`${Key}_other`]['en'] | '{{count}}'
+  >
 ) => string;
 
 /**

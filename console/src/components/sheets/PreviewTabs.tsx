@@ -28,13 +28,13 @@ function CountTab({ part, count }: { part: Part; count: number }): ReactElement 
       value={part}
       disabled={count === 0}
       className={clsx(
-        'flex flex-col items-start rounded-card border bg-surface p-2 transition sm:px-3 enabled:hover:border-muted disabled:bg-page disabled:text-muted',
+        'flex items-baseline gap-x-1.5 rounded-card border bg-surface p-2.5 transition sm:flex-col sm:px-3 sm:py-2 enabled:hover:border-muted disabled:bg-page disabled:text-muted',
         part === 'errors'
           ? 'text-danger aria-selected:border-danger! aria-selected:bg-red-fill'
           : 'aria-selected:border-accent! aria-selected:bg-accent-tint',
       )}
     >
-      <span className="text-title font-bold">{formatCount(count)}</span>
+      <span className="text-heading font-bold sm:text-title">{formatCount(count)}</span>
       <span className="text-caption whitespace-nowrap">{t(part)}</span>
     </Tabs.Trigger>
   );
@@ -51,7 +51,7 @@ export function PreviewTabs({ kind, report }: PreviewProps): ReactElement {
   const parts = PARTS.filter((part) => part !== 'notified' || kind === 'postings');
   return (
     <Tabs.Root defaultValue={BY_URGENCY.find((part) => report[part].count > 0)}>
-      <Tabs.List className="flex flex-wrap gap-2 *:grow *:basis-[5.5rem]">
+      <Tabs.List className="flex flex-wrap gap-2 *:grow sm:*:basis-0">
         {parts.map((part) => (
           <CountTab key={part} part={part} count={report[part].count} />
         ))}

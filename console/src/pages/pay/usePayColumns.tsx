@@ -32,7 +32,10 @@ function Earned({ row: { week, worker } }: { row: PayRow }): ReactNode {
       {formatYen(week.earned)}
       {excess > 0 && <Badge tone="red">{t('overLimit', { amount: formatYen(excess) })}</Badge>}
       {week.unapproved > 0 && (
-        <Link to={{ pathname: '/reports', search }} className="rounded-badge hover:*:underline">
+        <Link
+          to={{ pathname: '/reports', search }}
+          className="max-w-full rounded-badge hover:*:underline"
+        >
           <Badge tone="orange">{t('unapproved', { count: week.unapproved })}</Badge>
         </Link>
       )}

@@ -34,8 +34,16 @@ export function PostingsPage(): ReactElement {
   const filters = (
     <>
       <SearchBox label={t('search')} value={q} onChange={setQ} />
-      <Select aria-label={common('show')} options={groups} value={group} onChange={setGroup} />
-      <DateFilter value={date} onChange={setDate} />
+      <div className="flex grow gap-2">
+        <Select
+          className="grow"
+          aria-label={common('show')}
+          options={groups}
+          value={group}
+          onChange={setGroup}
+        />
+        <DateFilter value={date} onChange={setDate} />
+      </div>
     </>
   );
   const actions = (

@@ -61,7 +61,7 @@ export function Comparison({ sheet }: { sheet: Timesheet }): ReactElement {
               <th
                 key={heading}
                 scope="col"
-                className="flex-1 py-2 text-start text-caption max-sm:font-normal"
+                className="min-w-10 flex-5 nth-3:flex-4 py-2 text-start text-caption max-sm:font-normal"
               >
                 {heading}
               </th>
@@ -84,7 +84,7 @@ export function Comparison({ sheet }: { sheet: Timesheet }): ReactElement {
                 <td
                   key={side.heading}
                   data-heading={side.heading}
-                  className="flex-1 flex-wrap justify-between gap-x-2 max-xs:flex max-xs:basis-full max-xs:before:content-[attr(data-heading)] sm:py-1.5"
+                  className="min-w-10 flex-5 xs:nth-3:flex-4 flex-wrap justify-between gap-x-2 max-xs:flex max-xs:basis-full max-xs:before:content-[attr(data-heading)] sm:py-1.5"
                 >
                   <div className="pr-1 break-keep empty:text-muted empty:before:content-['—'] max-xs:text-end">
                     {side[line]}

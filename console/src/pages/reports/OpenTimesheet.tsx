@@ -29,20 +29,22 @@ function Decisions({ sheet }: { sheet: Timesheet }): ReactElement {
   const { report } = sheet;
   return (
     <DialogButtons>
-      <span className="mr-auto self-center empty:hidden max-sm:w-full">
+      <span className="mr-auto self-center empty:hidden">
         <PhoneLink phone={sheet.worker.phone} />
       </span>
-      {(sheet.noShow || sheet.canFlagNoShow) && (
-        <Button onClick={noShow.toggle}>{noShow.label}</Button>
-      )}
-      <Button disabled={sheet.job.nonsense !== null} onClick={() => setTyping(true)}>
-        {t(report ? 'amend' : 'file')}
-      </Button>
-      {report?.approval === null && (
-        <Button look="primary" busy={approval.isBusy} onClick={() => approval.start([sheet])}>
-          {t('approve')}
+      <div className="flex flex-wrap gap-2 *:grow">
+        {(sheet.noShow || sheet.canFlagNoShow) && (
+          <Button onClick={noShow.toggle}>{noShow.label}</Button>
+        )}
+        <Button disabled={sheet.job.nonsense !== null} onClick={() => setTyping(true)}>
+          {t(report ? 'amend' : 'file')}
         </Button>
-      )}
+        {report?.approval === null && (
+          <Button look="primary" busy={approval.isBusy} onClick={() => approval.start([sheet])}>
+            {t('approve')}
+          </Button>
+        )}
+      </div>
       {isTyping && <TimesDialog opened={sheet} onClose={() => setTyping(false)} />}
       {approval.result}
     </DialogButtons>

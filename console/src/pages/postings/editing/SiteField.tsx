@@ -45,7 +45,7 @@ export function SiteField({ form }: { form: CheckedForm<TypedPosting> }): ReactE
         <div className="flex flex-wrap items-center gap-x-3 rounded-control border bg-surface px-3 py-2">
           <MapPin className="size-5 shrink-0 text-accent max-xs:hidden" />
           <div className="flex-1 basis-[8rem]">
-            <p className="truncate font-bold">{typed.siteName}</p>
+            <p className="font-bold sm:truncate">{typed.siteName}</p>
             <p className="truncate text-caption text-muted">{whereIs(typed)}</p>
           </div>
           <Button look="link" onClick={() => setChanging(!isChanging)}>

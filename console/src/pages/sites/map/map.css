@@ -14,7 +14,7 @@
 }
 
 .site-map .leaflet-container .leaflet-control-attribution {
-  @apply rounded-tl-badge bg-page text-[0.625rem] text-muted;
+  @apply rounded-tl-badge bg-page text-[10px] text-muted;
 }
 
 .site-map .leaflet-container .leaflet-control-attribution a {
