@@ -22,7 +22,7 @@ const CONNECTION_ADVICE: Record<string, string> = {
   ECONNREFUSED: 'No MySQL server answers at that address. Start it, or correct the host and port.',
   ER_BAD_DB_ERROR: 'Its database does not exist. Create it with CREATE DATABASE.',
   PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED:
-    'MySQL wants the password sent safely. Add `?ssl={}` to use TLS or, on a private network, `?allowPublicKeyRetrieval=true`.',
+    'MySQL wants the password sent safely. Add `?ssl={"verifyIdentity":true}` to use TLS or, on a private network, `?allowPublicKeyRetrieval=true`.',
 };
 
 async function openConnection(databaseUrl: string): Promise<Connection> {
