@@ -105,8 +105,8 @@ function eveOf({ workDate }: Schedule): Date {
 
 /** The latest tap of a kind. One from before the eve was about a date that has since been changed. */
 export function lastTap({ steps, job }: WorkDay, kind: StepKind): Step | undefined {
-  const eve = eveOf(job).toISOString();
-  return steps.filter(({ step, at }) => step === kind && at >= eve).at(-1);
+  const tap = steps.filter(({ step }) => step === kind).at(-1);
+  return tap && new Date(tap.at) >= eveOf(job) ? tap : undefined;
 }
 
 /** Judges a tap at the moment `at`, against the day as it stood then. */
