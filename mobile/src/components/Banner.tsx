@@ -2,6 +2,7 @@ import { RADIUS, SPACE, type ToneName } from '@hitohi/core/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToneStyles } from '../theme';
+import { useCramped } from './growth';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
 import { Tappable } from './Tappable';
@@ -28,10 +29,11 @@ interface Props {
 
 export function Banner({ tone, message, title, icon, onPress, children }: Props): ReactElement {
   const tones = useToneStyles();
+  const cramped = useCramped();
   const banner = (
     <Stack role={onPress ? undefined : 'alert'} style={[styles.banner, tones[tone]]}>
       <Row align={onPress ? 'center' : 'start'}>
-        <Icon name={icon ?? TONE_ICONS[tone]} ink={tone} />
+        {!cramped && <Icon name={icon ?? TONE_ICONS[tone]} ink={tone} />}
         <Stack grow gap="none">
           {title !== undefined && (
             <Text bold ink={tone}>

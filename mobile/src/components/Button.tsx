@@ -2,6 +2,7 @@ import { RADIUS, SPACE } from '@hitohi/core/theme';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { type Ink, inkColour, themed, useColours } from '../theme';
+import { useCramped } from './growth';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -38,6 +39,7 @@ export function Button({
   const styles = useStyles();
   const colours = useColours();
   const ink = disabled ? 'muted' : KIND_INKS[kind];
+  const cramped = useCramped();
   const framed = kind !== 'quiet';
   return (
     <Tappable
@@ -49,11 +51,12 @@ export function Button({
         styles.base,
         styles[kind],
         disabled && framed && styles.disabled,
+        cramped && styles.tight,
         grow && styles.grow,
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={inkColour(colours, ink)} />}
-      {!busy && icon && <Icon name={icon} size="sm" ink={ink} />}
+      {!busy && !cramped && icon && <Icon name={icon} size="sm" ink={ink} />}
       <Text bold={framed} ink={ink} align="center">
         {label}
       </Text>
@@ -79,5 +82,6 @@ const useStyles = themed((colours) => ({
   danger: { backgroundColor: colours.danger },
   caution: { backgroundColor: colours.page, borderColor: colours.border },
   disabled: { backgroundColor: colours.surface, borderColor: colours.border, opacity: 0.7 },
+  tight: { paddingHorizontal: SPACE.md },
   grow: { flex: 1, paddingHorizontal: SPACE.xs },
 }));

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../i18n/language';
 import { Card } from './Card';
+import { useCramped } from './growth';
 import { Row } from './Layout';
 import { Text } from './Text';
 
@@ -19,8 +20,8 @@ function Version({
   current?: boolean;
 }): ReactElement {
   return (
-    <Row accessible align="baseline">
-      <Text size="caption" ink="muted" style={styles.label}>
+    <Row accessible wrap align="baseline" style={styles.version}>
+      <Text size="caption" ink="muted" style={useCramped() ? styles.above : styles.beside}>
         {label}
       </Text>
       <Text grow bold={current} ink={current ? 'text' : 'muted'}>
@@ -42,4 +43,8 @@ export function ChangedTerms({ before, after }: { before: Terms; after: Terms })
   ));
 }
 
-const styles = StyleSheet.create({ label: { minWidth: SPACE.xxl } });
+const styles = StyleSheet.create({
+  version: { rowGap: 0 },
+  beside: { minWidth: SPACE.xxl },
+  above: { width: '100%' },
+});

@@ -1,12 +1,11 @@
 import { RADIUS, SPACE } from '@hitohi/core/theme';
 import type { ReactElement } from 'react';
 import { themed } from '../theme';
+import { useCramped, useNarrow } from './growth';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { useCramped } from './useCramped';
-import { useNarrow } from './useNarrow';
 
 interface Props {
   label: string;
@@ -15,8 +14,10 @@ interface Props {
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
   icon?: IconName;
-  /** Shows its icon alone where room is short, so that it neither covers nor crushes its neighbours. */
-  folds?: boolean;
+  /** Shows its icon alone, so that it neither covers nor crushes its neighbours. */
+  folded?: boolean;
+  /** Shares a row with the chips beside it, so that a short set leaves none alone on a line. */
+  grow?: boolean;
   trailingIcon?: IconName;
   /** For a screen reader, where the label alone says too little. */
   spoken?: string;
@@ -28,13 +29,14 @@ export function Chip({
   role = 'button',
   selected = false,
   icon,
-  folds = false,
+  folded = false,
+  grow,
   trailingIcon,
   spoken = label,
 }: Props): ReactElement {
   const styles = useStyles();
   const narrow = useNarrow();
-  const folded = (useCramped() || narrow) && folds;
+  const cramped = useCramped();
   const ink = selected ? 'accent' : 'text';
   return (
     <Tappable
@@ -42,14 +44,20 @@ export function Chip({
       aria-label={spoken}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, grow && styles.grow]}
     >
       <Row
         gap="xs"
         justify="center"
-        style={[styles.pill, narrow && styles.tight, selected && styles.selected]}
+        style={[
+          styles.pill,
+          narrow && !cramped && styles.tight,
+          grow && !cramped && styles.shared,
+          folded && styles.tight,
+          selected && styles.selected,
+        ]}
       >
-        {icon && <Icon name={icon} size={folded ? 'lg' : 'sm'} ink={ink} />}
+        {icon && <Icon name={icon} size={folded ? 'md' : 'sm'} ink={ink} />}
         {!folded && (
           <Text size="caption" bold={selected} ink={ink}>
             {label}
@@ -71,6 +79,8 @@ const useStyles = themed((colours) => ({
     borderColor: colours.border,
     backgroundColor: colours.page,
   },
+  grow: { flexGrow: 1 },
+  shared: { paddingHorizontal: SPACE.xs },
   tight: { paddingHorizontal: SPACE.sm },
   selected: { borderColor: colours.accent, backgroundColor: colours.accentTint },
 }));

@@ -8,6 +8,8 @@ interface Props<Option> {
   title: string;
   /** Where the sheet around it already says the title. */
   titleHidden?: boolean;
+  /** For a few short options, which then fill one row. */
+  grow?: boolean;
   role: 'radio' | 'checkbox';
   options: readonly Option[];
   chosen: readonly Option[];
@@ -22,6 +24,7 @@ export function ChipGroup<Option extends string | number>(group: Props<Option>):
       {!group.titleHidden && <Text bold>{title}</Text>}
       <Row
         wrap
+        gap={group.grow ? 'xs' : 'sm'}
         style={styles.chips}
         role={role === 'radio' ? 'radiogroup' : 'group'}
         aria-label={title}
@@ -30,6 +33,7 @@ export function ChipGroup<Option extends string | number>(group: Props<Option>):
           <Chip
             key={option}
             role={role}
+            grow={group.grow}
             label={group.labelOf(option)}
             selected={group.chosen.includes(option)}
             onPress={() => group.onPress(option)}

@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { useFontScale } from '../device/display';
+import { useGrowth } from './growth';
 import { Row } from './Layout';
 
 /** Holds a button's icon and a two-word label at the usual text size. */
@@ -7,7 +7,7 @@ const LEAST_WIDTH = 136;
 
 /** Gives parts that `grow` equal shares of a row, or a row each once large text needs it. */
 export function Columns({ children }: { children: ReactNode }): ReactElement {
-  const column = { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_WIDTH * useFontScale() };
+  const column = { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_WIDTH * useGrowth() };
   return (
     <Row wrap align="stretch">
       {Children.map(

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { themed } from '../theme';
 import { Button } from './Button';
+import { GROWTH_IN, GrowthLimit, useCramped } from './growth';
 import { Stack } from './Layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -26,40 +27,44 @@ export function ConfirmDialog(dialog: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
   return (
     <Overlay place="centre" visible={dialog.visible} label={dialog.title} onClose={dialog.onCancel}>
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-        <Stack>
+      <Stack gap="xl" style={[styles.dialog, useCramped() && styles.tight]}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
           <Text heading size="heading">
             {dialog.title}
           </Text>
           <Text ink="muted">{dialog.message}</Text>
-        </Stack>
-        <Stack>
-          <Button
-            kind={dialog.danger ? 'danger' : 'primary'}
-            label={dialog.confirmLabel}
-            busy={dialog.busy}
-            onPress={dialog.onConfirm}
-          />
-          <Button
-            kind="secondary"
-            label={dialog.cancelLabel ?? t('cancel')}
-            onPress={dialog.onCancel}
-          />
-        </Stack>
-      </ScrollView>
+        </ScrollView>
+        <GrowthLimit value={GROWTH_IN.bar}>
+          <Stack>
+            <Button
+              kind={dialog.danger ? 'danger' : 'primary'}
+              label={dialog.confirmLabel}
+              busy={dialog.busy}
+              onPress={dialog.onConfirm}
+            />
+            <Button
+              kind="secondary"
+              label={dialog.cancelLabel ?? t('cancel')}
+              onPress={dialog.onCancel}
+            />
+          </Stack>
+        </GrowthLimit>
+      </Stack>
     </Overlay>
   );
 }
 
 const useStyles = themed((colours) => ({
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 400,
+    padding: SPACE.xl,
     borderWidth: 1,
     borderRadius: RADIUS.sheet,
     borderColor: colours.border,
     backgroundColor: colours.surface,
   },
-  content: { gap: SPACE.xl, padding: SPACE.xl },
+  tight: { gap: SPACE.md, padding: SPACE.lg },
+  words: { gap: SPACE.sm },
 }));

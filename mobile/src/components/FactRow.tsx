@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useCramped } from './growth';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -12,10 +13,11 @@ interface Props {
 }
 
 export function FactRow({ icon, label, value, trailing }: Props): ReactElement | null {
+  const cramped = useCramped();
   if (!value) return null;
   return (
     <Row align="start" gap="md">
-      <Icon name={icon} />
+      {!cramped && <Icon name={icon} />}
       <Stack accessible grow gap="none">
         <Text size="caption" ink="muted">
           {label}

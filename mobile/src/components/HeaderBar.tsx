@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { themed } from '../theme';
+import { GROWTH_IN, GrowthLimit } from './growth';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -20,7 +21,7 @@ export function TopBand({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.band}>
-      {children}
+      <GrowthLimit value={GROWTH_IN.bar}>{children}</GrowthLimit>
     </SafeAreaView>
   );
 }
@@ -36,7 +37,7 @@ export function HeaderBar({ title, icon, onBack, action }: HeaderBarProps): Reac
             <IconButton icon="chevron-back" ink="accent" label={t('back')} onPress={onBack} />
           )}
           {icon && <Icon name={icon} size="lg" ink="accent" />}
-          <Text heading size="heading" maxFontSizeMultiplier={1.5}>
+          <Text heading size="heading">
             {title}
           </Text>
         </Row>

@@ -2,8 +2,8 @@ import { RADIUS, type ToneName } from '@hitohi/core/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { themed, useToneStyles } from '../theme';
+import { useCramped } from './growth';
 import { Icon, type IconName } from './Icon';
-import { useCramped } from './useCramped';
 
 interface Props {
   icon: IconName;

@@ -9,12 +9,12 @@ import { StyleSheet } from 'react-native';
 import { useLanguage } from '../i18n/language';
 import { Badge } from './Badge';
 import { Card } from './Card';
+import { useCramped, useNarrow } from './growth';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Row, Stack } from './Layout';
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
-import { useNarrow } from './useNarrow';
 
 const CATEGORY_ICONS: Record<JobCategory, IconName> = {
   event_staff: 'megaphone',
@@ -46,6 +46,7 @@ export const JobCard = memo(function JobCard(job: Props): ReactElement {
   const when = [job.date && formatDate(job.date, language), formatHours(job, language)];
   const what = [CATEGORY_LABELS[job.category][language], job.place];
   const hasRoomForTile = !useNarrow();
+  const cramped = useCramped();
   const wage = (
     <Text bold ink="accent">
       {formatYen(job.hourlyWage)}
@@ -66,8 +67,13 @@ export const JobCard = memo(function JobCard(job: Props): ReactElement {
             </Text>
           </SplitRow>
           <Text>{when.filter(Boolean).join(' · ')}</Text>
-          <Row wrap align="end" justify="end" style={styles.line}>
-            <Text size="caption" ink="muted" numberOfLines={2} style={styles.caption}>
+          <Row wrap align="end" justify={cramped ? undefined : 'end'} style={styles.line}>
+            <Text
+              size="caption"
+              ink="muted"
+              numberOfLines={2}
+              style={[styles.caption, cramped && styles.wholeLine]}
+            >
               {what.filter(Boolean).join(' · ')}
             </Text>
             {badge}
@@ -82,4 +88,5 @@ const styles = StyleSheet.create({
   line: { rowGap: 0 },
   // As tall as a badge, which goes on a line of its own if it would leave the words less than this.
   caption: { flexGrow: 1, flexBasis: '48%', paddingVertical: 2 },
+  wholeLine: { flexBasis: '100%' },
 });

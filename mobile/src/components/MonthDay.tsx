@@ -12,8 +12,6 @@ import { Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-/** Seven columns leave no room for larger text than this. */
-export const GRID_TEXT_SCALE = 1.4;
 const MOST_DOTS = 4;
 
 interface Props {
@@ -57,11 +55,7 @@ export function MonthDay(day: Props): ReactElement {
         day.disabled && styles.off,
       ]}
     >
-      <Text
-        bold={isToday || isEnd}
-        ink={isToday ? 'accent' : plainInk}
-        maxFontSizeMultiplier={GRID_TEXT_SCALE}
-      >
+      <Text bold={isToday || isEnd} ink={isToday ? 'accent' : plainInk}>
         {Number(date.slice(8))}
       </Text>
       <Row style={styles.dots}>

@@ -6,8 +6,9 @@ import { formatDate } from '@hitohi/core/wording/format';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../i18n/language';
+import { GROWTH_IN, GrowthLimit } from './growth';
 import { Row, Stack } from './Layout';
-import { GRID_TEXT_SCALE, MonthDay } from './MonthDay';
+import { MonthDay } from './MonthDay';
 import { MonthStepper, type MonthStepperProps } from './MonthStepper';
 import { Text } from './Text';
 
@@ -25,39 +26,34 @@ export function MonthGrid({ today, selected, onSelect, marksOn, ...stepper }: Pr
   const language = useLanguage();
   const shown = monthOf(month);
   return (
-    <Stack gap="xs" style={styles.grid}>
-      <MonthStepper {...stepper} />
-      <Row aria-hidden gap="none">
-        {datesIn(weekOf(month)).map((date) => (
-          <Text
-            key={date}
-            grow
-            size="caption"
-            ink="muted"
-            align="center"
-            maxFontSizeMultiplier={GRID_TEXT_SCALE}
-          >
-            {formatDate(date, language, 'weekday')}
-          </Text>
-        ))}
-      </Row>
-      {monthGrid(month).map((week) => (
-        <Row key={week[0]} gap="none">
-          {week.map((date) => (
-            <MonthDay
-              key={date}
-              date={date}
-              isToday={date === today}
-              inMonth={isWithin(date, shown)}
-              disabled={!isWithin(date, { from: earliest ?? date, to: latest ?? date })}
-              selected={selected}
-              marks={marksOn?.(date)}
-              onSelect={onSelect}
-            />
+    <GrowthLimit value={GROWTH_IN.grid}>
+      <Stack gap="xs" style={styles.grid}>
+        <MonthStepper {...stepper} />
+        <Row aria-hidden gap="none">
+          {datesIn(weekOf(month)).map((date) => (
+            <Text key={date} grow size="caption" ink="muted" align="center">
+              {formatDate(date, language, 'weekday')}
+            </Text>
           ))}
         </Row>
-      ))}
-    </Stack>
+        {monthGrid(month).map((week) => (
+          <Row key={week[0]} gap="none">
+            {week.map((date) => (
+              <MonthDay
+                key={date}
+                date={date}
+                isToday={date === today}
+                inMonth={isWithin(date, shown)}
+                disabled={!isWithin(date, { from: earliest ?? date, to: latest ?? date })}
+                selected={selected}
+                marks={marksOn?.(date)}
+                onSelect={onSelect}
+              />
+            ))}
+          </Row>
+        ))}
+      </Stack>
+    </GrowthLimit>
   );
 }
 

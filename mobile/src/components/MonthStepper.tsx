@@ -3,6 +3,7 @@ import { formatDate } from '@hitohi/core/wording/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../i18n/language';
+import { GROWTH_IN } from './growth';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -34,7 +35,7 @@ export function MonthStepper(props: MonthStepperProps): ReactElement {
         grow
         size="heading"
         align="center"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={GROWTH_IN.grid}
         accessibilityLiveRegion="polite"
       >
         {formatDate(month, language, 'month')}

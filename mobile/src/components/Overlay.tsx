@@ -2,8 +2,10 @@ import { SPACE } from '@hitohi/core/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColours } from '../theme';
 import { AboveKeyboard } from './AboveKeyboard';
+import { GROWTH_IN, GrowthLimit } from './growth';
 
 const MOTIONS = {
   centre: { animationIn: 'fadeIn', animationOut: 'fadeOut' },
@@ -24,6 +26,9 @@ interface Props {
 /** The one place that knows react-native-modal. Screens use `ConfirmDialog` or `Sheet`. */
 export function Overlay({ visible, label, place, onClose, children }: Props): ReactElement {
   const colours = useColours();
+  // A modal is a window of its own, in which a SafeAreaView finds no insets.
+  const { top, bottom } = useSafeAreaInsets();
+  const safe = { marginTop: top, marginBottom: place === 'centre' ? bottom : 0 };
   return (
     <Modal
       {...MOTIONS[place]}
@@ -41,7 +46,9 @@ export function Overlay({ visible, label, place, onClose, children }: Props): Re
       style={styles.window}
     >
       <AboveKeyboard>
-        <View style={[styles.stage, styles[place]]}>{children}</View>
+        <View style={[styles.stage, styles[place], safe]}>
+          <GrowthLimit value={GROWTH_IN.page}>{children}</GrowthLimit>
+        </View>
       </AboveKeyboard>
     </Modal>
   );
@@ -51,10 +58,9 @@ const styles = StyleSheet.create({
   window: { margin: 0 },
   stage: { flex: 1, pointerEvents: 'box-none' },
   centre: {
-    marginHorizontal: SPACE.xl,
-    marginVertical: SPACE.xxl,
+    padding: SPACE.lg,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  bottom: { justifyContent: 'flex-end' },
+  bottom: { justifyContent: 'flex-end', paddingTop: SPACE.md },
 });

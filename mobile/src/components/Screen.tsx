@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
 import { themed } from '../theme';
 import { BottomBar } from './BottomBar';
-import { useCramped } from './useCramped';
+import { useCramped } from './growth';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /** The edges that neither a header nor the tab bar already keeps clear. */
@@ -13,6 +13,9 @@ const OPEN_EDGES = {
   tab: ['left', 'right'],
   bare: ['left', 'right', 'bottom', 'top'],
 } as const satisfies Record<string, readonly Edge[]>;
+
+/** Holds a field with its label and its error. */
+const LEAST_BODY = 170;
 
 interface Props {
   /** `stack` has a header, `tab` also has the tab bar, and `bare` has neither. */
@@ -43,6 +46,7 @@ export function Screen({
       {scrolls ? (
         <ScrollView
           tabIndex={0}
+          style={styles.body}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={styles.content}
@@ -51,21 +55,32 @@ export function Screen({
           {footerScrolls && footer}
         </ScrollView>
       ) : (
-        <View style={styles.page}>{children}</View>
+        <View style={styles.body}>{children}</View>
       )}
-      {Boolean(footer) && !footerScrolls && <BottomBar style={styles.footer}>{footer}</BottomBar>}
+      {Boolean(footer) && !footerScrolls && (
+        <BottomBar style={styles.bar}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.footer}
+          >
+            {footer}
+          </ScrollView>
+        </BottomBar>
+      )}
     </SafeAreaView>
   );
 }
 
 const useStyles = themed((colours) => ({
   page: { flex: 1, backgroundColor: colours.page },
+  // Over a keyboard on a small phone, the footer gives way to the field that is being filled.
+  body: { flexGrow: 1, flexShrink: 0, flexBasis: LEAST_BODY, maxHeight: '100%' },
   content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg },
+  bar: { flexShrink: 1, borderTopWidth: 1, borderColor: colours.border },
   footer: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
-    borderTopWidth: 1,
-    borderColor: colours.border,
   },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GROWTH_IN, GrowthLimit, useCramped } from './growth';
 import { IconButton } from './IconButton';
 import { TextBox, type TextBoxProps } from './TextBox';
 
@@ -11,14 +12,15 @@ export function SearchBox(
     <IconButton icon="close-circle" label={t('clearText')} onPress={() => box.onChangeText('')} />
   );
   return (
-    <TextBox
-      icon="search"
-      placeholder={box.label}
-      enterKeyHint="search"
-      maxFontSizeMultiplier={1.3}
-      autoCapitalize="none"
-      inside={box.value !== '' && clear}
-      {...box}
-    />
+    <GrowthLimit value={GROWTH_IN.tools}>
+      <TextBox
+        icon={useCramped() ? undefined : 'search'}
+        placeholder={box.label}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        inside={box.value !== '' && clear}
+        {...box}
+      />
+    </GrowthLimit>
   );
 }

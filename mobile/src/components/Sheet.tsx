@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../theme';
+import { GROWTH_IN, GrowthLimit } from './growth';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 import { Overlay } from './Overlay';
@@ -21,13 +22,12 @@ interface Props {
 export function Sheet({ visible, title, onClose, footer, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  // A modal is a window of its own, in which a SafeAreaView finds no insets.
   const homeBar = { paddingBottom: useSafeAreaInsets().bottom };
   return (
     <Overlay place="bottom" visible={visible} label={title} onClose={onClose}>
       <View style={[styles.sheet, homeBar]}>
         <Row style={styles.head}>
-          <Text heading grow size="heading">
+          <Text heading grow size="heading" maxFontSizeMultiplier={GROWTH_IN.bar}>
             {title}
           </Text>
           <IconButton icon="close" label={t('close')} onPress={onClose} />
@@ -39,7 +39,11 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
         >
           {children}
         </ScrollView>
-        {Boolean(footer) && <Stack style={styles.footer}>{footer}</Stack>}
+        {Boolean(footer) && (
+          <Stack style={styles.footer}>
+            <GrowthLimit value={GROWTH_IN.bar}>{footer}</GrowthLimit>
+          </Stack>
+        )}
       </View>
     </Overlay>
   );
@@ -47,7 +51,7 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
 
 const useStyles = themed((colours) => ({
   sheet: {
-    maxHeight: '90%',
+    flexShrink: 1,
     borderWidth: 1,
     borderBottomWidth: 0,
     borderTopLeftRadius: RADIUS.sheet,

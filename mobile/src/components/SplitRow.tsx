@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCramped } from './growth';
 import { Row, Stack } from './Layout';
-import { useCramped } from './useCramped';
 
 interface Props {
   /** A figure, a badge or a small control. */
@@ -14,13 +15,19 @@ interface Props {
 /** Words with something short after them, which goes under them once large text needs the room. */
 export function SplitRow({ end, align, accessible, children }: Props): ReactElement {
   const cramped = useCramped();
-  const Frame = cramped ? Stack : Row;
   return (
-    <Frame accessible={accessible} gap={cramped ? 'xs' : 'sm'} align={cramped ? 'stretch' : align}>
+    <Stack
+      style={!cramped && styles.row}
+      accessible={accessible}
+      gap={cramped ? 'xs' : 'sm'}
+      align={cramped ? 'stretch' : align}
+    >
       <Stack grow={!cramped} gap="none">
         {children}
       </Stack>
       {Boolean(end) && <Row wrap={cramped}>{end}</Row>}
-    </Frame>
+    </Stack>
   );
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

@@ -13,7 +13,7 @@ import { Stack } from './Layout';
 import { Text } from './Text';
 
 interface EmptyProps {
-  icon: IconName;
+  icon?: IconName;
   tone?: ToneName;
   /** One sentence that says what to do next. */
   message: string;
@@ -24,7 +24,7 @@ interface EmptyProps {
 export function EmptyState({ icon, tone, message, children }: EmptyProps): ReactElement {
   return (
     <Stack gap="md" style={styles.centred}>
-      <IconTile large icon={icon} tone={tone} />
+      {icon && <IconTile large icon={icon} tone={tone} />}
       <Text ink="muted" align="center" accessibilityLiveRegion="polite">
         {message}
       </Text>
@@ -79,5 +79,5 @@ export function FailureBanner({ error, onRetry }: FailureProps): ReactElement | 
 }
 
 const styles = StyleSheet.create({
-  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xl },
+  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
 });

@@ -3,10 +3,11 @@ import { type ReactElement, use } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
 import { DisplayContext } from '../device/display';
 import { FONT, type Ink, inkColour, INKS, styleEach, themed } from '../theme';
+import { GrowthLimit } from './growth';
 import { unbroken } from './unbroken';
 
 /** How far each size follows the phone's text size. Large type grows less, as the system's does. */
-export const GROWTH = { caption: 2, body: 2, heading: 1.8, title: 1.6, figure: 1.5, display: 1.3 };
+const GROWTH = { caption: 2, body: 2, heading: 1.8, title: 1.6, figure: 1.5, display: 1.3 };
 
 interface Props extends TextProps {
   size?: keyof typeof TYPE_SCALE;
@@ -35,7 +36,7 @@ export function Text({
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
-      maxFontSizeMultiplier={GROWTH[size]}
+      maxFontSizeMultiplier={Math.min(GROWTH[size], use(GrowthLimit))}
       style={[
         styles.base,
         styles[size],

@@ -1,13 +1,15 @@
 import { RADIUS, SPACE, TOUCH_TARGET, TYPE_SCALE } from '@hitohi/core/theme';
-import { type ReactElement, type ReactNode, use, useState } from 'react';
-import type { TextInputProps } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
 import { DisplayContext } from '../device/display';
 import { FONT, themed, useColours } from '../theme';
+import { GrowthLimit } from './growth';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
-import { GROWTH, Text } from './Text';
+import { Text } from './Text';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   invalid?: boolean;
@@ -29,7 +31,7 @@ export function TextBox({
   onBlur,
   ...input
 }: TextBoxProps): ReactElement {
-  const { TextInput } = use(DisplayContext);
+  const { TextInput: Input } = use(DisplayContext);
   const styles = useStyles();
   const colours = useColours();
   const [focused, setFocused] = useState(false);
@@ -38,10 +40,10 @@ export function TextBox({
       {(icon ?? prefix) !== undefined && (
         <Row style={styles.lead}>{icon ? <Icon name={icon} /> : <Text>{prefix}</Text>}</Row>
       )}
-      <TextInput
+      <Input
         aria-label={label}
         placeholderTextColor={colours.muted}
-        maxFontSizeMultiplier={GROWTH.body}
+        maxFontSizeMultiplier={use(GrowthLimit)}
         cursorColor={colours.accent}
         onFocus={(event) => {
           setFocused(true);

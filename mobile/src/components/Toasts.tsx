@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { useBottomBars } from './BottomBar';
+import { useCramped, GROWTH_IN, GrowthLimit } from './growth';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
 import { Tappable } from './Tappable';
@@ -23,9 +24,6 @@ const config = createTamagui({
 });
 
 export const TOAST_MS = 5000;
-
-/** Any larger, and a toast would fill a small phone. */
-const TEXT_SCALE = 1.4;
 
 interface Extras {
   detail?: string;
@@ -55,6 +53,7 @@ function ToastCard({
   onPress,
 }: Extras & { message: string }): ReactElement {
   const styles = useStyles();
+  const cramped = useCramped();
   const { handleClose } = useToastItem();
   return (
     <Tappable
@@ -65,18 +64,13 @@ function ToastCard({
       }}
     >
       <Row gap="md">
-        <Icon name={icon} ink="onInverse" />
+        {!cramped && <Icon name={icon} ink="onInverse" />}
         <Stack grow gap="none">
-          <Text bold={detail !== undefined} ink="onInverse" maxFontSizeMultiplier={TEXT_SCALE}>
+          <Text bold={detail !== undefined} ink="onInverse">
             {message}
           </Text>
           {detail !== undefined && (
-            <Text
-              size="caption"
-              ink="onInverse"
-              numberOfLines={2}
-              maxFontSizeMultiplier={TEXT_SCALE}
-            >
+            <Text size="caption" ink="onInverse" numberOfLines={2}>
               {detail}
             </Text>
           )}
@@ -114,7 +108,9 @@ export function Toasts(): ReactElement {
                 offset={0}
                 label={t('messages')}
               >
-                <Toast.List renderItem={renderToast} />
+                <GrowthLimit value={GROWTH_IN.bar}>
+                  <Toast.List renderItem={renderToast} />
+                </GrowthLimit>
               </Toast.Viewport>
             </View>
           </AboveKeyboard>

@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { BottomBar } from '../components/BottomBar';
+import { GROWTH_IN } from '../components/growth';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { themed } from '../theme';
 import type { TabParams } from './params';
 
-export const TAB_ICONS = {
+export const ICON_OF_TAB = {
   Search: 'map',
   Calendar: 'calendar',
   Notifications: 'notifications',
@@ -22,10 +23,10 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   const styles = useStyles();
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.bar}>
-      <BottomBar role="tablist" style={styles.tabs}>
+      <BottomBar role="tablist" growth={GROWTH_IN.tabs} style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => {
           const { title, tabBarBadge, tabBarAccessibilityLabel } = descriptors[key]?.options ?? {};
-          const icon = TAB_ICONS[name as keyof TabParams];
+          const icon = ICON_OF_TAB[name as keyof TabParams];
           const active = index === state.index;
           const ink = active ? 'accent' : 'muted';
           return (
@@ -41,7 +42,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
               }}
             >
               <Icon name={active ? icon : `${icon}-outline`} size="lg" ink={ink} />
-              <Text size="caption" bold={active} ink={ink} maxFontSizeMultiplier={1.15}>
+              <Text size="caption" bold={active} ink={ink}>
                 {title}
               </Text>
               {tabBarBadge !== undefined && (

@@ -15,7 +15,7 @@ import { NotificationsScreen } from '../screens/notifications/NotificationsScree
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { PageHeader } from './PageHeader';
 import type { TabParams } from './params';
-import { TAB_ICONS, TabBar } from './TabBar';
+import { ICON_OF_TAB, TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -45,7 +45,7 @@ export function WorkerTabs(): ReactElement {
         header: ({ options }) => (
           <PageHeader
             title={t(route.name, { ns: 'tabs' })}
-            icon={TAB_ICONS[route.name]}
+            icon={ICON_OF_TAB[route.name]}
             action={options.headerRight?.({ canGoBack: false })}
           />
         ),

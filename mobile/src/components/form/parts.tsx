@@ -1,5 +1,6 @@
 import { type AnyFieldApi, useStore } from '@tanstack/react-form';
-import type { ReactElement } from 'react';
+import { type ReactElement, type RefObject, useEffect, useEffectEvent, useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { Button, type ButtonProps } from '../Button';
 import { Checkbox } from '../Checkbox';
 import { FailureBanner } from '../States';
@@ -11,11 +12,30 @@ function errorOf(field: AnyFieldApi): string | undefined {
   return errors.find((error) => typeof error === 'string');
 }
 
+/** The first field that a submit finds wrong takes the focus, which scrolls it into view. */
+function useFocusOnRefusal(name: unknown): RefObject<TextInput | null> {
+  const form = useFormContext();
+  const input = useRef<TextInput>(null);
+  const verdicts = useStore(
+    form.store,
+    (state) => state.submissionAttempts - Number(state.isSubmitting),
+  );
+  const focusIfFirst = useEffectEvent(() => {
+    const wrong = Object.keys(form.state.fieldMeta).find(
+      (other) => form.getFieldMeta(other as never)?.errors.length,
+    );
+    if (wrong === name) input.current?.focus();
+  });
+  useEffect(() => focusIfFirst(), [verdicts]);
+  return input;
+}
+
 /** Blur is not reported: it would clear a failure just as the worker reaches for its Retry. */
 export function BoundText(props: Omit<TextFieldProps, 'value' | 'error'>): ReactElement {
   const field = useFieldContext<string>();
   return (
     <TextField
+      ref={useFocusOnRefusal(field.name)}
       value={field.state.value}
       error={errorOf(field)}
       onChangeText={field.handleChange}

@@ -1,3 +1,4 @@
+import { useNarrow } from '../../components/growth';
 import type { Application } from '@hitohi/core/entities/application';
 import { dayMarkOf } from '@hitohi/core/rules/calendar';
 import { isWithin } from '@hitohi/core/time/dates';
@@ -7,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { MonthGrid } from '../../components/MonthGrid';
 import { Screen } from '../../components/Screen';
-import { EmptyState, NotLoaded } from '../../components/States';
+import { EmptyState, FailureBanner, LoadingState } from '../../components/States';
 import { useCalendar } from '../../hooks/applications/useCalendar';
 import { useNow } from '../../hooks/useNow';
 import type { TabProps } from '../../navigation/params';
@@ -19,6 +20,7 @@ import { Legend } from './Legend';
 export function CalendarScreen({ navigation }: TabProps<'Calendar'>): ReactElement {
   const { t } = useTranslation('calendar');
   const now = useNow();
+  const narrow = useNarrow();
   const today = japanDate(now);
   const { month, day, applications, showMonth, showDay } = useCalendar(today);
   const { data, error, refetch } = applications;
@@ -31,6 +33,7 @@ export function CalendarScreen({ navigation }: TabProps<'Calendar'>): ReactEleme
   return (
     <Screen kind="tab" onRefresh={refetch}>
       <Attention now={now} onOpen={openJob} />
+      {!data && <FailureBanner error={error} onRetry={refetch} />}
       <MonthGrid
         month={month.from}
         today={today}
@@ -39,7 +42,7 @@ export function CalendarScreen({ navigation }: TabProps<'Calendar'>): ReactEleme
         onMonthChange={showMonth}
         onSelect={showDay}
       />
-      <Legend />
+      {hasJobs && <Legend />}
       {!isWithin(today, month) && (
         <Button
           kind="quiet"
@@ -48,10 +51,10 @@ export function CalendarScreen({ navigation }: TabProps<'Calendar'>): ReactEleme
           onPress={() => showDay(today)}
         />
       )}
-      {!data && <NotLoaded error={error} onRetry={refetch} />}
+      {!data && !error && <LoadingState />}
       {hasJobs && <DayJobs day={day} applications={jobsOn(day)} now={now} onOpen={openJob} />}
       {hasJobs === false && (
-        <EmptyState icon="calendar-outline" message={t('emptyMonth')}>
+        <EmptyState icon={narrow ? undefined : 'calendar-outline'} message={t('emptyMonth')}>
           <Button
             kind="secondary"
             label={t('findJobs')}

@@ -19,7 +19,11 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactEleme
 
   const { job } = posting;
   return (
-    <Screen wordyFooter onRefresh={reload} footer={<JobActions {...posting} />}>
+    <Screen
+      wordyFooter={posting.objection !== null}
+      onRefresh={reload}
+      footer={<JobActions {...posting} />}
+    >
       <JobHeadline {...posting} />
       <ShiftCard job={job} />
       <SiteCard job={job} />

@@ -3,9 +3,8 @@ import { formatDuration } from '@hitohi/core/wording/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { useCheckedForm } from '../../components/form/useCheckedForm';
-import { Row } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { useLanguage } from '../../i18n/language';
 
@@ -41,17 +40,16 @@ export function LateSheet({ visible, onSend, onClose }: Props): ReactElement {
       <form.AppField name="minutes">
         {(field) => (
           <>
-            <Row wrap role="radiogroup" gap="xs">
-              {USUAL_MINUTES.map((minutes) => (
-                <Chip
-                  key={minutes}
-                  role="radio"
-                  label={formatDuration(minutes, language)}
-                  selected={field.state.value === String(minutes)}
-                  onPress={() => field.handleChange(String(minutes))}
-                />
-              ))}
-            </Row>
+            <ChipGroup
+              grow
+              titleHidden
+              role="radio"
+              title={t('howLate')}
+              options={USUAL_MINUTES}
+              chosen={[Number(field.state.value)]}
+              labelOf={(minutes) => formatDuration(minutes, language)}
+              onPress={(minutes) => field.handleChange(String(minutes))}
+            />
             <field.Text label={t('lateMinutes')} inputMode="numeric" selectTextOnFocus />
           </>
         )}

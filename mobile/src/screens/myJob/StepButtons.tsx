@@ -6,10 +6,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewStyle } from 'react-native';
 import { Button } from '../../components/Button';
+import { useGrowth, useNarrow } from '../../components/growth';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useCramped } from '../../components/useCramped';
-import { useFontScale } from '../../device/display';
 import { useReportQueue } from '../../hooks/reports/useReportQueue';
 import { useLanguage } from '../../i18n/language';
 import type { JobNowProps, ReportingProps } from './props';
@@ -20,8 +19,8 @@ const TAPS = ['arrived', 'break_start', 'break_end'] as const;
 const LEAST_WIDTH = 72;
 
 /** Wider for a longer label, since equal thirds would put "Started break" on two lines. */
-function roomFor(label: string, fontScale: number): ViewStyle {
-  return { flex: label.length + 6, minWidth: LEAST_WIDTH * fontScale };
+function roomFor(label: string, growth: number): ViewStyle {
+  return { flex: label.length + 6, minWidth: LEAST_WIDTH * growth };
 }
 
 /** Says when the next button that is waiting for the clock can be tapped. */
@@ -46,8 +45,8 @@ function NextOpening({ application, now }: JobNowProps): ReactElement | null {
 export function StepButtons({ application, now, onReport }: ReportingProps): ReactElement {
   const { t } = useTranslation('myJob');
   const language = useLanguage();
-  const fontScale = useFontScale();
-  const cramped = useCramped();
+  const growth = useGrowth();
+  const narrow = useNarrow();
   const { add } = useReportQueue();
   if (application.report) {
     return (
@@ -64,25 +63,28 @@ export function StepButtons({ application, now, onReport }: ReportingProps): Rea
   // A break is optional, so starting one is never the main action.
   const main = open.find((step) => step !== 'break_start');
   const canFinish = !objectToFinishing(application, now);
-  // Under large text all four buttons would fill the screen, so only those that work are drawn.
-  const drawn = cramped ? open : TAPS;
+  // On a small phone or under large text all four buttons would fill the screen,
+  // so only those that work are drawn.
+  const drawn = narrow ? open : TAPS;
   return (
     <>
       <NextOpening application={application} now={now} />
-      <Row wrap align="stretch">
-        {drawn.map((step) => (
-          <Row key={step} align="stretch" style={roomFor(STEP_LABELS[step][language], fontScale)}>
-            <Button
-              grow
-              kind={step === main ? 'primary' : 'secondary'}
-              label={STEP_LABELS[step][language]}
-              disabled={!open.includes(step)}
-              onPress={() => void add(application.id, { step, minutes: null })}
-            />
-          </Row>
-        ))}
-      </Row>
-      {(canFinish || !cramped) && (
+      {drawn.length > 0 && (
+        <Row wrap align="stretch">
+          {drawn.map((step) => (
+            <Row key={step} align="stretch" style={roomFor(STEP_LABELS[step][language], growth)}>
+              <Button
+                grow
+                kind={step === main ? 'primary' : 'secondary'}
+                label={STEP_LABELS[step][language]}
+                disabled={!open.includes(step)}
+                onPress={() => void add(application.id, { step, minutes: null })}
+              />
+            </Row>
+          ))}
+        </Row>
+      )}
+      {(canFinish || !narrow) && (
         <Button
           kind={main ? 'secondary' : 'primary'}
           label={t('finished')}

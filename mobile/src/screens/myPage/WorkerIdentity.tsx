@@ -2,10 +2,10 @@ import type { Worker } from '@hitohi/core/entities/worker';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { useCramped } from '../../components/growth';
 import { IconTile } from '../../components/IconTile';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useCramped } from '../../components/useCramped';
 
 export function WorkerIdentity({ worker }: { worker: Worker }): ReactElement {
   const { t } = useTranslation('myPage');

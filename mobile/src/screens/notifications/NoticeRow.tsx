@@ -4,6 +4,7 @@ import { NOTICE_TYPE_LABELS } from '@hitohi/core/wording/labels';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { useCramped } from '../../components/growth';
 import { IconTile } from '../../components/IconTile';
 import { Row, Stack } from '../../components/Layout';
 import { NOTICE_LOOKS } from '../../components/noticeLooks';
@@ -25,6 +26,7 @@ export const NoticeRow = memo(function NoticeRow({ notice, now, onOpen }: Props)
   const { id, type, jobId, title, body, createdAt } = notice;
   const { t } = useTranslation('notifications');
   const language = useLanguage();
+  const cramped = useCramped();
   const unread = notice.readAt === null;
   // Bold type and an icon say nothing to a screen reader.
   const spoken = new Set([
@@ -50,7 +52,7 @@ export const NoticeRow = memo(function NoticeRow({ notice, now, onOpen }: Props)
       <Row align="start" gap="md">
         <IconTile {...NOTICE_LOOKS[type]} />
         <Stack grow gap="none">
-          <SplitRow align="baseline" end={age}>
+          <SplitRow align="baseline" end={!cramped && age}>
             <Text bold={unread}>{title}</Text>
           </SplitRow>
           <Text
@@ -60,6 +62,7 @@ export const NoticeRow = memo(function NoticeRow({ notice, now, onOpen }: Props)
           >
             {body}
           </Text>
+          {cramped && age}
         </Stack>
       </Row>
     </Card>

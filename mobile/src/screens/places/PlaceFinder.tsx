@@ -1,3 +1,4 @@
+import { GROWTH_IN, GrowthLimit } from '../../components/growth';
 import { gazetteer } from '@hitohi/atlas/gazetteer';
 import { type Place, placeContext, placeName } from '@hitohi/atlas/place';
 import { searchPlaces } from '@hitohi/atlas/search';
@@ -48,7 +49,7 @@ export function PlaceFinder({ autoFocus, beside, onPick }: Props): ReactElement 
             onFocus={gazetteer}
           />
         </Stack>
-        {beside}
+        <GrowthLimit value={GROWTH_IN.tools}>{beside}</GrowthLimit>
       </Row>
       {places.length > 0 && (
         <Menu>

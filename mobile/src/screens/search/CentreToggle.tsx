@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { useCramped, useRoom } from '../../components/growth';
 import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { showToast } from '../../components/Toasts';
@@ -24,9 +24,13 @@ export function CentreToggle(): ReactElement {
   const locate = useLocate();
   const home = useHome();
   const inUse = useCentre()?.kind;
-  const isNarrow = useWindowDimensions().width < WIDTH_FOR_ICONS;
+  const isNarrow = useRoom() < WIDTH_FOR_ICONS;
+  const cramped = useCramped();
+  // Under large text one centre has its name, and the other its icon.
+  const folds = (kind: typeof inUse): boolean =>
+    cramped && (kind === 'home') !== (inUse === 'home');
   const iconOf = (kind: typeof inUse, icon: 'navigate' | 'home'): IconName | undefined => {
-    if (isNarrow) return undefined;
+    if (isNarrow && !folds(kind)) return undefined;
     return kind === inUse ? icon : `${icon}-outline`;
   };
 
@@ -49,6 +53,7 @@ export function CentreToggle(): ReactElement {
       <Chip
         role="radio"
         icon={goToPosition.isPending ? 'hourglass-outline' : iconOf('current', 'navigate')}
+        folded={folds('current')}
         label={t('current')}
         selected={inUse === 'current'}
         onPress={goToPosition.mutate}
@@ -56,6 +61,7 @@ export function CentreToggle(): ReactElement {
       <Chip
         role="radio"
         icon={iconOf('home', 'home')}
+        folded={folds('home')}
         label={t('home')}
         selected={inUse === 'home'}
         onPress={goHome}

@@ -3,9 +3,9 @@ import { japanDate } from '@hitohi/core/time/japan';
 import { formatDateRange } from '@hitohi/core/wording/format';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNarrow } from '../../components/growth';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
-import { Sheet } from '../../components/Sheet';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { datesFrom } from '../../data/search/searchChoices';
@@ -13,45 +13,50 @@ import { useChoice, useChoose } from '../../hooks/search/useSearchChoices';
 import { useNow } from '../../hooks/useNow';
 import { useLanguage } from '../../i18n/language';
 import { themed } from '../../theme';
-import { DatesPicker } from './DatesPicker';
+import { DatesSheet } from './DatesSheet';
+
+/** As long as `8–22 Jan`. */
+const SHORT_LABEL = 8;
 
 export function DatesButton(): ReactElement {
   const { t } = useTranslation('filters');
   const styles = useStyles();
-  const [open, setOpen] = useState(false);
+  const [sheet, setSheet] = useState({ open: false, openings: 0 });
+  const close = (): void => setSheet({ ...sheet, open: false });
   const choose = useChoose();
   const today = japanDate(useNow());
   const dates = datesFrom(today, useChoice('dates'));
   const label = formatDateRange(dates, useLanguage());
+  const hasRoomForIcon = !useNarrow() || label.length <= SHORT_LABEL;
   return (
     <>
       <Tappable
         aria-label={`${t('dates')}: ${label}`}
         style={styles.button}
-        onPress={() => setOpen(true)}
+        onPress={() => setSheet({ open: true, openings: sheet.openings + 1 })}
       >
         <Row>
-          <Icon name="calendar-outline" ink="accent" />
+          {hasRoomForIcon && <Icon name="calendar-outline" ink="accent" />}
           <Text maxFontSizeMultiplier={1.3}>{label}</Text>
         </Row>
       </Tappable>
-      <Sheet visible={open} title={t('dates')} onClose={() => setOpen(false)}>
-        <DatesPicker
-          today={today}
-          initial={dates}
-          onChoose={(chosen) => {
-            choose({ dates: chosen });
-            setOpen(false);
-          }}
-        />
-      </Sheet>
+      <DatesSheet
+        key={sheet.openings}
+        visible={sheet.open}
+        today={today}
+        initial={dates}
+        onClose={close}
+        onChoose={(chosen) => {
+          choose({ dates: chosen });
+          close();
+        }}
+      />
     </>
   );
 }
 
 const useStyles = themed((colours) => ({
   button: {
-    maxWidth: '52%',
     paddingHorizontal: SPACE.md,
     borderWidth: 1,
     borderRadius: RADIUS.control,

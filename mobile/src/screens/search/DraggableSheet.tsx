@@ -10,6 +10,7 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { GROWTH_IN, GrowthLimit } from '../../components/growth';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { themed } from '../../theme';
@@ -67,14 +68,16 @@ export function DraggableSheet({
           onLayout={({ nativeEvent: { layout } }) => onHeadHeight(layout.height || heights.low)}
         >
           <View style={styles.grip} />
-          <Row gap="none" style={styles.head}>
-            {head}
-            <IconButton
-              icon={isFull ? 'chevron-down' : 'chevron-up'}
-              label={isFull ? t('showMap') : t('showList')}
-              onPress={() => onStop(stop === 'half' ? 'full' : 'half')}
-            />
-          </Row>
+          <GrowthLimit value={GROWTH_IN.tools}>
+            <Row gap="none" style={styles.head}>
+              {head}
+              <IconButton
+                icon={isFull ? 'chevron-down' : 'chevron-up'}
+                label={isFull ? t('showMap') : t('showList')}
+                onPress={() => onStop(stop === 'half' ? 'full' : 'half')}
+              />
+            </Row>
+          </GrowthLimit>
         </View>
       </GestureDetector>
       {children}

@@ -10,7 +10,13 @@ import { useChoice, useChoose } from '../../hooks/search/useSearchChoices';
 import { CategoryChoice, WageChoice } from './choices';
 
 /** Each choice takes effect at once, so the closing button can say how many jobs are left. */
-export function FilterChip({ jobCount }: { jobCount: number }): ReactElement {
+export function FilterChip({
+  jobCount,
+  folded,
+}: {
+  jobCount: number;
+  folded: boolean;
+}): ReactElement {
   const { t } = useTranslation('filters');
   const [open, setOpen] = useState(false);
   const choose = useChoose();
@@ -34,7 +40,7 @@ export function FilterChip({ jobCount }: { jobCount: number }): ReactElement {
   return (
     <>
       <Chip
-        folds
+        folded={folded}
         icon={inUse > 0 ? 'options' : 'options-outline'}
         label={inUse > 0 ? `${t('title')} · ${inUse}` : t('title')}
         selected={inUse > 0}

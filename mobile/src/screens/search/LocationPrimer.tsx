@@ -1,3 +1,4 @@
+import { useNarrow } from '../../components/growth';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,6 +20,7 @@ const PROMISES = [
 export function LocationPrimer({ onDone }: { onDone: () => void }): ReactElement {
   const { t } = useTranslation(['location', 'tabs']);
   const { location } = useDevice();
+  const narrow = useNarrow();
   const footer = (
     <>
       <Button
@@ -32,9 +34,9 @@ export function LocationPrimer({ onDone }: { onDone: () => void }): ReactElement
     <>
       <HeaderBar icon="map" title={t('tabs:Search')} />
       <Screen kind="tab" footer={footer}>
-        <Stack gap="xl" justify="center" style={styles.page}>
+        <Stack gap={narrow ? 'md' : 'xl'} justify="center" style={styles.page}>
           <Stack gap="md" align="center">
-            <IconTile large icon="navigate" />
+            {!narrow && <IconTile large icon="navigate" />}
             <Text heading size="figure" align="center">
               {t('primerTitle')}
             </Text>

@@ -38,6 +38,7 @@ export function MapAndList(): ReactElement {
   );
 
   const heights = { low: headHeight, half: Math.round(room * HALF_SHARE), full: room };
+  const findPlace = needsPlace || findingPlace ? null : () => setFindingPlace(true);
   const hasSheet = !needsPlace || found.jobs.length > 0;
   const covered = hasSheet ? Math.min(heights[stop], heights.half) : 0;
   return (
@@ -52,7 +53,7 @@ export function MapAndList(): ReactElement {
           jobs={found.jobs}
           bottomInset={covered}
           onOpen={openJob}
-          onFindPlace={needsPlace || findingPlace ? null : () => setFindingPlace(true)}
+          onFindPlace={stop === 'full' ? null : findPlace}
         />
       )}
       {room > 0 && hasSheet && (
@@ -60,7 +61,7 @@ export function MapAndList(): ReactElement {
           heights={heights}
           stop={stop}
           onStop={setStop}
-          head={<ResultsHeading found={found} />}
+          head={<ResultsHeading found={found} onFindPlace={stop === 'full' ? findPlace : null} />}
           onHeadHeight={setHeadHeight}
         >
           <ResultList found={found} onOpen={openJob} />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { GROWTH_IN, GrowthLimit, useNarrow } from '../../components/growth';
 import { Row } from '../../components/Layout';
 import { useChoose } from '../../hooks/search/useSearchChoices';
 import { nameSpot } from '../places/nameSpot';
@@ -17,17 +18,25 @@ export function MapButtons({ pannedTo, onFindPlace }: Props): ReactElement {
   const { t } = useTranslation('places');
   const choose = useChoose();
   return (
-    <Row wrap justify="between" style={styles.buttons}>
-      <Chip folds icon="search" label={t('place')} spoken={t('findPlace')} onPress={onFindPlace} />
-      {pannedTo && (
+    <GrowthLimit value={GROWTH_IN.tools}>
+      <Row wrap justify="between" style={styles.buttons}>
         <Chip
-          selected
-          icon="refresh"
-          label={t('searchHere')}
-          onPress={() => choose({ around: { kind: 'map', ...nameSpot(pannedTo) } })}
+          folded={useNarrow()}
+          icon="search"
+          label={t('place')}
+          spoken={t('findPlace')}
+          onPress={onFindPlace}
         />
-      )}
-    </Row>
+        {pannedTo && (
+          <Chip
+            selected
+            icon="refresh"
+            label={t('searchHere')}
+            onPress={() => choose({ around: { kind: 'map', ...nameSpot(pannedTo) } })}
+          />
+        )}
+      </Row>
+    </GrowthLimit>
   );
 }
 

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
+import { useCramped } from '../../components/growth';
 import { Sheet } from '../../components/Sheet';
 import { useChoice, useChoose } from '../../hooks/search/useSearchChoices';
 import { RadiusChoice } from './choices';
@@ -16,7 +17,7 @@ export function RadiusChip(): ReactElement {
       <Chip
         label={label}
         spoken={`${t('radius')}: ${label}`}
-        trailingIcon="chevron-down"
+        trailingIcon={useCramped() ? undefined : 'chevron-down'}
         onPress={() => setOpen(true)}
       />
       <Sheet visible={open} title={t('radius')} onClose={() => setOpen(false)}>

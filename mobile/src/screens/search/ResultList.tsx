@@ -109,5 +109,5 @@ export function ResultList({
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   spaced: { paddingBottom: SPACE.sm },
-  remark: { padding: SPACE.lg },
+  remark: { paddingVertical: SPACE.xs },
 });

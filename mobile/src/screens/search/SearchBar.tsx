@@ -1,6 +1,7 @@
 import { SPACE } from '@hitohi/core/theme';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { GROWTH_IN, GrowthLimit } from '../../components/growth';
 import { TopBand } from '../../components/HeaderBar';
 import { CentreToggle } from './CentreToggle';
 import { DatesButton } from './DatesButton';
@@ -10,18 +11,20 @@ import { RadiusChip } from './RadiusChip';
 export function SearchBar(): ReactElement {
   return (
     <TopBand>
-      <View style={styles.fields}>
-        <KeywordBox beside={<DatesButton />} />
-      </View>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        <CentreToggle />
-        <RadiusChip />
-      </ScrollView>
+      <GrowthLimit value={GROWTH_IN.tools}>
+        <View style={styles.fields}>
+          <KeywordBox beside={<DatesButton />} />
+        </View>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          <CentreToggle />
+          <RadiusChip />
+        </ScrollView>
+      </GrowthLimit>
     </TopBand>
   );
 }

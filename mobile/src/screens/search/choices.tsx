@@ -24,6 +24,7 @@ export function RadiusChoice({
     <ChipGroup
       role="radio"
       title={t('radius')}
+      grow
       titleHidden={titleHidden}
       options={RADII_KM}
       chosen={[value]}

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { BrandMark } from '../../components/BrandMark';
-import { Stack } from '../../components/Layout';
+import { useNarrow } from '../../components/growth';
+import { Row, Stack } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useSession } from '../../hooks/account/useSession';
@@ -22,14 +23,18 @@ export function SignInScreen(): ReactElement {
   const online = useOnline();
   const { step, sent, sendCode, verify, startOver } = useSignInSteps();
   useBackButton(step !== 'identifier', startOver);
+  // Side by side, they leave the field and its button above a small phone's keyboard.
+  const Brand = useNarrow() ? Row : Stack;
 
   return (
     <Screen kind="bare">
       <Stack gap="md" style={styles.column}>
-        <BrandMark />
-        <Text heading size="display">
-          Hitohi
-        </Text>
+        <Brand gap="md">
+          <BrandMark />
+          <Text heading size="display">
+            Hitohi
+          </Text>
+        </Brand>
         {step === 'identifier' && (
           <Text ink="muted" style={styles.tagline}>
             {t('tagline')}

@@ -46,7 +46,7 @@ function ReportForm({
   );
   return (
     <form.AppForm>
-      <Screen footer={footer}>
+      <Screen wordyFooter footer={footer}>
         <Stack gap="none">
           <Text heading size="heading">
             {job.title}

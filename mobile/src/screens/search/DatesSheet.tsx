@@ -8,20 +8,23 @@ import { Chip } from '../../components/Chip';
 import { FieldError } from '../../components/FieldError';
 import { Row } from '../../components/Layout';
 import { MonthGrid } from '../../components/MonthGrid';
+import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useLanguage } from '../../i18n/language';
 
 interface Props {
+  visible: boolean;
   today: string;
   initial: DateRange;
   /** Null for the default dates. */
   onChoose: (dates: DateRange | null) => void;
+  onClose: () => void;
 }
 
 const oneDay = (date: string): DateRange => ({ from: date, to: date });
 
 /** One tap picks a day, and a second on a later day makes it a range. */
-export function DatesPicker({ today, initial, onChoose }: Props): ReactElement {
+export function DatesSheet({ visible, today, initial, onChoose, onClose }: Props): ReactElement {
   const { t } = useTranslation(['filters', 'common']);
   const language = useLanguage();
   const [month, setMonth] = useState(initial.from);
@@ -34,16 +37,27 @@ export function DatesPicker({ today, initial, onChoose }: Props): ReactElement {
     const endsRange = picked !== null && picked.from === picked.to && date > picked.from;
     setPicked(endsRange ? { from: picked.from, to: date } : oneDay(date));
   };
-  return (
+  const search = (
     <>
+      <FieldError message={objection?.message[language]} />{' '}
+      <Button
+        label={t('searchDates', { dates: formatDateRange(dates, language) })}
+        disabled={objection !== null}
+        onPress={() => onChoose(dates)}
+      />
+    </>
+  );
+  return (
+    <Sheet visible={visible} title={t('dates')} footer={search} onClose={onClose}>
       <Row wrap gap="xs">
-        <Chip label={t('common:today')} onPress={() => onChoose(oneDay(today))} />
-        <Chip label={t('tomorrow')} onPress={() => onChoose(oneDay(plusDays(today, 1)))} />
+        <Chip grow label={t('common:today')} onPress={() => onChoose(oneDay(today))} />
+        <Chip grow label={t('tomorrow')} onPress={() => onChoose(oneDay(plusDays(today, 1)))} />
         <Chip
+          grow
           label={t('weekend')}
           onPress={() => onChoose({ from: plusDays(sunday, -1), to: sunday })}
         />
-        <Chip label={t('twoWeeks')} onPress={() => onChoose(null)} />
+        <Chip grow label={t('twoWeeks')} onPress={() => onChoose(null)} />
       </Row>
       <MonthGrid
         month={month}
@@ -53,18 +67,10 @@ export function DatesPicker({ today, initial, onChoose }: Props): ReactElement {
         selected={dates}
         onSelect={pick}
       />
-      {objection ? (
-        <FieldError message={objection.message[language]} />
-      ) : (
-        <Text size="caption" ink="muted">
-          {t('howToPickDates')}
-        </Text>
-      )}
-      <Button
-        label={t('searchDates', { dates: formatDateRange(dates, language) })}
-        disabled={objection !== null}
-        onPress={() => onChoose(dates)}
-      />
-    </>
+
+      <Text size="caption" ink="muted">
+        {t('howToPickDates')}
+      </Text>
+    </Sheet>
   );
 }
