@@ -21,7 +21,7 @@ test('Check 1: an unregistered account is sent to the registration page', async 
   );
 });
 
-test('E10 a worker signs in by phone number, past a slip, a wrong code and a resend', async ({
+test('E10 a worker signs in by phone number, past a slip, a restart, a wrong code and a resend', async ({
   agency,
 }) => {
   const worker = await agency.addWorker({ phone: '+819012345678' });
@@ -40,6 +40,10 @@ test('E10 a worker signs in by phone number, past a slip, a wrong code and a res
 
   await phone.button('Change').click();
   await expect(phone.labelled(IDENTIFIER)).toHaveValue('090-1234-5678');
+  await phone.button('Send code').click();
+  await expect(phone.labelled('6-digit code')).toBeVisible();
+  await phone.restart();
+  await phone.labelled(IDENTIFIER).fill('09012345678');
   await phone.button('Send code').click();
   await phone.labelled('6-digit code').fill(first === '000000' ? '111111' : '000000');
   await phone.button('Sign in').click();

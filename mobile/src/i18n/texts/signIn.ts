@@ -31,6 +31,10 @@ export const signIn = wording({
     en: 'If {{to}} is registered, we sent a code to the e-mail address on that registration.',
     ja: '{{to}} でご登録がある場合は、ご登録のメールアドレスに確認コードを送信しました。',
   },
+  sentBy_unknown: {
+    en: 'A code for {{to}} was sent a moment ago.',
+    ja: '{{to}} の確認コードは送信済みです。',
+  },
   code: { en: '6-digit code', ja: '確認コード（6桁）' },
   codeHint: {
     en: 'It works once, for {{minutes}} minutes.',

@@ -3,7 +3,8 @@ import type { WorkerApi } from '@hitohi/core/contract/worker';
 import { RESEND_AFTER_SECONDS } from '@hitohi/core/contract/worker/auth';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
-export interface SentCode extends Output<WorkerApi['requestCode']> {
+export interface SentCode {
+  channel: Output<WorkerApi['requestCode']>['channel'] | 'unknown';
   identifier: string;
   sentAt: Date;
 }

@@ -1,3 +1,4 @@
+import { CallFailure } from '@hitohi/core/client/failure';
 import { workerApi } from '@hitohi/core/contract/worker';
 import { useState } from 'react';
 import { useSession } from '../../hooks/account/useSession';
@@ -33,7 +34,14 @@ export function useSignInSteps(): SignInSteps {
       // Someone who went back only to check their typing returns to the code that is on its way.
       const onItsWay = sent?.identifier === identifier && secondsUntilResend(sent, now()) > 0;
       if (!onItsWay) {
-        const { channel } = await requestCode.mutateAsync({ identifier });
+        const { channel } = await requestCode
+          .mutateAsync({ identifier })
+          .catch((failure: unknown) => {
+            // The code went out, but its reply was lost or the app was closed meanwhile.
+            const wentOut = failure instanceof CallFailure && failure.code === 'resend_too_soon';
+            if (wentOut && step === 'identifier') return { channel: 'unknown' } as const;
+            throw failure;
+          });
         setSent({ identifier, channel, sentAt: now() });
       }
       setStep('code');
