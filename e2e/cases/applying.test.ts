@@ -42,6 +42,9 @@ test('Check 6: an overlapping application is blocked', async ({ agency }) => {
   await expect(phone.text('You already have a job at this time.')).toBeVisible();
   await expect(phone.button('Apply')).toBeDisabled();
   expect(await agency.sql(APPLICATIONS)).toMatchObject([{ job_id: hired.id, status: 'hired' }]);
+
+  await phone.text(`${hired.title} · 09:00–17:00`).click();
+  await expect(phone.text('My job')).toBeVisible();
 });
 
 test('Check 8: Apply disables, with a banner, when the last slot is filled', async ({ agency }) => {

@@ -218,3 +218,32 @@ test('E57 reminders follow the meeting time, a change, a cancellation and sign-o
   await agency.sql('DELETE FROM worker_sessions');
   await expect.poll(times).toEqual([]);
 });
+
+test('E58 a night shift is a tap away, and its report offers the taps and says when it is unsent', async ({
+  agency,
+}) => {
+  const hire = await addHire(agency, { startTime: '22:00', endTime: '06:00' });
+  await agency.clock.moveTo('00:30', TOMORROW);
+  const phone = await agency.openPhone(hire);
+  await phone.button(/^Today’s job/).click();
+  await phone.button('Arrived').click();
+  await expect(timelineRow(phone, 'arrived')).toContainText('Sent');
+
+  await agency.clock.moveTo('06:40', TOMORROW);
+  await phone.setSignal('dead');
+  await phone.button('Finished work').click();
+  await phone.button('Use as start').click();
+  await phone.button('Now').click();
+  await submitReport(phone);
+  await expect(phone.text('On this phone only')).toBeVisible();
+  await phone.button('Back').click();
+  await phone.openTab('Calendar');
+  await expect(phone.text('Report for Fri 8 Jan not sent yet')).toBeVisible();
+  await expect(phone.button(/^Today’s job/)).toBeHidden();
+
+  await phone.setSignal('online');
+  await expect(phone.text('Report for Fri 8 Jan not sent yet')).toBeHidden();
+  const [report] = await agency.sql('SELECT * FROM work_reports');
+  expect(japanTime(report.actual_start)).toBe(japanTime(report.arrived_at));
+  expect(japanTime(report.actual_end)).toMatch(/^06:4/);
+});

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { TODAY, TOMORROW, YESTERDAY } from '../harness/clock';
-import { kmAway, listedTitles, option, resultRows, wagePins } from '../harness/finding';
+import { kmAway, listedTitles, option, pickPlace, resultRows, wagePins } from '../harness/finding';
 import { test } from '../harness/test';
 
 /** What MySQL itself finds within 5 km of the phone, nearest first. */
@@ -108,7 +108,9 @@ test('E21 filters narrow by calendar, wage and category', async ({ agency }) => 
   ]);
 });
 
-test('E22 panning offers "Search this area"', async ({ agency }) => {
+test('E22 panning offers "Search this area", and the list can move the search too', async ({
+  agency,
+}) => {
   await agency.addJob({ title: 'Here' });
   await agency.addJob({ title: 'Up north', ...kmAway(8) });
   const phone = await agency.openPhone({ worker: await agency.addWorker() });
@@ -129,6 +131,11 @@ test('E22 panning offers "Search this area"', async ({ agency }) => {
 
   await option(phone, 'Current location').click();
   await expect.poll(() => listedTitles(phone)).toEqual(['Here']);
+
+  await phone.button('Show list').click();
+  await phone.button('Search for a place').click();
+  await pickPlace(phone, 'kichijoji', 'Kichijoji');
+  await expect(phone.text('0 jobs within 5 km')).toBeVisible();
 });
 
 test('E23 postings come and go live, a cluster zooms in, and one spot opens as a list', async ({

@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { useBottomBars } from './BottomBar';
-import { useCramped, GROWTH_IN, GrowthLimit } from './growth';
+import { GROWTH_IN, GrowthLimit, useCramped } from './growth';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
 import { Tappable } from './Tappable';

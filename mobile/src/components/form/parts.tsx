@@ -13,18 +13,16 @@ function errorOf(field: AnyFieldApi): string | undefined {
 }
 
 /** The first field that a submit finds wrong takes the focus, which scrolls it into view. */
-function useFocusOnRefusal(name: unknown): RefObject<TextInput | null> {
-  const form = useFormContext();
+function useFocusOnRefusal({ form, name }: AnyFieldApi): RefObject<TextInput | null> {
   const input = useRef<TextInput>(null);
   const verdicts = useStore(
     form.store,
     (state) => state.submissionAttempts - Number(state.isSubmitting),
   );
   const focusIfFirst = useEffectEvent(() => {
-    const wrong = Object.keys(form.state.fieldMeta).find(
-      (other) => form.getFieldMeta(other as never)?.errors.length,
-    );
-    if (wrong === name) input.current?.focus();
+    const [first] =
+      Object.entries(form.state.fieldMeta).find(([, meta]) => meta?.isValid === false) ?? [];
+    if (first === name) input.current?.focus();
   });
   useEffect(() => focusIfFirst(), [verdicts]);
   return input;
@@ -35,7 +33,7 @@ export function BoundText(props: Omit<TextFieldProps, 'value' | 'error'>): React
   const field = useFieldContext<string>();
   return (
     <TextField
-      ref={useFocusOnRefusal(field.name)}
+      ref={useFocusOnRefusal(field)}
       value={field.state.value}
       error={errorOf(field)}
       onChangeText={field.handleChange}

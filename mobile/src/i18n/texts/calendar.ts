@@ -5,6 +5,8 @@ export const calendar = wording({
   emptyDay: { en: 'No jobs on this day.', ja: 'この日のお仕事はありません。' },
   backToToday: { en: 'Back to today', ja: '今日に戻る' },
   findJobs: { en: 'Find a job', ja: 'お仕事を探す' },
+  todaysJob: { en: 'Today’s job · {{hours}}', ja: '今日のお仕事 {{hours}}' },
+  unsent: { en: 'Report for {{date}} not sent yet', ja: '{{date}}の報告が未送信' },
   reportPending: { en: 'Report pending for {{date}}', ja: '{{date}}の報告が未提出' },
   termsChanged: { en: 'Your job on {{date}} has changed', ja: '{{date}}のお仕事に変更があります' },
   refused: {

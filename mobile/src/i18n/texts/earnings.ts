@@ -22,6 +22,7 @@ export const earnings = wording({
   approvedAsReported: { en: 'Approved as reported', ja: '報告どおり承認' },
   approved: { en: 'Approved', ja: '承認済み' },
   amended: { en: 'Amended', ja: '修正あり' },
+  unsent: { en: 'On this phone only', ja: '送信待ち' },
   waiting: { en: 'Awaiting approval', ja: '承認待ち' },
   underReview: {
     en: 'The hire was cancelled, so this counts once the agency approves it.',

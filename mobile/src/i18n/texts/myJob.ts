@@ -25,6 +25,11 @@ export const myJob = wording({
     en: 'The agency cancelled this job, so you are not expected at the site.',
     ja: 'このお仕事は取り消しになりました。現場へ向かう必要はありません。',
   },
+  hireCancelled: {
+    en: 'The agency cancelled your hire, so you are not expected at the site.',
+    ja: '採用が取り消されました。現場へ向かう必要はありません。',
+  },
+  cannotBeHired: { en: 'You cannot be hired as things stand', ja: '現在の状況では採用できません' },
   reason: { en: 'Reason: {{reason}}', ja: '理由：{{reason}}' },
   yourMessage: { en: 'Your message', ja: '応募時のメッセージ' },
 

@@ -5,6 +5,10 @@ export const weeklyPay = wording({
   canRequest: { en: 'You can request · {{week}}', ja: '申請できる金額（{{week}}）' },
   share: { en: '{{percent}}% of {{earned}}', ja: '{{earned}}の{{percent}}%' },
   alreadyRequested: { en: 'Already requested', ja: '申請済み' },
+  requestBy: {
+    en: 'Request by {{date}}. The rest comes with your usual pay.',
+    ja: '申請は{{date}}まで。残りは通常の給与でお支払いします。',
+  },
   amount: { en: 'Amount', ja: '申請額' },
   maximum: { en: 'Maximum', ja: '上限額' },
   request: { en: 'Request pay', ja: '週払いを申請する' },

@@ -2,27 +2,37 @@ import type { Application } from '@hitohi/core/entities/application';
 import { dayMarkOf } from '@hitohi/core/rules/calendar';
 import { awaitsAcknowledgement } from '@hitohi/core/rules/terms';
 import { formatDate } from '@hitohi/core/wording/format';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { latestPerJob } from '../../data/applications/applications';
+import { isReport, isUnsent, type QueueItem } from '../../data/reports/queueItem';
 import { useApplications } from '../../hooks/applications/useApplications';
 import { useReportQueue } from '../../hooks/reports/useReportQueue';
+import { useNow } from '../../hooks/useNow';
 import { useLanguage } from '../../i18n/language';
+import { BACK_IF_OPEN, type Navigation } from '../../navigation/params';
 
-const TONES = { refused: 'red', reportPending: 'orange', termsChanged: 'sky' } as const;
-
-interface Props {
-  now: Date;
-  onOpen: (jobId: string) => void;
-}
+const TONES = {
+  refused: 'red',
+  unsent: 'orange',
+  reportPending: 'orange',
+  termsChanged: 'sky',
+} as const;
 
 /** What waits for the worker, in whichever month: the earliest job of each kind. */
-export function Attention({ now, onOpen }: Props): ReactElement {
+export function Attention({ reportsOnly }: { reportsOnly?: boolean }): ReactElement {
   const { t } = useTranslation('calendar');
+  const navigation = useNavigation<Navigation>();
+  const now = useNow();
   const language = useLanguage();
   const applications = latestPerJob(useApplications().data ?? []);
-  const refused = useReportQueue().items.filter(({ refusal }) => refusal !== null);
+  const { items } = useReportQueue();
+  const queues =
+    (matches: (item: QueueItem) => boolean) =>
+    ({ id }: Application) =>
+      items.some((item) => item.applicationId === id && matches(item));
 
   const banner = (
     kind: keyof typeof TONES,
@@ -31,14 +41,27 @@ export function Attention({ now, onOpen }: Props): ReactElement {
     const job = applications.find(applies)?.job;
     if (!job) return null;
     const message = t(kind, { date: formatDate(job.workDate, language) });
-    return <Banner tone={TONES[kind]} message={message} onPress={() => onOpen(job.id)} />;
+    return (
+      <Banner
+        tone={TONES[kind]}
+        message={message}
+        onPress={() => navigation.navigate('MyJob', { jobId: job.id }, BACK_IF_OPEN)}
+      />
+    );
   };
 
   return (
     <>
-      {banner('refused', ({ id }) => refused.some(({ applicationId }) => applicationId === id))}
+      {banner(
+        'refused',
+        queues((item) => !isUnsent(item)),
+      )}
+      {banner(
+        'unsent',
+        queues((item) => isUnsent(item) && isReport(item)),
+      )}
       {banner('reportPending', (application) => dayMarkOf(application, now) === 'report_pending')}
-      {banner('termsChanged', awaitsAcknowledgement)}
+      {!reportsOnly && banner('termsChanged', awaitsAcknowledgement)}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useNarrow } from '../../components/growth';
 import type { Application } from '@hitohi/core/entities/application';
 import { dayMarkOf } from '@hitohi/core/rules/calendar';
 import { isWithin } from '@hitohi/core/time/dates';
@@ -6,6 +5,7 @@ import { japanDate } from '@hitohi/core/time/japan';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { useNarrow } from '../../components/growth';
 import { MonthGrid } from '../../components/MonthGrid';
 import { Screen } from '../../components/Screen';
 import { EmptyState, FailureBanner, LoadingState } from '../../components/States';
@@ -16,6 +16,7 @@ import { Attention } from './Attention';
 import { DayJobs } from './DayJobs';
 import { HoursLeft } from './HoursLeft';
 import { Legend } from './Legend';
+import { TodaysJob } from './TodaysJob';
 
 export function CalendarScreen({ navigation }: TabProps<'Calendar'>): ReactElement {
   const { t } = useTranslation('calendar');
@@ -31,38 +32,43 @@ export function CalendarScreen({ navigation }: TabProps<'Calendar'>): ReactEleme
   const hasJobs = data?.some(({ job }) => isWithin(job.workDate, month));
 
   return (
-    <Screen kind="tab" onRefresh={refetch}>
-      <Attention now={now} onOpen={openJob} />
-      {!data && <FailureBanner error={error} onRetry={refetch} />}
-      <MonthGrid
-        month={month.from}
-        today={today}
-        selected={{ from: day, to: day }}
-        marksOn={(date) => jobsOn(date).flatMap((application) => dayMarkOf(application, now) ?? [])}
-        onMonthChange={showMonth}
-        onSelect={showDay}
-      />
-      {hasJobs && <Legend />}
-      {!isWithin(today, month) && (
-        <Button
-          kind="quiet"
-          icon="today-outline"
-          label={t('backToToday')}
-          onPress={() => showDay(today)}
+    <>
+      <TodaysJob />
+      <Screen kind="tab" onRefresh={refetch}>
+        <Attention />
+        {!data && <FailureBanner error={error} onRetry={refetch} />}
+        <MonthGrid
+          month={month.from}
+          today={today}
+          selected={{ from: day, to: day }}
+          marksOn={(date) =>
+            jobsOn(date).flatMap((application) => dayMarkOf(application, now) ?? [])
+          }
+          onMonthChange={showMonth}
+          onSelect={showDay}
         />
-      )}
-      {!data && !error && <LoadingState />}
-      {hasJobs && <DayJobs day={day} applications={jobsOn(day)} now={now} onOpen={openJob} />}
-      {hasJobs === false && (
-        <EmptyState icon={narrow ? undefined : 'calendar-outline'} message={t('emptyMonth')}>
+        {hasJobs && <Legend />}
+        {!isWithin(today, month) && (
           <Button
-            kind="secondary"
-            label={t('findJobs')}
-            onPress={() => navigation.navigate('Search')}
+            kind="quiet"
+            icon="today-outline"
+            label={t('backToToday')}
+            onPress={() => showDay(today)}
           />
-        </EmptyState>
-      )}
-      {data && <HoursLeft day={day} applications={data} />}
-    </Screen>
+        )}
+        {!data && !error && <LoadingState />}
+        {hasJobs && <DayJobs day={day} applications={jobsOn(day)} now={now} onOpen={openJob} />}
+        {hasJobs === false && (
+          <EmptyState icon={narrow ? undefined : 'calendar-outline'} message={t('emptyMonth')}>
+            <Button
+              kind="secondary"
+              label={t('findJobs')}
+              onPress={() => navigation.navigate('Search')}
+            />
+          </EmptyState>
+        )}
+        {data && <HoursLeft day={day} applications={data} />}
+      </Screen>
+    </>
   );
 }

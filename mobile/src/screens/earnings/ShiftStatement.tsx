@@ -11,9 +11,16 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Layout';
 import { SplitRow } from '../../components/SplitRow';
 import { Text } from '../../components/Text';
+import { isReport, isUnsent } from '../../data/reports/queueItem';
+import { useReportQueue } from '../../hooks/reports/useReportQueue';
 import { useLanguage } from '../../i18n/language';
 
-const REVIEW_TONES = { waiting: 'slate', approved: 'emerald', amended: 'orange' } as const;
+const REVIEW_TONES = {
+  unsent: 'orange',
+  waiting: 'slate',
+  approved: 'emerald',
+  amended: 'orange',
+} as const;
 
 function reviewOf(report: WorkReport): keyof typeof REVIEW_TONES {
   if (!report.approval) return 'waiting';
@@ -43,7 +50,10 @@ interface Props {
 export function ShiftStatement({ title, subtitle, shift, onPress }: Props): ReactElement {
   const { t } = useTranslation('earnings');
   const { report, earned } = shift;
-  const review = reviewOf(report);
+  const isQueued = useReportQueue().items.some(
+    (item) => item.applicationId === report.applicationId && isReport(item) && isUnsent(item),
+  );
+  const review = isQueued ? 'unsent' : reviewOf(report);
   const reason = report.approval?.reason ?? null;
   return (
     <Card gap="sm" onPress={onPress}>

@@ -13,12 +13,11 @@ import { Columns } from '../../components/Columns';
 import { Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import type { Posting } from '../../hooks/search/usePosting';
-import { useAgency } from '../../hooks/useAgency';
-import { useLinks } from '../../hooks/useLinks';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { useLanguage } from '../../i18n/language';
 import { BACK_IF_OPEN, type Navigation } from '../../navigation/params';
+import { CallAgency } from '../myJob/CallAgency';
 import { Decision } from '../myJob/Decision';
 import type { JobNowProps } from '../myJob/props';
 import { Hindrance } from './Hindrance';
@@ -56,11 +55,9 @@ function Apply({ job, objection, now }: Posting & { now: Date }): ReactElement {
 }
 
 function Hired({ application, now }: JobNowProps): ReactElement {
-  const { t } = useTranslation(['jobDetail', 'myJob']);
+  const { t } = useTranslation('jobDetail');
   const navigation = useNavigation<Navigation>();
   const language = useLanguage();
-  const links = useLinks();
-  const agency = useAgency().data;
   const standing = standingOf(application, now);
   const { tone, [language]: status } = STANDING_LABELS[standing];
   return (
@@ -71,14 +68,7 @@ function Hired({ application, now }: JobNowProps): ReactElement {
         <Banner tone={tone} message={status} />
       )}
       <Columns>
-        {agency && (
-          <Button
-            grow
-            kind="secondary"
-            label={t('myJob:callAgency')}
-            onPress={() => links.call(agency.phone)}
-          />
-        )}
+        <CallAgency grow />
         <Button
           grow
           label={t('openMyJob')}

@@ -46,7 +46,7 @@ export function MyJobScreen({ navigation, route }: ScreenProps<'MyJob'>): ReactE
   );
   // After the first tap the timeline leads, so that each tap can be seen to land without scrolling.
   const hasBegun = timelineOf(application, items).length > 0;
-  const preWork = isHired && <PreWork application={application} />;
+  const preWork = isHired && <PreWork application={application} now={now} />;
 
   return (
     <Screen onRefresh={loading.refetch} footer={footer}>

@@ -1,4 +1,4 @@
-import { objectToStep } from '@hitohi/core/rules/steps';
+import { lastTap, objectToStep } from '@hitohi/core/rules/steps';
 import { STEP_LABELS } from '@hitohi/core/wording/labels';
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button';
@@ -23,7 +23,7 @@ export function OnTheWay({ application, now }: JobNowProps): ReactElement | null
           kind="secondary"
           icon="checkmark"
           label={STEP_LABELS.coming[language]}
-          disabled={application.steps.some(({ step }) => step === 'coming')}
+          disabled={lastTap(application, 'coming') !== undefined}
           onPress={() => void add(application.id, { step: 'coming', minutes: null })}
         />
         <Button

@@ -1,4 +1,4 @@
-import { meetingInstant } from '@hitohi/core/rules/shift';
+import { shiftSpan, meetingInstant } from '@hitohi/core/rules/shift';
 import { japanTime } from '@hitohi/core/time/japan';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,14 +10,13 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { showProblem } from '../../components/Toasts';
 import { useDevice } from '../../device/context';
-import { useAgency } from '../../hooks/useAgency';
 import { useLinks } from '../../hooks/useLinks';
-import type { JobProps } from './props';
+import { CallAgency } from './CallAgency';
+import type { JobNowProps } from './props';
 
-export function PreWork({ application: { job, preWorkDetails } }: JobProps): ReactElement {
+export function PreWork({ application: { job, preWorkDetails }, now }: JobNowProps): ReactElement {
   const { t } = useTranslation('myJob');
   const { links } = useDevice();
-  const agency = useAgency().data;
   const { call } = useLinks();
   const showWay = async (): Promise<void> => {
     if (!(await links.openDirections({ lat: job.lat, lng: job.lng }))) showProblem(t('noMapApp'));
@@ -46,9 +45,8 @@ export function PreWork({ application: { job, preWorkDetails } }: JobProps): Rea
           )
         }
       />
-      {preWorkDetails ? (
-        <Text selectable>{preWorkDetails}</Text>
-      ) : (
+      {Boolean(preWorkDetails) && <Text selectable>{preWorkDetails}</Text>}
+      {!preWorkDetails && now < shiftSpan(job).start && (
         <Text size="caption" ink="muted">
           {t('noPreWork')}
         </Text>
@@ -61,15 +59,7 @@ export function PreWork({ application: { job, preWorkDetails } }: JobProps): Rea
           label={t('directions')}
           onPress={() => void showWay()}
         />
-        {agency && (
-          <Button
-            grow
-            kind="secondary"
-            icon="call-outline"
-            label={t('callAgency')}
-            onPress={() => call(agency.phone)}
-          />
-        )}
+        <CallAgency grow />
       </Columns>
     </Card>
   );

@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@hitohi/core/enums';
+import { LANGUAGE_LABELS } from '@hitohi/core/wording/fields';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
@@ -9,7 +10,6 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { usePreference } from '../../hooks/usePreference';
 import { useLanguage } from '../../i18n/language';
-import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 
 export function LanguageRow(): ReactElement {
   const { t } = useTranslation('myPage');
@@ -21,7 +21,7 @@ export function LanguageRow(): ReactElement {
       <MenuRow
         icon="language"
         label={t('language')}
-        detail={LANGUAGE_NAMES[current]}
+        detail={LANGUAGE_LABELS[current][current]}
         onPress={() => setOpen(true)}
       />
       <Sheet visible={open} title={t('language')} onClose={() => setOpen(false)}>
@@ -42,7 +42,7 @@ export function LanguageRow(): ReactElement {
                   name={language === chosen ? 'radio-button-on' : 'radio-button-off'}
                   ink={language === chosen ? 'accent' : 'muted'}
                 />
-                <Text>{language ? LANGUAGE_NAMES[language] : t('followPhone')}</Text>
+                <Text>{language ? LANGUAGE_LABELS[language][language] : t('followPhone')}</Text>
               </Row>
             </Tappable>
           ))}

@@ -1,4 +1,3 @@
-import { GROWTH_IN, GrowthLimit } from '../../components/growth';
 import { gazetteer } from '@hitohi/atlas/gazetteer';
 import { type Place, placeContext, placeName } from '@hitohi/atlas/place';
 import { searchPlaces } from '@hitohi/atlas/search';
@@ -6,6 +5,7 @@ import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState 
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Card } from '../../components/Card';
+import { GROWTH_IN, GrowthLimit } from '../../components/growth';
 import { Row, Stack } from '../../components/Layout';
 import { Menu, MenuRow } from '../../components/Menu';
 import { SearchBox } from '../../components/SearchBox';

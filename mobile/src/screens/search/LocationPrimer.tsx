@@ -1,9 +1,9 @@
-import { useNarrow } from '../../components/growth';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { useNarrow } from '../../components/growth';
 import { HeaderBar } from '../../components/HeaderBar';
 import { IconTile } from '../../components/IconTile';
 import { Row, Stack } from '../../components/Layout';

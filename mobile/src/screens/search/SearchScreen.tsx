@@ -3,6 +3,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { useOnline } from '../../hooks/useOnline';
 import { usePreference } from '../../hooks/usePreference';
+import { TodaysJob } from '../calendar/TodaysJob';
 import { LocationPrimer } from './LocationPrimer';
 import { MapAndList } from './MapAndList';
 import { SearchBar } from './SearchBar';
@@ -15,6 +16,7 @@ export function SearchScreen(): ReactElement {
     <Screen kind="tab" scrolls={false}>
       <SearchBar />
       {!online && <OfflineBanner />}
+      <TodaysJob />
       <MapAndList />
     </Screen>
   );

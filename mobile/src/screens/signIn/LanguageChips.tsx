@@ -1,11 +1,11 @@
 import { LANGUAGES } from '@hitohi/core/enums';
+import { LANGUAGE_LABELS } from '@hitohi/core/wording/fields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Layout';
 import { usePreference } from '../../hooks/usePreference';
 import { useLanguage } from '../../i18n/language';
-import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 
 export function LanguageChips(): ReactElement {
   const { t } = useTranslation('myPage');
@@ -17,7 +17,7 @@ export function LanguageChips(): ReactElement {
         <Chip
           key={language}
           role="radio"
-          label={LANGUAGE_NAMES[language]}
+          label={LANGUAGE_LABELS[language][language]}
           selected={language === current}
           onPress={() => choose(language)}
         />

@@ -4,6 +4,7 @@ import { Screen } from '../../components/Screen';
 import { EmptyState, FailureBanner, NotLoaded } from '../../components/States';
 import { useWeeklyPay } from '../../hooks/pay/useWeeklyPay';
 import { useOnline } from '../../hooks/useOnline';
+import { Attention } from '../calendar/Attention';
 import { LimitCard } from './LimitCard';
 import { PayRequests } from './PayRequests';
 import { RequestForm } from './RequestForm';
@@ -26,6 +27,7 @@ export function WeeklyPayScreen(): ReactElement {
     <Screen onRefresh={refetch}>
       {online && <FailureBanner error={error} onRetry={refetch} />}
       {pay.eligible && <LimitCard pay={pay} />}
+      {pay.eligible && <Attention reportsOnly />}
       <RequestForm pay={pay} onRequested={refetch} />
       {pay.eligible && <WeekShifts shifts={pay.shifts} />}
       <PayRequests title={t('history')} requests={pay.requests} />

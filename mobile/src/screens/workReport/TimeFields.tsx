@@ -3,7 +3,7 @@ import { reportedPay } from '@hitohi/core/rules/pay';
 import { END_IN_FUTURE, objectToTimes, workedMinutes } from '@hitohi/core/rules/report';
 import { tappedBreakMinutes } from '@hitohi/core/rules/steps';
 import { readTime } from '@hitohi/core/text/typed';
-import { japanDate, japanTime } from '@hitohi/core/time/japan';
+import { japanDate } from '@hitohi/core/time/japan';
 import { useStore } from '@tanstack/react-form';
 import { min } from 'date-fns/min';
 import type { ReactElement } from 'react';
@@ -12,11 +12,12 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Columns } from '../../components/Columns';
 import type { CheckedForm } from '../../components/form/useCheckedForm';
-import { Row, Stack } from '../../components/Layout';
+import { Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { timesSoFar, type TypedReport } from '../../data/reports/reportForm';
 import { useNow } from '../../hooks/useNow';
 import { WorkTotals } from '../earnings/WorkTotals';
+import { TimeHints } from './TimeHints';
 
 interface Props {
   form: CheckedForm<TypedReport>;
@@ -24,8 +25,9 @@ interface Props {
 }
 
 /** Start, end and break, with what they add up to as they are typed. */
-export function TimeFields({ form, application: { job, steps } }: Props): ReactElement {
+export function TimeFields({ form, application }: Props): ReactElement {
   const { t } = useTranslation('workReport');
+  const { job, steps } = application;
   const now = useNow();
   const typed = useStore(form.store, (state) => state.values);
   const times = timesSoFar(job, typed);
@@ -69,17 +71,14 @@ export function TimeFields({ form, application: { job, steps } }: Props): ReactE
           {t('digitsAreEnough')}
         </Text>
       </Stack>
-      {endsLater && (
-        <Row>
-          <Text grow size="caption" ink="muted" align="right">
-            {t('notOver', { time: japanTime(now) })}
-          </Text>
-          <Chip
-            icon="time-outline"
-            label={t('now')}
-            onPress={() => form.setFieldValue('actualEnd', japanTime(now))}
-          />
-        </Row>
+      {times && (
+        <TimeHints
+          application={application}
+          times={times}
+          now={now}
+          endsLater={endsLater}
+          onUse={(name, time) => form.setFieldValue(name, time)}
+        />
       )}
       <form.AppField name="breakMinutes">
         {(field) => (
