@@ -2,33 +2,30 @@ import { resourcesIn } from '@hitohi/mobile/i18n/resources';
 import { expect } from 'vitest';
 import { YESTERDAY } from '../harness/clock';
 import { kmAway, resultRows } from '../harness/finding';
+import { layoutFaults } from '../harness/layoutFaults';
 import { test } from '../harness/test';
-import { addHire, addReport, openMyJob, storedTaps, timelineRow } from '../harness/workday';
+import {
+  addHire,
+  addReport,
+  openMyJob,
+  storedTaps,
+  submitReport,
+  timelineRow,
+} from '../harness/workday';
 
 const LONG_TITLE = '【未経験歓迎】International pharmaceutical conference 受付・クロークスタッフ';
 
-/** The words that run past the screen's side, or past their own box without an ellipsis. */
-function wordsOutOfBounds(): string[] {
-  const texts = document.querySelectorAll<HTMLElement>(
-    '[dir="auto"]:not([aria-hidden="true"], [aria-hidden="true"] *, .map *)',
-  );
-  return [...texts]
-    .filter((text) => {
-      const { left, right } = text.getBoundingClientRect();
-      const isCut = text.scrollWidth > text.clientWidth + 1;
-      const hasEllipsis = getComputedStyle(text).textOverflow === 'ellipsis';
-      return left < 0 || right > innerWidth || (isCut && !hasEllipsis);
-    })
-    .map((text) => text.innerText);
-}
+const ROOMY = { width: 430, height: 932, textSize: 1 };
+const SMALL = { width: 320, height: 640, textSize: 1 };
+const CRAMPED = { ...SMALL, textSize: 2 };
 
 test.for([
-  { language: 'en', colourScheme: 'light', width: 430, height: 932 },
-  { language: 'ja', colourScheme: 'dark', width: 320, height: 640 },
+  { language: 'en', colourScheme: 'light', size: ROOMY, also: CRAMPED },
+  { language: 'ja', colourScheme: 'dark', size: CRAMPED, also: SMALL },
 ] as const)(
-  'E205 every phone screen is accessible, worded and whole in $language, $colourScheme, $width wide',
+  'E205 every phone screen is accessible, worded and whole in $language, $colourScheme, and at 200% text',
   { timeout: 300_000 },
-  async (look, { agency }) => {
+  async ({ size, also, ...look }, { agency }) => {
     const words = resourcesIn(look.language);
     const keys = Object.values(words).flatMap(Object.keys);
     const phrases = Object.values(words).flatMap(Object.values);
@@ -39,18 +36,27 @@ test.for([
     await addReport(agency, await addHire(agency, { workDate: YESTERDAY }, worker));
     await addHire(agency, { title: LONG_TITLE, startTime: '07:30' }, worker);
     await agency.addJob({ title: LONG_TITLE, startTime: '22:00', endTime: '06:00', ...kmAway(2) });
-    const phone = await agency.openPhone({ ...look, worker, prompted: false });
+    const phone = await agency.openPhone({
+      ...look,
+      ...size,
+      notch: true,
+      worker,
+      prompted: false,
+    });
 
     const button = (name: string) => phone.page.getByRole('button', { name }).last();
     const tap = (name: string) => button(name).click();
     const back = () => phone.button(words.common.back).click();
     /** Waits for a text that only the finished screen has, and then judges the screen. */
     async function inspect(landmark: string) {
-      await expect(phone.text(landmark).last()).toBeVisible();
+      await expect(phone.text(landmark).or(phone.button(landmark))).toBeVisible();
       const lines = (await phone.page.locator('body').innerText()).split('\n');
       expect.soft(lines.filter(isRaw), landmark).toEqual([]);
-      expect.soft(await phone.page.evaluate(wordsOutOfBounds), landmark).toEqual([]);
       expect.soft(await phone.accessibilityProblems(), landmark).toEqual([]);
+      for (const { textSize, ...viewport } of [also, size]) {
+        await Promise.all([phone.page.setViewportSize(viewport), phone.configure({ textSize })]);
+        await expect.poll(() => layoutFaults(phone), { message: landmark }).toEqual([]);
+      }
     }
     async function visit(opener: string, landmark: string, leave = back) {
       await tap(opener);
@@ -134,4 +140,41 @@ test('E206 a screen that crashes offers a way back, and the queue is kept', asyn
   await phone.page.unrouteAll();
   await phone.restart();
   await expect.poll(() => storedTaps(agency)).toEqual([expect.stringMatching(/^arrived 08:3/)]);
+});
+
+test('E207 at 200% text, the keyboard covers no field, and a toast no control', async ({
+  agency,
+}) => {
+  const hire = await addHire(agency);
+  await agency.clock.moveTo('17:05');
+  const phone = await agency.openPhone({ ...hire, ...CRAMPED, notch: true, keyboard: true });
+  const isUncovered = (locator) =>
+    locator.evaluate((part) => {
+      const { x, top, bottom } = part.getBoundingClientRect();
+      return [top + 2, bottom - 2].every((y) =>
+        part.contains(document.elementFromPoint(x + 20, y)),
+      );
+    });
+  await openMyJob(phone, hire.job);
+  await phone.button('Finished work').click();
+
+  const start = phone.labelled('Actual start');
+  expect(await start.evaluate((input) => getComputedStyle(input).fontSize)).toBe('30px');
+  await start.fill('99');
+  for (const field of await phone.page.getByRole('textbox').all()) {
+    await field.focus();
+    await expect(phone.button('Hide keyboard')).toBeVisible();
+    await expect.poll(() => isUncovered(field)).toBe(true);
+  }
+
+  await submitReport(phone);
+  await expect.poll(() => isUncovered(start)).toBe(true);
+  await submitReport(phone, { 'Actual start': '0900' });
+  const shown = [
+    phone.text('Report saved'),
+    phone.button('Back'),
+    phone.text(hire.job.title),
+    phone.button('Correct report'),
+  ];
+  await expect.poll(() => Promise.all(shown.map(isUncovered))).not.toContain(false);
 });
