@@ -41,9 +41,9 @@ function Job({ job }: Pick<Candidate, 'job'>): ReactElement {
   );
   return (
     <TwoLines caption={caption}>
-      <span className="-m-0.5 block w-64 truncate p-0.5 text-muted @6xl:w-80 stacked:w-auto stacked:whitespace-normal">
+      <span className="-m-0.5 block w-64 truncate p-0.5 @6xl:w-80 stacked:w-auto stacked:whitespace-normal">
         <PostingLink job={job} />{' '}
-        <span className="max-w-full text-caption stacked:inline-block">{job.siteName}</span>
+        <span className="text-caption text-muted stacked:block">{job.siteName}</span>
       </span>
     </TwoLines>
   );
