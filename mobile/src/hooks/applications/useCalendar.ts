@@ -11,9 +11,10 @@ interface Calendar {
   showDay: (day: string) => void;
 }
 
-/** Follows today until the worker moves. A month opens on today, or else on its first job. */
+/** Shows today, or what the worker chose today. A month opens on today, or else on its first job. */
 export function useCalendar(today: string): Calendar {
-  const [chosen, setChosen] = useState<{ month?: string; day?: string }>({});
+  const [last, setChosen] = useState<{ today?: string; month?: string; day?: string }>({});
+  const chosen = last.today === today ? last : {};
   const month = monthOf(chosen.day ?? chosen.month ?? today);
   // The grid and the hours cap both reach six days into the months on either side.
   const applications = useApplicationsCovering({
@@ -26,7 +27,7 @@ export function useCalendar(today: string): Calendar {
     month,
     day: chosen.day ?? [today, ...workDates].find((date) => isWithin(date, month)) ?? month.from,
     applications,
-    showMonth: (first) => setChosen({ month: first }),
-    showDay: (day) => setChosen({ day }),
+    showMonth: (first) => setChosen({ today, month: first }),
+    showDay: (day) => setChosen({ today, day }),
   };
 }
