@@ -41,6 +41,11 @@ it('counts silence from the meeting time, once Arrived can be tapped', () => {
   expect(seenAt('07:45', { job: aJob({ meetingTime: '07:30' }) }).state).toBe('unconfirmed');
 });
 
+it('counts a replacement’s silence from their hire', () => {
+  const decidedAt = at('09:20').toISOString();
+  expect(seenAt('09:25', { decidedAt })).toMatchObject({ state: 'no_report', minutes: 5 });
+});
+
 it('believes the latest "Running late" only for as long as it said', () => {
   const steps = [tap('running_late', '08:30', 10), tap('running_late', '08:50', 30)];
   expect(seenAt('09:29', { steps })).toMatchObject({ state: 'running_late', minutes: 30 });

@@ -45,7 +45,10 @@ export interface AttendanceFacts {
   hasUnseenChange: boolean;
 }
 
-type Hire = Pick<Application, 'status' | 'reportState' | 'job' | 'acknowledgedTerms' | 'steps'>;
+type Hire = Pick<
+  Application,
+  'status' | 'reportState' | 'job' | 'decidedAt' | 'acknowledgedTerms' | 'steps'
+>;
 
 function onSiteOf(hire: Hire): AttendanceFacts['onSite'] {
   const state = stateOnSite(hire);
@@ -55,7 +58,7 @@ function onSiteOf(hire: Hire): AttendanceFacts['onSite'] {
 
 export function attendanceFactsOf(hire: Hire, isNoShow: boolean): AttendanceFacts {
   const { job } = hire;
-  const dueAt = max([meetingInstant(job), arrivalOpensAt(job)]);
+  const dueAt = max([meetingInstant(job), arrivalOpensAt(job), hire.decidedAt ?? 0]);
   const late = lastTap(hire, 'running_late');
   return {
     dueAt,

@@ -13,6 +13,7 @@ export function toAttendanceFacts(record: ApplicationRecord): AttendanceFacts {
     ...toWorkDay(record),
     job: jobAsOwed(record),
     steps: atTrueTimes(record.steps),
+    decidedAt: record.decidedAt,
     acknowledgedTerms: record.acknowledgedTerms,
   };
   return attendanceFactsOf(hire, record.noShowAt !== null);
