@@ -21,15 +21,18 @@ test('E180 the unflagged are approved at once, but not one that changed meanwhil
   agency,
 }) => {
   const steady = await addWorked(agency, 'Mori Aoi');
-  const changing = await addWorked(agency, 'Sato Ren');
-  await addWorked(agency, 'Ito Mio', { actualEnd: at('17:30') });
+  const changing = await addWorked(agency, 'Sato Ren', { comment: 'I hurt my wrist.' });
+  await addWorked(agency, 'Ito Mio', { arrivedAt: at('09:08'), actualEnd: at('17:30') });
   const desk = await agency.openConsole({ path: '/reports' });
   await expect(desk.text('30 min over schedule')).toBeVisible();
+  await expect(desk.text('8 min late')).toBeVisible();
   expect(await desk.accessibilityProblems()).toEqual([]);
 
   await desk.labelled('Select all').check();
   await desk.button('Approve all unflagged').click();
-  await expect(desk.text('Approve 2 reports?')).toBeVisible();
+  await expect(desk.page.getByRole('dialog', { name: 'Approve 2 reports?' })).toContainText(
+    /Sato Ren.*I hurt my wrist.*Mori Aoi/s,
+  );
   await agency.sql(
     'UPDATE work_reports SET break_minutes = 0 WHERE application_id = ?',
     changing.id,
