@@ -29,6 +29,9 @@ test('E100 My page shows the worker, calls the agency and credits its data', asy
   await phone.button('Credits and licences').click();
   await phone.button(/^OpenStreetMap/).click();
   await expect(dialog(phone)).toContainText('© OpenStreetMap contributors');
+  await confirm(phone, 'Close');
+  await phone.button(/^M PLUS 1p/).click();
+  await expect(phone.text(/licensed under the SIL Open Font License/)).toBeVisible();
 });
 
 test('E101 the language follows the phone until one is chosen, and notices follow it', async ({

@@ -1,8 +1,8 @@
 import { RADIUS, SPACE } from '@hitohi/core/theme';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { type Ink, inkColour, themed, useColours } from '../theme';
-import { useCramped } from './growth';
+import { GrowthLimit, useCramped } from './growth';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -15,6 +15,9 @@ const KIND_INKS = {
   /** Leads to a question, whose answer is the `danger` button. */
   caution: 'danger',
 } as const satisfies Record<string, Ink>;
+
+/** Keeps ten Japanese characters on one line of the narrowest phone. */
+const MOST_GROWTH = 1.7;
 
 export interface ButtonProps {
   label: string;
@@ -57,7 +60,12 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={inkColour(colours, ink)} />}
       {!busy && !cramped && icon && <Icon name={icon} size="sm" ink={ink} />}
-      <Text bold={framed} ink={ink} align="center">
+      <Text
+        bold={framed}
+        ink={ink}
+        align="center"
+        maxFontSizeMultiplier={Math.min(use(GrowthLimit), MOST_GROWTH)}
+      >
         {label}
       </Text>
     </Tappable>

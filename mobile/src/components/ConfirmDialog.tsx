@@ -28,7 +28,7 @@ export function ConfirmDialog(dialog: ConfirmDialogProps): ReactElement {
   return (
     <Overlay place="centre" visible={dialog.visible} label={dialog.title} onClose={dialog.onCancel}>
       <Stack gap="xl" style={[styles.dialog, useCramped() && styles.tight]}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
+        <ScrollView tabIndex={0} style={styles.snug} contentContainerStyle={styles.words}>
           <Text heading size="heading">
             {dialog.title}
           </Text>
@@ -66,5 +66,6 @@ const useStyles = themed((colours) => ({
     backgroundColor: colours.surface,
   },
   tight: { gap: SPACE.md, padding: SPACE.lg },
+  snug: { flexGrow: 0 },
   words: { gap: SPACE.sm },
 }));

@@ -2,7 +2,7 @@ import { SPACE } from '@hitohi/core/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColours } from '../theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { GROWTH_IN, GrowthLimit } from './growth';
@@ -26,6 +26,7 @@ interface Props {
 /** The one place that knows react-native-modal. Screens use `ConfirmDialog` or `Sheet`. */
 export function Overlay({ visible, label, place, onClose, children }: Props): ReactElement {
   const colours = useColours();
+  const { width, height } = useSafeAreaFrame();
   // A modal is a window of its own, in which a SafeAreaView finds no insets.
   const { top, bottom } = useSafeAreaInsets();
   const safe = { marginTop: top, marginBottom: place === 'centre' ? bottom : 0 };
@@ -38,6 +39,8 @@ export function Overlay({ visible, label, place, onClose, children }: Props): Re
       animationOutTiming={MOTION_MS}
       backdropTransitionInTiming={MOTION_MS}
       backdropTransitionOutTiming={MOTION_MS}
+      deviceWidth={width}
+      deviceHeight={height}
       backdropColor={colours.backdrop}
       backdropOpacity={1}
       onBackdropPress={onClose}

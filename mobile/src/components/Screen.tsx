@@ -60,6 +60,8 @@ export function Screen({
       {Boolean(footer) && !footerScrolls && (
         <BottomBar style={styles.bar}>
           <ScrollView
+            tabIndex={0}
+            style={styles.snug}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.footer}
@@ -78,6 +80,7 @@ const useStyles = themed((colours) => ({
   body: { flexGrow: 1, flexShrink: 0, flexBasis: LEAST_BODY, maxHeight: '100%' },
   content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg },
   bar: { flexShrink: 1, borderTopWidth: 1, borderColor: colours.border },
+  snug: { flexGrow: 0 },
   footer: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,

@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Words with something short after them, which goes under them once large text needs the room. */
-export function SplitRow({ end, align, accessible, children }: Props): ReactElement {
+export function SplitRow({ end, align = 'center', accessible, children }: Props): ReactElement {
   const cramped = useCramped();
   return (
     <Stack

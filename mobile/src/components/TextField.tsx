@@ -1,6 +1,7 @@
 import { countCharacters } from '@hitohi/core/text/fold';
 import type { ReactElement, ReactNode } from 'react';
 import { FieldError } from './FieldError';
+import { useNarrow } from './growth';
 import { Row, Stack } from './Layout';
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
@@ -26,6 +27,8 @@ export function TextField({
   ...box
 }: TextFieldProps): ReactElement {
   const length = countCharacters(box.value.trim());
+  // Where room is short, the keyboard hides what follows the box.
+  const errorLeads = useNarrow();
   return (
     <Stack gap="xs" grow={grow}>
       <Row align="end">
@@ -38,10 +41,11 @@ export function TextField({
           </Text>
         )}
       </Row>
+      {errorLeads && <FieldError message={error} />}
       <SplitRow end={accessory}>
         <TextBox accessibilityHint={error ?? hint} invalid={error !== undefined} {...box} />
       </SplitRow>
-      <FieldError message={error} />
+      {!errorLeads && <FieldError message={error} />}
       {hint !== undefined && (
         <Text size="caption" ink="muted">
           {hint}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { useNarrow } from '../../components/growth';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Layout';
@@ -27,6 +28,7 @@ export function AlertCard({
   const navigation = useNavigation<Navigation>();
   const language = useLanguage();
   const search = useSearchByAlert();
+  const narrow = useNarrow();
   const home = useHome();
   const { place, radius, q, category, minWage } = alert;
 
@@ -40,7 +42,7 @@ export function AlertCard({
   return (
     <Card padding="row">
       <Row gap="md">
-        <IconTile icon={place ? 'location' : 'home'} />
+        {!narrow && <IconTile icon={place ? 'location' : 'home'} />}
         <RowWords label={where} detail={conditions.join(' · ') || t('anyJob')} />
         <IconButton icon="trash-outline" label={t('deleteNamed', { where })} onPress={onDelete} />
       </Row>

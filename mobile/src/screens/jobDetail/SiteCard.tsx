@@ -48,7 +48,7 @@ export function SiteCard({ job }: { job: JobPosting }): ReactElement {
       <FactRow
         icon="person-outline"
         label={t('siteContact')}
-        value={[job.siteContact, job.sitePhone].filter(Boolean).join(' · ')}
+        value={[job.siteContact, job.sitePhone].filter(Boolean).join('\n')}
       />
     </Card>
   );

@@ -3,7 +3,7 @@ import { japanDate } from '@hitohi/core/time/japan';
 import { formatDateRange } from '@hitohi/core/wording/format';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNarrow } from '../../components/growth';
+import { useRoom } from '../../components/growth';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Tappable } from '../../components/Tappable';
@@ -15,8 +15,9 @@ import { useLanguage } from '../../i18n/language';
 import { themed } from '../../theme';
 import { DatesSheet } from './DatesSheet';
 
-/** As long as `8–22 Jan`. */
-const SHORT_LABEL = 8;
+/** The keyword box, the icon and the margins, at the usual text size. */
+const ROOM_FOR_THE_REST = 230;
+const CHARACTER_WIDTH = 10;
 
 export function DatesButton(): ReactElement {
   const { t } = useTranslation('filters');
@@ -27,7 +28,7 @@ export function DatesButton(): ReactElement {
   const today = japanDate(useNow());
   const dates = datesFrom(today, useChoice('dates'));
   const label = formatDateRange(dates, useLanguage());
-  const hasRoomForIcon = !useNarrow() || label.length <= SHORT_LABEL;
+  const hasRoomForIcon = useRoom() >= ROOM_FOR_THE_REST + label.length * CHARACTER_WIDTH;
   return (
     <>
       <Tappable
