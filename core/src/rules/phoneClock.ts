@@ -1,5 +1,7 @@
 import type { Step } from '../entities/report';
-import { isClockWrong } from './steps';
+import type { Moment } from '../time/japan';
+
+const CLOCK_TOLERANCE_MS = 5 * 60_000;
 
 /** `sentAt` is by the phone's clock, and `receivedAt` by the server's. */
 export interface Receipt {
@@ -8,6 +10,12 @@ export interface Receipt {
 }
 
 export type ReceivedStep = Step & Receipt;
+
+/** `sentAt` is stamped as the request leaves, so time spent offline does not count as error. */
+export function isClockWrong(sentAt: Moment | null, receivedAt: Moment): boolean {
+  if (sentAt === null) return false;
+  return Math.abs(new Date(sentAt).getTime() - new Date(receivedAt).getTime()) > CLOCK_TOLERANCE_MS;
+}
 
 /**
  * When a tap really happened, or null if the phone's clock was right. A tap that came without

@@ -5,10 +5,16 @@ import type { Application } from '../entities/application';
 import type { WorkedTimes, WorkReport } from '../entities/report';
 import { legalBreakMinutes } from './breaks';
 import { objection, type Objection } from './objection';
-import { atTrueTimes, type Receipt, type ReceivedStep, trueTimeOf } from './phoneClock';
+import {
+  atTrueTimes,
+  isClockWrong,
+  type Receipt,
+  type ReceivedStep,
+  trueTimeOf,
+} from './phoneClock';
 import { dateTypedTimes, workedMinutes } from './report';
 import { type Schedule, scheduledMinutes, type ScheduleWithBreak, shiftSpan } from './shift';
-import { arrivalOf, isClockWrong } from './steps';
+import { arrivalOf } from './steps';
 
 export const REPORT_FLAGS = [
   'cancelled_hire',

@@ -3,8 +3,8 @@ import { expect, it } from 'vitest';
 import { aHire, at } from '../__fixtures__/examples';
 import { clockTime, holds } from '../__fixtures__/properties';
 import { STEP_KINDS } from '../enums';
+import { isClockWrong } from './phoneClock';
 import {
-  isClockWrong,
   judgedAt,
   objectToFinishing,
   objectToStep,

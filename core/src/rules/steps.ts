@@ -13,7 +13,6 @@ import { type Schedule, shiftSpan, type Span } from './shift';
 export type WorkDay = Pick<Application, 'status' | 'reportState' | 'steps'> & { job: Schedule };
 
 const ARRIVAL_LEAD_MINUTES = 60;
-const CLOCK_TOLERANCE_MS = 5 * 60_000;
 
 const NOT_HIRED = objection(
   'not_hired',
@@ -139,12 +138,6 @@ export function objectToFinishing(
 export function judgedAt(tappedAt: Moment, receivedAt: Date): Date {
   const tapped = new Date(tappedAt);
   return tapped < receivedAt ? tapped : receivedAt;
-}
-
-/** `sentAt` is stamped as the request leaves, so time spent offline does not count as error. */
-export function isClockWrong(sentAt: Moment | null, receivedAt: Moment): boolean {
-  if (sentAt === null) return false;
-  return Math.abs(new Date(sentAt).getTime() - new Date(receivedAt).getTime()) > CLOCK_TOLERANCE_MS;
 }
 
 export function arrivalOf(steps: readonly Step[]): string | null {

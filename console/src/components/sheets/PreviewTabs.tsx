@@ -1,6 +1,6 @@
 import {
   type ImportReport,
-  ROW_OUTCOMES,
+  IMPORT_OUTCOMES,
   type SheetKind,
 } from '@hitohi/core/contract/console/sheets';
 import { formatCount } from '@hitohi/core/wording/format';
@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { ErrorList, NotifiedList, RowList } from './PreviewLists';
 import { useImportWords } from './wording';
 
-const PARTS = [...ROW_OUTCOMES, 'notified', 'errors'] as const;
+const PARTS = [...IMPORT_OUTCOMES, 'notified', 'errors'] as const;
 type Part = (typeof PARTS)[number];
 
 /** The first of these that has anything in it is open at the start. */

@@ -1,5 +1,5 @@
 import type { ReportVersion, Tap, Timesheet } from '@hitohi/core/contract/console/reports';
-import { isClockWrong } from '@hitohi/core/rules/steps';
+import { isClockWrong } from '@hitohi/core/rules/phoneClock';
 import { formatDuration, formatMoment } from '@hitohi/core/wording/format';
 import { STEP_LABELS } from '@hitohi/core/wording/labels';
 import { formatWorkedTimes } from '@hitohi/core/wording/worked';

@@ -13,8 +13,8 @@ export type SheetKind = (typeof SHEET_KINDS)[number];
 export const SHEET_FORMATS = ['xlsx', 'csv'] as const;
 export type SheetFormat = (typeof SHEET_FORMATS)[number];
 
-export const ROW_OUTCOMES = ['added', 'changed', 'unchanged'] as const;
-export type RowOutcome = (typeof ROW_OUTCOMES)[number];
+export const IMPORT_OUTCOMES = ['added', 'changed', 'unchanged'] as const;
+export type ImportOutcome = (typeof IMPORT_OUTCOMES)[number];
 
 /** An import's body is the file itself, so its other fields travel in the path and query. */
 export const UPLOAD_TYPE = 'application/octet-stream';

@@ -4,7 +4,7 @@ import type {
   ImportedRow,
   ImportError,
   ImportReport,
-  RowOutcome,
+  ImportOutcome,
 } from '@hitohi/core/contract/console/sheets';
 import { pick } from 'es-toolkit';
 import { changesBetween } from '../../audit/service';
@@ -54,7 +54,7 @@ export function reportOn<Plan extends PlannedRecord>(
 ): ImportReport {
   const { sound, describe } = findings;
 
-  function rowsThatAre(outcome: RowOutcome): Excerpt<ImportedRow> {
+  function rowsThatAre(outcome: ImportOutcome): Excerpt<ImportedRow> {
     const { count, first } = excerptOf(
       sound.filter(({ plan }) => plan.outcome === outcome),
       listed.rows,
