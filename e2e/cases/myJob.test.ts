@@ -230,6 +230,8 @@ test('E58 a night shift is a tap away, and its report offers the taps and says w
   await expect(timelineRow(phone, 'arrived')).toContainText('Sent');
 
   await agency.clock.moveTo('06:40', TOMORROW);
+  await phone.restart();
+  await phone.button(/^Today’s job/).click();
   await phone.setSignal('dead');
   await phone.button('Finished work').click();
   await phone.button('Use as start').click();

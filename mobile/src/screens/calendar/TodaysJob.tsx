@@ -1,10 +1,12 @@
 import type { Application } from '@hitohi/core/entities/application';
 import { dayMarkOf } from '@hitohi/core/rules/calendar';
+import { shiftSpan } from '@hitohi/core/rules/shift';
 import { arrivalOpensAt } from '@hitohi/core/rules/steps';
 import { SPACE } from '@hitohi/core/theme';
 import { japanDate } from '@hitohi/core/time/japan';
 import { formatHours } from '@hitohi/core/wording/format';
 import { useNavigation } from '@react-navigation/native';
+import { addHours } from 'date-fns/addHours';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,14 +22,18 @@ import { useLanguage } from '../../i18n/language';
 import type { Navigation } from '../../navigation/params';
 import { useToneStyles } from '../../theme';
 
+const HOURS_AFTER_END = 2;
+
 /** A shift that runs past midnight, or opens before it, is today's on both dates. */
 function isTodays(application: Application, now: Date): boolean {
   const { job } = application;
+  const mark = dayMarkOf(application, now);
+  if (mark === 'report_pending') return now < addHours(shiftSpan(job).end, HOURS_AFTER_END);
   const isDue = job.workDate === japanDate(now) || now >= arrivalOpensAt(job);
-  return isDue && dayMarkOf(application, now) === 'hired';
+  return isDue && mark === 'hired';
 }
 
-/** A strip under the header that leads to the next tap, until the shift ends or is reported. */
+/** A strip under the header that leads to the next tap, or to the report. */
 export function TodaysJob(): ReactElement | null {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation<Navigation>();
