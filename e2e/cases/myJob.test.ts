@@ -64,6 +64,26 @@ test('E50 the four buttons follow Japan time and their order, on a phone in UTC+
   await expect.poll(() => storedTaps(agency)).toEqual(['arrived 08:30', 'break_start 12:00']);
 });
 
+test('E59 a double tap under large text, where buttons take turns, records one step', async ({
+  agency,
+}) => {
+  const { worker, job } = await addHire(agency);
+  await agency.clock.moveTo('09:10');
+  const phone = await agency.openPhone({ worker, textSize: 2 });
+  await openMyJob(phone, job);
+  // No time passes between the two taps, however slow the computer is.
+  await phone.page.evaluate(() => {
+    const now = performance.now();
+    performance.now = () => now;
+  });
+  await phone.button('Arrived').click();
+  await phone.button('Started break').click();
+
+  await expect(timelineRow(phone, 'arrived')).toContainText('Sent');
+  await expect(phone.button('Started break')).toBeVisible();
+  expect(await storedTaps(agency)).toEqual([expect.stringMatching(/^arrived 09:1/)]);
+});
+
 test('E51 a phone that is 20 minutes slow leaves both times on record', async ({ agency }) => {
   const { worker, job } = await addHire(agency);
   const phone = await agency.openPhone({ worker, clockErrorMinutes: -20 });

@@ -2,11 +2,11 @@ import { arrivalOpensAt, objectToFinishing, objectToStep } from '@hitohi/core/ru
 import { japanDate, japanTime } from '@hitohi/core/time/japan';
 import { formatDate } from '@hitohi/core/wording/format';
 import { STEP_LABELS } from '@hitohi/core/wording/labels';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewStyle } from 'react-native';
 import { Button } from '../../components/Button';
-import { useGrowth, useNarrow } from '../../components/growth';
+import { useCramped, useGrowth } from '../../components/growth';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useReportQueue } from '../../hooks/reports/useReportQueue';
@@ -14,6 +14,9 @@ import { useLanguage } from '../../i18n/language';
 import type { JobNowProps, ReportingProps } from './props';
 
 const TAPS = ['arrived', 'break_start', 'break_end'] as const;
+
+/** Where the next button takes the last one's place, a double tap must not press them both. */
+const DOUBLE_TAP_MS = 1000;
 
 /** Holds the longest word. With large text the row wraps, so that no word has to. */
 const LEAST_WIDTH = 72;
@@ -46,7 +49,8 @@ export function StepButtons({ application, now, onReport }: ReportingProps): Rea
   const { t } = useTranslation('myJob');
   const language = useLanguage();
   const growth = useGrowth();
-  const narrow = useNarrow();
+  const cramped = useCramped();
+  const lastTapAt = useRef(-Infinity);
   const { add } = useReportQueue();
   if (application.report) {
     return (
@@ -63,9 +67,15 @@ export function StepButtons({ application, now, onReport }: ReportingProps): Rea
   // A break is optional, so starting one is never the main action.
   const main = open.find((step) => step !== 'break_start');
   const canFinish = !objectToFinishing(application, now);
-  // On a small phone or under large text all four buttons would fill the screen,
-  // so only those that work are drawn.
-  const drawn = narrow ? open : TAPS;
+  // Under large text all four buttons would fill the screen, so only those that work are drawn.
+  const drawn = cramped ? open : TAPS;
+
+  function tap(step: (typeof TAPS)[number], at: number): void {
+    if (cramped && at - lastTapAt.current < DOUBLE_TAP_MS) return;
+    lastTapAt.current = at;
+    void add(application.id, { step, minutes: null });
+  }
+
   return (
     <>
       <NextOpening application={application} now={now} />
@@ -78,13 +88,13 @@ export function StepButtons({ application, now, onReport }: ReportingProps): Rea
                 kind={step === main ? 'primary' : 'secondary'}
                 label={STEP_LABELS[step][language]}
                 disabled={!open.includes(step)}
-                onPress={() => void add(application.id, { step, minutes: null })}
+                onPress={() => tap(step, performance.now())}
               />
             </Row>
           ))}
         </Row>
       )}
-      {(canFinish || !narrow) && (
+      {(canFinish || !cramped) && (
         <Button
           kind={main ? 'secondary' : 'primary'}
           label={t('finished')}
