@@ -86,6 +86,19 @@ export default defineConfig(
     files: ['{mobile,console,dev}/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
   },
+  {
+    files: ['mobile/src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXExpressionContainer > Literal",
+          message: 'A browser lets text stand outside <Text>, but a phone does not.',
+        },
+      ],
+    },
+  },
 
   restrict(
     ['core/src/**'],

@@ -39,7 +39,7 @@ export function DatesSheet({ visible, today, initial, onChoose, onClose }: Props
   };
   const search = (
     <>
-      <FieldError message={objection?.message[language]} />{' '}
+      <FieldError message={objection?.message[language]} />
       <Button
         label={t('searchDates', { dates: formatDateRange(dates, language) })}
         disabled={objection !== null}
