@@ -28,7 +28,7 @@ export function PayQueue({ status }: { status: PayStatus }): ReactElement {
   const isWaiting = awaitsCoordinator(status);
   const selection = useSelection((isWaiting && pages.data) || [], nameRequest);
   const { selected } = selection;
-  const decide = usePayDecisions();
+  const decide = usePayDecisions(pages.data ?? []);
   const advance = status === 'requested' ? 'approve' : 'markPaid';
 
   const columns = usePayColumns('worker', ...COLUMNS[status], 'amount');

@@ -28,18 +28,18 @@ function Amounts({ rows }: { rows: PayRow[] }): ReactElement {
   );
 }
 
-/** A request approved after the bank's file was made. An agency that never exports is not nagged. */
+/** Names the requests that were approved after the bank's file was made. */
 function LeftOutOfExport({ rows }: { rows: PayRow[] }): ReactNode {
   const t = useWords();
   const leftOut = rows.filter(({ exportedAt }) => !exportedAt);
-  if (leftOut.length === 0 || leftOut.length === rows.length) return null;
+  if (leftOut.length === 0) return null;
   return (
     <Banner tone="orange">{t('leftOut', { names: leftOut.map(nameRequest).join(', ') })}</Banner>
   );
 }
 
 /** The three decisions, for one request or many. The two that are final ask first. */
-export function usePayDecisions(): PayDecisions {
+export function usePayDecisions(queue: PayRow[]): PayDecisions {
   const t = useWords();
   const common = useCommonWords();
   const bulk = useBulk(nameRequest);
@@ -63,7 +63,7 @@ export function usePayDecisions(): PayDecisions {
           }
           onClose={() => setPaying([])}
         >
-          <LeftOutOfExport rows={paying} />
+          {queue.some(({ exportedAt }) => exportedAt) && <LeftOutOfExport rows={paying} />}
           <Amounts rows={paying} />
         </ConfirmDialog>
       )}
