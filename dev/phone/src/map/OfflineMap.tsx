@@ -18,6 +18,8 @@ function mountMap(container: HTMLElement, interactive: boolean): Leaflet {
     zoomSnap: 0,
     // Without it every move ends at once, so a gesture is never mistaken for the camera's move.
     zoomAnimation: false,
+    // How far a fling carries depends on how busy the computer is.
+    inertia: false,
     zoomControl: false,
     trackResize: false,
     boxZoom: false,
