@@ -57,7 +57,8 @@ test('E05 npm run dev prints one address, where a mailed code signs in, and ends
   const code = await mails.filter({ hasText: login }).getByRole('button').innerText();
   await frame.getByLabel('6-digit code').fill(code);
   await frame.getByRole('button', { name: 'Sign in' }).click();
-  await frame.getByRole('link', { name: 'Workers' }).click();
+  await frame.getByRole('button', { name: 'Menu' }).click();
+  await frame.getByRole('menuitem', { name: 'Workers' }).click();
   await expect(frame.getByText('W-0101')).toBeVisible();
 
   await page.goto('about:blank');
