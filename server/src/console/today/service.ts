@@ -43,6 +43,9 @@ export async function undoNoShow(unit: ConsoleUnit, id: string): Promise<void> {
   await clearNoShow(unit, await lockRecord(unit, id));
 }
 
+/** It names nobody, so that erasing one worker leaves no trace in another's history. */
+const REPLACED = { en: 'Replaced from standby', ja: 'キャンセル待ちのスタッフと交代' };
+
 export async function replaceHire(
   unit: ConsoleUnit,
   { id, standbyId }: Input<ConsoleApi['replaceHire']>,
@@ -52,8 +55,6 @@ export async function replaceHire(
 
   await unit.applications.lock(record.jobId);
   const [standby] = await unit.applications.list({ ids: [standbyId], jobId: record.jobId });
-  const { displayName } = found(await unit.workers.find(found(standby).workerId));
-  const reason = { en: `Replaced by ${displayName}`, ja: `${displayName}さんと交代` };
-  await cancelHire(unit, id, reason[unit.language]);
-  await hire(unit, standbyId);
+  await cancelHire(unit, id, REPLACED[unit.language]);
+  await hire(unit, found(standby).id);
 }
