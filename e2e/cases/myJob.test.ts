@@ -269,3 +269,16 @@ test('E58 a night shift is a tap away, and its report offers the taps and says w
   expect(japanTime(report.actual_start)).toBe(japanTime(report.arrived_at));
   expect(japanTime(report.actual_end)).toMatch(/^06:4/);
 });
+
+test('E65 today’s job passes to a second shift, whose details can be copied as written', async ({
+  agency,
+}) => {
+  const details = 'Go to 京橋1–2–3, and fill in https://example.jp/e-mail/form';
+  const { worker } = await addHire(agency, { endTime: '12:00', breakMinutes: 0 });
+  await addHire(agency, { startTime: '13:00', preWorkDetails: details }, worker);
+  await agency.clock.moveTo('12:30');
+  const phone = await agency.openPhone({ worker });
+
+  await phone.button(/^Today.s job.+13:00/).click();
+  expect(await phone.text(/^Go to/).textContent()).toBe(details);
+});

@@ -40,11 +40,11 @@ export class Phone extends Screen {
     await this.button('Sign in').click();
   }
 
-  /** The app joins a time range or a number and its unit with characters that do not show. */
+  /** The app may join a time range or a number and its unit with characters that do not show. */
   override text(text: string | RegExp): Locator {
-    return super.text(
-      typeof text === 'string' ? unbroken(text) : new RegExp(unbroken(text.source), text.flags),
-    );
+    const joined =
+      typeof text === 'string' ? unbroken(text) : new RegExp(unbroken(text.source), text.flags);
+    return super.text(joined).or(super.text(text));
   }
 
   async openTab(name: string): Promise<void> {

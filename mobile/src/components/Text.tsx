@@ -48,7 +48,7 @@ export function Text({
       ]}
       {...rest}
     >
-      {typeof children === 'string' ? unbroken(children) : children}
+      {typeof children === 'string' && !rest.selectable ? unbroken(children) : children}
     </NativeText>
   );
 }

@@ -40,9 +40,11 @@ export function TodaysJob(): ReactElement | null {
   const language = useLanguage();
   const tones = useToneStyles();
   const now = useNow();
-  const job = latestPerJob(useApplications().data ?? []).find((application) =>
-    isTodays(application, now),
-  )?.job;
+  const jobs = latestPerJob(useApplications().data ?? [])
+    .filter((application) => isTodays(application, now))
+    .map((application) => application.job);
+  // Of two shifts, the second takes over once Arrived can be tapped for it.
+  const job = jobs.filter((one) => now >= arrivalOpensAt(one)).at(-1) ?? jobs[0];
   if (!job) return null;
   return (
     <GrowthLimit value={GROWTH_IN.tools}>

@@ -57,7 +57,7 @@ export function MyJobScreen({ navigation, route }: ScreenProps<'MyJob'>): ReactE
       )}
       <TermChanges application={application} />
       {isHired && <OnTheWay application={application} now={now} />}
-      {!isHired && application.status !== 'pending' && <FindAnother />}
+      {!isHired && standing !== 'applied' && standing !== 'standby' && <FindAnother />}
       {!hasBegun && preWork}
       <Timeline application={application} now={now} onReport={openReport} />
       <HoursAndPay application={application} />
