@@ -39,7 +39,9 @@ async function create(name: string, reset: boolean): Promise<void> {
   } catch (error) {
     const code = errorCodeOf(error);
     if (code === 'PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED') {
-      throw new StartupProblem(`MySQL at ${host} wants TLS: add ?ssl={} to DATABASE_URL.`);
+      throw new StartupProblem(
+        `MySQL at ${host} wants TLS: add ?ssl={"verifyIdentity":true} to DATABASE_URL.`,
+      );
     }
     throw new StartupProblem(
       code?.startsWith('ER_')

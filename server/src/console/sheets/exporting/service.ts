@@ -94,7 +94,7 @@ async function contentsOf(unit: ConsoleUnit, request: ExportRequest): Promise<Co
   }
 }
 
-/** An export changes nothing, but personal data leaves with it, so it is in the audit log. */
+/** Personal data leaves with an export, so it is in the audit log. */
 export async function exportSheet(unit: ConsoleUnit, request: ExportRequest): Promise<SheetFile> {
   const contents = await contentsOf(unit, request);
   const file = await writeSheetFile(contents, request.format);
