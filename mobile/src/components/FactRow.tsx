@@ -9,10 +9,12 @@ interface Props {
   label: string;
   /** A fact with no value is left out. */
   value: string | null;
+  /** Hours are kept from breaking across lines. Any other value can be copied. */
+  isTime?: boolean;
   trailing?: ReactNode;
 }
 
-export function FactRow({ icon, label, value, trailing }: Props): ReactElement | null {
+export function FactRow({ icon, label, value, isTime, trailing }: Props): ReactElement | null {
   const cramped = useCramped();
   if (!value) return null;
   return (
@@ -22,7 +24,7 @@ export function FactRow({ icon, label, value, trailing }: Props): ReactElement |
         <Text size="caption" ink="muted">
           {label}
         </Text>
-        <Text selectable>{value}</Text>
+        <Text selectable={!isTime}>{value}</Text>
       </Stack>
       {trailing}
     </Row>

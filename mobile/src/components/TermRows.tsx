@@ -48,6 +48,7 @@ export function TermRows({ terms, topics }: Props): ReactNode {
         icon={ICONS[topic]}
         label={topicLabel(topic, language)}
         value={topicValue(topic, terms, language)}
+        isTime={topic === 'shift' || topic === 'break'}
       />
     ));
 }

@@ -14,6 +14,7 @@ export function ShiftCard({ job }: { job: Terms }): ReactElement {
   return (
     <Card padding="row">
       <FactRow
+        isTime
         icon="time-outline"
         label={formatDate(job.workDate, language, 'full')}
         value={`${formatHours(job, language)} · ${rest}`}
