@@ -275,10 +275,13 @@ test('E65 today’s job passes to a second shift, whose details can be copied as
 }) => {
   const details = 'Go to 京橋1–2–3, and fill in https://example.jp/e-mail/form';
   const { worker } = await addHire(agency, { endTime: '12:00', breakMinutes: 0 });
-  await addHire(agency, { startTime: '13:00', preWorkDetails: details }, worker);
-  await agency.clock.moveTo('12:30');
+  await addHire(agency, { startTime: '12:30', preWorkDetails: details }, worker);
+  await agency.clock.moveTo('11:45');
   const phone = await agency.openPhone({ worker });
+  await expect(phone.button(/^Today.s job.+09:00/)).toBeVisible();
 
-  await phone.button(/^Today.s job.+13:00/).click();
+  await agency.clock.moveTo('12:10');
+  await phone.restart();
+  await phone.button(/^Today.s job.+12:30/).click();
   expect(await phone.text(/^Go to/).textContent()).toBe(details);
 });

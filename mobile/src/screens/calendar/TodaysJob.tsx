@@ -33,6 +33,10 @@ function isTodays(application: Application, now: Date): boolean {
   return isDue && mark === 'hired';
 }
 
+function takesTaps({ job }: Application, now: Date): boolean {
+  return now >= arrivalOpensAt(job) && now <= shiftSpan(job).end;
+}
+
 /** A strip under the header that leads to the next tap, or to the report. */
 export function TodaysJob(): ReactElement | null {
   const { t } = useTranslation('calendar');
@@ -40,11 +44,9 @@ export function TodaysJob(): ReactElement | null {
   const language = useLanguage();
   const tones = useToneStyles();
   const now = useNow();
-  const jobs = latestPerJob(useApplications().data ?? [])
-    .filter((application) => isTodays(application, now))
-    .map((application) => application.job);
-  // Of two shifts, the second takes over once Arrived can be tapped for it.
-  const job = jobs.filter((one) => now >= arrivalOpensAt(one)).at(-1) ?? jobs[0];
+  const todays = latestPerJob(useApplications().data ?? []).filter((one) => isTodays(one, now));
+  // A shift that takes taps now comes before an earlier one that only awaits its report.
+  const job = (todays.find((one) => takesTaps(one, now)) ?? todays[0])?.job;
   if (!job) return null;
   return (
     <GrowthLimit value={GROWTH_IN.tools}>
